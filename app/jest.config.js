@@ -1,0 +1,29 @@
+// Packages that ship JSX or ES modules alone, so Babel must compile them.
+const compiledPackages = [
+  '@?react-native',
+  '@react-navigation',
+  '@rneui',
+  '@shopify',
+  '@notifee',
+  '@dr.pogodin',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['<rootDir>/test/**/*.test.js'],
+  testPathIgnorePatterns: process.env.FIELDJOB_CHECK_DATA
+    ? []
+    : ['\\.data\\.test\\.js$'],
+  transformIgnorePatterns: [`node_modules/(?!${compiledPackages.join('|')})`],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/setup/nativeMocks.js',
+  ],
+  testTimeout: 30_000,
+};

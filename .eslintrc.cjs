@@ -63,6 +63,12 @@ module.exports = {
   },
   overrides: [
     {
+      files: ['app/**/*.js'],
+      parserOptions: {
+        babelOptions: { configFile: `${__dirname}/app/babel.config.js` },
+      },
+    },
+    {
       files: ['**/*.{js,cjs,mjs}'],
       excludedFiles: ['app/**'],
       parser: 'espree',

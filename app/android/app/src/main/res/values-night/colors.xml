@@ -1,0 +1,3 @@
+<resources>
+  <color name="accent">#83ADD3</color>
+</resources>

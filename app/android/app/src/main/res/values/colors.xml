@@ -1,0 +1,4 @@
+<resources>
+  <color name="primary">#085CA7</color>
+  <color name="accent">#085CA7</color>
+</resources>

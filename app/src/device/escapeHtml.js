@@ -1,0 +1,2 @@
+export const escapeHtml = text =>
+  text.replace(/[&<>"]/g, character => `&#${character.charCodeAt(0)};`);

@@ -1,0 +1,26 @@
+import { launchImageLibrary } from 'react-native-image-picker';
+import { preparePhoto } from './images';
+
+// The library never rejects: a failure comes back as a code.
+const pick = async options => {
+  const { assets, errorCode, errorMessage } = await launchImageLibrary(options);
+  if (errorCode) throw new Error(errorMessage ?? errorCode);
+  return assets ?? [];
+};
+
+export const pickPhotos = async (limit = 1) => {
+  const assets = await pick({ mediaType: 'photo', selectionLimit: limit });
+  const photos = [];
+  // One at a time, as a decoded photo can take 200 MB. Older Androids ignore the limit.
+  for (const { uri } of assets.slice(0, limit)) {
+    photos.push(await preparePhoto(uri));
+  }
+  return photos;
+};
+
+export const pickVideo = async () => {
+  const [asset] = await pick({ mediaType: 'video', formatAsMp4: true });
+  if (!asset) return null;
+  const { uri, type, fileSize, duration } = asset;
+  return { uri, mime: type, bytes: fileSize, seconds: duration };
+};

@@ -1,4 +1,4 @@
-import { VIDEO_MAX_BYTES, VIDEO_MAX_SECONDS } from '@fieldjob/domain/limits';
+import { LIMITS } from '@fieldjob/domain/limits';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { AppState, View } from 'react-native';
 import {
@@ -54,8 +54,8 @@ export const Viewfinder = ({
 
   const startRecording = async () => {
     recorder.current = await videoOutput.createRecorder({
-      maxDuration: VIDEO_MAX_SECONDS,
-      maxFileSize: VIDEO_MAX_BYTES,
+      maxDuration: LIMITS.videoSeconds,
+      maxFileSize: LIMITS.videoBytes,
     });
     return record(recorder.current);
   };

@@ -1,4 +1,4 @@
-import { VIDEO_MAX_BYTES, VIDEO_MAX_SECONDS } from '@fieldjob/domain/limits';
+import { LIMITS } from '@fieldjob/domain/limits';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import { savePhoto } from './images';
@@ -16,13 +16,13 @@ const record = recorder =>
     const chunks = [];
     let bytes = 0;
     const readSeconds = timeRecording();
-    const cap = setTimeout(() => recorder.stop(), VIDEO_MAX_SECONDS * 1000);
+    const cap = setTimeout(() => recorder.stop(), LIMITS.videoSeconds * 1000);
 
     recorder.ondataavailable = ({ data }) => {
       chunks.push(data);
       bytes += data.size;
       // Stopping brings one more chunk, so leave room for it.
-      if (bytes + 2 * data.size > VIDEO_MAX_BYTES) recorder.stop();
+      if (bytes + 2 * data.size > LIMITS.videoBytes) recorder.stop();
     };
     recorder.onerror = ({ error }) => reject(error);
     recorder.onstop = () => {

@@ -1,5 +1,5 @@
 import { read } from '@dr.pogodin/react-native-fs';
-import { PHOTO_JPEG_QUALITY } from '@fieldjob/domain/limits';
+import { LIMITS } from '@fieldjob/domain/limits';
 import ExifReader from 'exifreader';
 import { Platform } from 'react-native';
 import { Images } from 'react-native-nitro-image';
@@ -48,7 +48,7 @@ const saveAfter = async (source, steps) => {
       images.push(image);
     }
     // nitro-image takes quality out of 100.
-    const quality = Math.round(PHOTO_JPEG_QUALITY * 100);
+    const quality = Math.round(LIMITS.jpegQuality * 100);
     const path = await image.saveToTemporaryFileAsync('jpg', quality);
     const { width, height } = image;
     return await tempFile(path, { mime: 'image/jpeg', width, height });

@@ -1,4 +1,4 @@
-import { PHOTO_JPEG_QUALITY } from '@fieldjob/domain/limits';
+import { LIMITS } from '@fieldjob/domain/limits';
 import { areaWithin, keptSize } from './photoGeometry';
 import { tempFile } from './tempFile';
 
@@ -22,7 +22,7 @@ const saveArea = async (image, area) => {
   context.drawImage(image, ...from, 0, 0, width, height);
   const blob = await canvas.convertToBlob({
     type: 'image/jpeg',
-    quality: PHOTO_JPEG_QUALITY,
+    quality: LIMITS.jpegQuality,
   });
   return tempFile(blob, { width, height });
 };

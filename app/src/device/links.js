@@ -17,13 +17,15 @@ const open = url =>
 export const openDirections = ({ lat, lng }) =>
   open(DIRECTIONS[Platform.OS](`${lat.toFixed(6)},${lng.toFixed(6)}`));
 
-export const callNumber = async phone => {
+// The first number in the text, and its extension if it has one.
+const PHONE_NUMBER = /(\+?\d[\d ().-]*)(?:(?:extension|extn?|x)[. ]*(\d+))?/i;
+
+export const callNumber = async text => {
+  const [, number, extension] = PHONE_NUMBER.exec(text) ?? [];
+  if (!number) return false;
   // "+44 (0)20..." is dialled without its 0, and an extension after a pause.
-  const dialled = phone
-    .replace(/^(\s*\+\d+\s*)\(0\)/, '$1')
-    .replace(/\b(?:extension|extn?|x)\.?(?=\s*\d)/i, ',')
-    .replace(/[^\d+,]/g, '');
-  return /\d/.test(dialled) && open(`tel:${dialled}`);
+  const digits = number.replace('(0)', '').replace(/[^\d+]/g, '');
+  return open(extension ? `tel:${digits},${extension}` : `tel:${digits}`);
 };
 
 /** Only web addresses: a link in a document must not start other apps. */

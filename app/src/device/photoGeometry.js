@@ -1,14 +1,14 @@
-import { PHOTO_LONG_EDGE_PX } from '@fieldjob/domain/limits';
+import { LIMITS } from '@fieldjob/domain/limits';
 
 const clamp = (value, min, max) =>
   Math.min(Math.max(Math.round(value), min), max);
 
 /** The size at which a photo is kept. Small ones are never enlarged. */
 export const keptSize = ({ width, height }) => {
-  const scale = Math.min(1, PHOTO_LONG_EDGE_PX / Math.max(width, height));
+  const scale = Math.min(1, LIMITS.photoLongEdge / Math.max(width, height));
   return {
-    width: clamp(width * scale, 1, PHOTO_LONG_EDGE_PX),
-    height: clamp(height * scale, 1, PHOTO_LONG_EDGE_PX),
+    width: clamp(width * scale, 1, LIMITS.photoLongEdge),
+    height: clamp(height * scale, 1, LIMITS.photoLongEdge),
   };
 };
 

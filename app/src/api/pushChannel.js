@@ -1,0 +1,54 @@
+/**
+ * A PushChannel tells the phone that something changed; the pull fetches it.
+ *
+ *   register(token)     connects as that session
+ *   onMessage(handler)  hears `{type: 'changed'}` and `{type: 'revoked'}`
+ *   onOpen(handler)     hears each connection, when changes may have been missed
+ *   wake()              reconnects now, if it was waiting to
+ *   close()
+ */
+const createHandlers = () => {
+  const handlers = new Set();
+  return {
+    add(handler) {
+      handlers.add(handler);
+      return () => handlers.delete(handler);
+    },
+    emit: message => handlers.forEach(handler => handler(message)),
+  };
+};
+
+/** Builds a PushChannel on a transport: `{connect(token), wake(), close()}`. */
+export const createPushChannel = createTransport => {
+  const messages = createHandlers();
+  const openings = createHandlers();
+  const { connect, ...controls } = createTransport({
+    deliver: messages.emit,
+    opened: openings.emit,
+  });
+  return {
+    register: connect,
+    onMessage: messages.add,
+    onOpen: openings.add,
+    ...controls,
+  };
+};
+
+/** A PushChannel with no network, which emits messages on demand. */
+export const createLocalPushChannel = () =>
+  createPushChannel(({ deliver, opened }) => {
+    let isOpen = false;
+    return {
+      connect() {
+        isOpen = true;
+        opened();
+      },
+      wake() {},
+      close() {
+        isOpen = false;
+      },
+      emit(message) {
+        if (isOpen) deliver(message);
+      },
+    };
+  });

@@ -1,0 +1,30 @@
+import { createApi } from '../api/createApi';
+import { createSocketPushChannel } from '../api/socketPushChannel';
+import { appState } from '../device/appState';
+import { appVersion } from '../device/appVersion';
+import { clock } from '../device/clock';
+import { connection } from '../device/connection';
+import { files } from '../device/files';
+import { newId } from '../device/ids';
+import { secrets } from '../device/secrets';
+import { singleTab } from '../device/singleTab';
+import { storage } from '../device/storage';
+import { createAppStore } from './createAppStore';
+import { reducers, services } from './features';
+
+/** The store on the real device and network. */
+export const store = createAppStore({
+  appState,
+  clock,
+  connection,
+  files,
+  newId,
+  secrets,
+  singleTab,
+  storage,
+  createApi: settings => createApi({ ...settings, appVersion, files }),
+  createPushChannel: settings =>
+    createSocketPushChannel({ ...settings, clock }),
+  reducers,
+  services,
+});

@@ -1,0 +1,22 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { putTicketNotice, TICKET_NOTICE } from '../sync/notices';
+import { putLocal, selectLocals } from './drafts';
+import { saving } from './save';
+
+/** Each "Ticket changed by office" not yet dismissed: `{ticketId, reference}`. */
+export const selectTicketNotices = createSelector(
+  [state => selectLocals(state, TICKET_NOTICE)],
+  notices => [...notices.values()].filter(notice => !notice.dismissed),
+);
+
+export const raiseTicketNotice = ticketId =>
+  saving(({ replica }) =>
+    replica.commit(tables => [putTicketNotice(tables, ticketId)]),
+  );
+
+export const dismissTicketNotice = ticketId =>
+  putLocal(
+    TICKET_NOTICE,
+    ticketId,
+    notice => notice && { ...notice, dismissed: true },
+  );

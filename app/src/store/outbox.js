@@ -1,0 +1,126 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { keyOf } from '../sync/collections';
+import {
+  dropWrite,
+  inOrder,
+  isRefused,
+  isUnsent,
+  putWrite,
+  released,
+} from '../sync/outbox';
+import { draftTable, drop } from '../sync/tables';
+import { isUploaded, mediaOf } from '../sync/uploads';
+import { stable } from './memo';
+import { saving } from './save';
+import { selectRows } from './tables';
+
+const selectOutbox = state => selectRows(state, 'outbox');
+const selectMediaRows = state => selectRows(state, 'media');
+
+/** Every write that is held, pending or refused, oldest first. */
+export const selectUnsentWrites = createSelector([selectOutbox], outbox =>
+  stable('unsent', inOrder(outbox).filter(isUnsent)),
+);
+
+export const selectRefusedWrites = createSelector(
+  [selectUnsentWrites],
+  writes => stable('refused', writes.filter(isRefused)),
+);
+
+const byRecord = weakMapMemoize(
+  writes =>
+    new Map(
+      writes.map(write => [
+        `${write.collection}/${keyOf(write.collection, write.record)}`,
+        write,
+      ]),
+    ),
+);
+
+/** A record's latest unsent write. A refused one has `problem: {code, message}`. */
+export const selectUnsentWrite = (state, collection, id) =>
+  byRecord(selectUnsentWrites(state)).get(`${collection}/${id}`);
+
+/** held, pending, refused or synced. */
+export const selectSyncState = (state, collection, id) =>
+  selectUnsentWrite(state, collection, id)?.state ?? 'synced';
+
+/** The files of submitted records that have not reached the server. */
+export const selectUnsentMedia = createSelector(
+  [selectOutbox, selectMediaRows],
+  (outbox, media) =>
+    stable(
+      'unsent',
+      mediaOf({ media }, inOrder(outbox)).filter(item => !isUploaded(item)),
+    ),
+);
+
+// The office is told of these, but they are not work that the engineer did.
+const isReceipt = ({ collection, record }) =>
+  collection === 'messageReads' ||
+  (collection === 'ticketNotes' && record.kind === 'seen');
+
+const selectTicketSyncStates = createSelector(
+  [selectOutbox, selectMediaRows],
+  (outbox, media) => {
+    const states = new Map();
+    for (const write of inOrder(outbox).filter(each => !isReceipt(each))) {
+      const { ticketId } = write.record;
+      const isWaiting =
+        isUnsent(write) || !mediaOf({ media }, [write]).every(isUploaded);
+      if (isWaiting && states.get(ticketId) !== 'refused') {
+        states.set(ticketId, isRefused(write) ? 'refused' : 'pending');
+      }
+    }
+    return states;
+  },
+);
+
+/** refused, pending (a write or a file is still to go) or synced. */
+export const selectTicketSyncState = (state, ticketId) =>
+  selectTicketSyncStates(state).get(ticketId) ?? 'synced';
+
+/** `{records: {[collection]: count}, media, refused, total}`. */
+export const selectPendingCounts = createSelector(
+  [selectUnsentWrites, selectUnsentMedia],
+  (writes, media) => {
+    const work = [...byRecord(writes).values()].filter(w => !isReceipt(w));
+    const records = {};
+    for (const { collection } of work) {
+      records[collection] = (records[collection] ?? 0) + 1;
+    }
+    return {
+      records,
+      media: media.length,
+      refused: work.filter(isRefused).length,
+      total: work.length + media.length,
+    };
+  },
+);
+
+const resolveRefused = changesFor => clientId =>
+  saving(async ({ replica, engine, newId }) => {
+    await replica.commit(() => {
+      const write = replica.row('outbox', clientId);
+      if (!write || !isRefused(write)) return [];
+      const { kind, id, value } = write.draft ?? {};
+      const reopened = replica.row(draftTable(kind), id);
+      // A draft under that key may be a newer one, which is not this write's.
+      const isItsDraft = reopened !== undefined && reopened.id === value?.id;
+      return [
+        dropWrite(write),
+        ...(isItsDraft ? [drop(draftTable(kind), id)] : []),
+        ...changesFor(write, newId),
+      ];
+    });
+    engine.nudge();
+    return true;
+  });
+
+/** Gives up a refused write and its draft. What waited for it is then sent. */
+export const discardWrite = resolveRefused(() => []);
+
+/** Sends a refused write again as it is, under a clientId not yet judged. */
+export const retryWrite = resolveRefused(({ problem, ...write }, newId) => [
+  putWrite(released({ ...write, clientId: newId() })),
+]);

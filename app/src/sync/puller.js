@@ -1,0 +1,111 @@
+import { keyOf, PULLED_COLLECTIONS } from './collections';
+import { beginEpoch, isNewEpoch } from './epoch';
+import { isUnsent, putWrite } from './outbox';
+import { separatePoints } from './points';
+import { cursorOf, drop, put, putCursor, rowsOf, valuesOf } from './tables';
+
+// A ticket is only marked, so that it stays readable while it has unsent work.
+const withdraw = (tables, collection, ids) =>
+  ids.flatMap(id => {
+    const record = rowsOf(tables, collection).get(id);
+    if (!record || record.removed) return [];
+    return collection === 'tickets'
+      ? [put(collection, id, { ...record, removed: true })]
+      : [drop(collection, id)];
+  });
+
+const receive = (page, collection, points) =>
+  (page[collection] ?? []).flatMap(whole => {
+    const { record, changes } = separatePoints(collection, whole, points);
+    return [...changes, put(collection, keyOf(collection, record), record)];
+  });
+
+const receiveProfile = (tables, page) =>
+  ['company', 'engineer']
+    .filter(name => {
+      const known = rowsOf(tables, 'meta').get(name);
+      return page[name] && JSON.stringify(page[name]) !== JSON.stringify(known);
+    })
+    .map(name => put('meta', name, page[name]));
+
+// Pushes and pulls take turns, so this pull began after every acknowledgement.
+const settleWrites = tables =>
+  valuesOf(tables, 'outbox')
+    .filter(write => !isUnsent(write) && !write.settled)
+    .map(write => putWrite({ ...write, settled: true }));
+
+const describe = (tables, changes) =>
+  changes
+    .filter(({ table }) => PULLED_COLLECTIONS.includes(table))
+    .map(({ table, id, value }) => {
+      const before = rowsOf(tables, table).get(id);
+      return {
+        collection: table,
+        before: before?.removed ? undefined : before,
+        after: value?.removed ? undefined : value,
+      };
+    });
+
+export const createPuller = ({ replica, api, clock, onPulled }) => {
+  // After a restore: the position of the fresh pull, and the keys that it saw.
+  let fresh = null;
+
+  const unseenIn = (tables, page, collection) => {
+    for (const record of page[collection] ?? []) {
+      fresh.seen.add(`${collection}/${keyOf(collection, record)}`);
+    }
+    // Drafts may stand on a template version that the backup did not have.
+    if (page.more || collection === 'templates') return [];
+    return [...rowsOf(tables, collection).keys()].filter(
+      id => !fresh.seen.has(`${collection}/${id}`),
+    );
+  };
+
+  const changesFrom = (tables, page, points) => {
+    const { epoch, serverTime, nextSince: since, more } = page;
+    const cursor = cursorOf(tables);
+    const rows = PULLED_COLLECTIONS.flatMap(collection => [
+      ...withdraw(tables, collection, [
+        ...(page.removed?.[collection] ?? []),
+        ...(cursor.stale ? unseenIn(tables, page, collection) : []),
+      ]),
+      ...receive(page, collection, points),
+    ]);
+    const syncedAt = new Date(clock.now()).toISOString();
+    // The cursor goes last, so that it is never saved ahead of its rows.
+    const ending = more
+      ? [putCursor({ ...cursor, epoch, since })]
+      : [
+          ...settleWrites(tables),
+          putCursor({ epoch, since, serverTime, syncedAt }),
+        ];
+    return [...rows, ...receiveProfile(tables, page), ...ending];
+  };
+
+  /** Pulls and saves one page. Resolves with whether there are more. */
+  return async () => {
+    const cursor = cursorOf(replica.tables());
+    if (cursor.stale && fresh?.epoch !== cursor.epoch) {
+      fresh = { epoch: cursor.epoch, seen: new Set() };
+    }
+    const page = await api.pull(cursor.stale ? fresh.since : cursor.since);
+
+    if (isNewEpoch(replica.tables(), page)) {
+      await replica.commit(tables => beginEpoch(tables, page));
+      return true;
+    }
+
+    let described;
+    await replica.commit((tables, points) => {
+      const changes = changesFrom(tables, page, points);
+      described = describe(tables, changes);
+      return changes;
+    });
+    if (cursor.stale) fresh.since = page.nextSince;
+    onPulled({
+      changes: described,
+      first: !cursor.syncedAt || Boolean(cursor.stale),
+    });
+    return Boolean(page.more);
+  };
+};

@@ -1,0 +1,115 @@
+import { isOpen } from '@fieldjob/domain/ticketStatus';
+import { mediaIdsOf } from './collections';
+import { TICKET_NOTICE } from './notices';
+import { dropWrite, isHeld, putWrite, released, writesOf } from './outbox';
+import {
+  allDrafts,
+  cursorOf,
+  drop,
+  localTable,
+  rowsOf,
+  valuesOf,
+} from './tables';
+import { isUploaded, mediaOf } from './uploads';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const KEEP_SENT_DAYS = 7;
+const KEEP_CLOSED_DAYS = 365;
+const PARTS_OF_A_TICKET = [
+  'statusEvents',
+  'ticketNotes',
+  'submissions',
+  'messages',
+];
+
+// By the server's clock, so that a wrong date on the phone clears nothing.
+const daysAgo = (tables, days) =>
+  new Date(
+    Date.parse(cursorOf(tables).serverTime) - days * DAY_MS,
+  ).toISOString();
+
+const expiredWrites = tables => {
+  const limit = daysAgo(tables, KEEP_SENT_DAYS);
+  return writesOf(tables).filter(
+    write =>
+      write.settled &&
+      write.acknowledgedAt < limit &&
+      mediaOf(tables, [write]).every(isUploaded),
+  );
+};
+
+const expiredTicketIds = tables => {
+  const limit = daysAgo(tables, KEEP_CLOSED_DAYS);
+  const isExpired = ticket =>
+    ticket.removed || (!isOpen(ticket) && ticket.updatedAt < limit);
+  const inUse = new Set(
+    [
+      ...allDrafts(tables),
+      ...writesOf(tables).map(write => write.record),
+      ...valuesOf(tables, localTable(TICKET_NOTICE)).filter(n => !n.dismissed),
+    ].map(work => work.ticketId),
+  );
+  return new Set(
+    valuesOf(tables, 'tickets')
+      .filter(ticket => isExpired(ticket) && !inUse.has(ticket.id))
+      .map(ticket => ticket.id),
+  );
+};
+
+const dropTickets = (tables, ids) => [
+  ...PARTS_OF_A_TICKET.flatMap(table =>
+    valuesOf(tables, table)
+      .filter(record => ids.has(record.ticketId))
+      .map(record => drop(table, record.id)),
+  ),
+  ...[...ids].flatMap(id => [
+    drop(localTable(TICKET_NOTICE), id),
+    drop('tickets', id),
+  ]),
+];
+
+/** Those of `items` that no write names, and no draft mentions anywhere. */
+const unusedMedia = (tables, items) => {
+  const named = new Set(
+    writesOf(tables).flatMap(({ record }) => mediaIdsOf(record)),
+  );
+  const drafts = JSON.stringify(allDrafts(tables));
+  return items.filter(({ id }) => !named.has(id) && !drafts.includes(id));
+};
+
+/** Deletes the media that `isCandidate` picks, unless something still uses it. */
+export const removeMedia = async ({ replica, files }, isCandidate) => {
+  let unused;
+  await replica.commit(tables => {
+    unused = unusedMedia(tables, valuesOf(tables, 'media').filter(isCandidate));
+    return unused.map(({ id }) => drop('media', id));
+  });
+  for (const { localUri } of unused) await files.remove(localUri);
+};
+
+/** Clears what the server has had for long enough. Unsent work always stays. */
+export const clearExpired = async ({ replica, files }) => {
+  await replica.commit(tables => expiredWrites(tables).map(dropWrite));
+  await replica.commit(tables => [
+    ...dropTickets(tables, expiredTicketIds(tables)),
+    ...valuesOf(tables, 'downloads')
+      .filter(({ id }) => !rowsOf(tables, 'documents').has(id))
+      .map(({ id }) => drop('downloads', id)),
+  ]);
+  await removeMedia({ replica, files }, isUploaded);
+};
+
+/** Before any screen opens: ends old holds, and deletes files that nothing owns. */
+export const recover = async ({ replica, files, folder }) => {
+  await replica.commit(tables =>
+    writesOf(tables).filter(isHeld).map(released).map(putWrite),
+  );
+  await removeMedia({ replica, files }, () => true);
+  const owned = new Set([
+    ...valuesOf(replica.tables(), 'media').map(item => item.localUri),
+    ...valuesOf(replica.tables(), 'downloads').map(copy => copy.path),
+  ]);
+  for (const path of await files.list(folder)) {
+    if (!owned.has(path)) await files.remove(path);
+  }
+};

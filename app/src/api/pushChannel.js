@@ -1,3 +1,5 @@
+import { createListeners } from '../device/listeners';
+
 /**
  * A PushChannel tells the phone that something changed; the pull fetches it.
  *
@@ -6,22 +8,12 @@
  *   onOpen(handler)     hears each connection, when changes may have been missed
  *   wake()              reconnects now, if it was waiting to
  *   close()
+ *
+ * It is built on a transport: `{connect(token), wake(), close()}`.
  */
-const createHandlers = () => {
-  const handlers = new Set();
-  return {
-    add(handler) {
-      handlers.add(handler);
-      return () => handlers.delete(handler);
-    },
-    emit: message => handlers.forEach(handler => handler(message)),
-  };
-};
-
-/** Builds a PushChannel on a transport: `{connect(token), wake(), close()}`. */
 export const createPushChannel = createTransport => {
-  const messages = createHandlers();
-  const openings = createHandlers();
+  const messages = createListeners();
+  const openings = createListeners();
   const { connect, ...controls } = createTransport({
     deliver: messages.emit,
     opened: openings.emit,

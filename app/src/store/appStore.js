@@ -5,7 +5,11 @@ import { appVersion } from '../device/appVersion';
 import { clock } from '../device/clock';
 import { connection } from '../device/connection';
 import { files } from '../device/files';
+import * as foregroundService from '../device/foregroundService';
 import { newId } from '../device/ids';
+import * as location from '../device/location';
+import * as notifications from '../device/notifications';
+import * as permissions from '../device/permissions';
 import { secrets } from '../device/secrets';
 import { singleTab } from '../device/singleTab';
 import { storage } from '../device/storage';
@@ -18,7 +22,11 @@ export const store = createAppStore({
   clock,
   connection,
   files,
+  foregroundService,
+  location,
   newId,
+  notifications,
+  permissions,
   secrets,
   singleTab,
   storage,

@@ -56,7 +56,7 @@ describe.each(['ios', 'android'])('photos on %s', os => {
   beforeAll(() => {
     startPhone(os);
     disk = installNitroImage(os);
-    images = require('../../src/device/images');
+    images = require('../../src/device/media/images');
   });
 
   afterEach(() => expect(disk.unfreed.size).toBe(0));
@@ -98,7 +98,7 @@ describe.each(['ios', 'android'])('photos on %s', os => {
 
   describe('from the library', () => {
     const launchImageLibrary = jest.fn();
-    const picker = () => require('../../src/device/picker');
+    const picker = () => require('../../src/device/media/picker');
 
     beforeAll(() => {
       jest.doMock('react-native-image-picker', () => ({ launchImageLibrary }));

@@ -25,7 +25,7 @@ describe.each(['ios', 'android'])('real photos on %s', os => {
   ])('%s comes out upright', async (name, orientation, scene) => {
     startPhone(os);
     const disk = installNitroImage(os);
-    const { preparePhoto } = require('../../src/device/images');
+    const { preparePhoto } = require('../../src/device/media/images');
     const bytes = readFileSync(path.join(folder, name));
 
     const photo = await preparePhoto(disk.addFile(bytes, orientation));

@@ -1,6 +1,6 @@
-import { AppState } from 'react-native';
-import { startWatch } from './locationWatch';
-import { checkPermission, isAllowed, onPermissionChange } from './permissions';
+import { appState } from '../appState';
+import { checkPermission, isAllowed, onPermissionChange } from '../permissions';
+import { startWatch } from './watch';
 
 const KEPT_FIXES = 40;
 const ERROR_CODES = { 1: 'denied', 2: 'unavailable', 3: 'timeout' };
@@ -49,7 +49,7 @@ const updateWatch = async () => {
   if (!isAllowed(access)) {
     stopWatch();
     tellAll('onError', access === 'off' ? 'unavailable' : 'denied');
-  } else if (AppState.currentState === 'background' && !background) {
+  } else if (!appState.isActive() && !background) {
     stopWatch();
   } else if (needsFreshFix || watch?.background !== background) {
     stopWatch();
@@ -72,12 +72,9 @@ const restartWatch = () => {
 };
 
 const followApp = () => {
-  const appState = AppState.addEventListener('change', updateWatch);
-  const stopFollowingPermissions = onPermissionChange(restartWatch);
-  return () => {
-    appState.remove();
-    stopFollowingPermissions();
-  };
+  // Coming back to the app counts as a change of permissions.
+  const stops = [appState.watch(updateWatch), onPermissionChange(restartWatch)];
+  return () => stops.forEach(stop => stop());
 };
 
 /**

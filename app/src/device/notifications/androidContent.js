@@ -1,4 +1,4 @@
-import { escapeHtml } from './escapeHtml';
+import { escapeHtml } from '../escapeHtml';
 
 // notifee reads a title or a body as HTML on Android.
 const asHtml = text => text && escapeHtml(text).replace(/\n/g, '<br>');

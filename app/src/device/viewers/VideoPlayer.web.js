@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { FILL_PARENT } from './webStyles';
+import { FILL_PARENT } from '../webStyles';
 
 export const VideoPlayer = ({ uri, label, onError, style }) => (
   <View style={style}>

@@ -2,7 +2,7 @@ import { useCallback, useEffect } from 'react';
 import { View } from 'react-native';
 import { readBlob } from './fileContents';
 import { useLoaded } from './useLoaded';
-import { FILL_PARENT } from './webStyles';
+import { FILL_PARENT } from '../webStyles';
 
 // A browser's PDF viewer refuses a sandboxed frame. Forcing the type is what
 // stops a web page that was uploaded as a PDF from running on our origin.

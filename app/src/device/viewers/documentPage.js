@@ -1,4 +1,4 @@
-import { escapeHtml } from './escapeHtml';
+import { escapeHtml } from '../escapeHtml';
 import { readDataUrl, readText } from './fileContents';
 
 // This comes before the document's own markup, which cannot loosen the policy.

@@ -1,6 +1,6 @@
 import { unstable_createElement as createElement } from 'react-native';
-import { useTheme } from '../theme';
-import { useDateTimeStyles } from './dateTimeStyles';
+import { useTheme } from '../../theme';
+import { useDateTimeStyles } from './styles';
 
 // The browser's own field already speaks YYYY-MM-DD and HH:mm.
 export const DateTimeInput = ({

@@ -1,11 +1,11 @@
 import { createListeners } from './listeners';
-import { ask, onSettingsChange } from './systemPermissions';
+import { ask, onSettingsChange } from './system';
 
 export {
   canOpenSettings,
   check as checkPermission,
   openSettings,
-} from './systemPermissions';
+} from './system';
 
 const answers = createListeners();
 

@@ -1,5 +1,5 @@
 import Pdf from 'react-native-pdf';
-import { openLink } from './links';
+import { openLink } from '../links';
 
 export const PdfViewer = ({ uri, label, onError, style }) => (
   <Pdf

@@ -1,7 +1,8 @@
 import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
-import { AppState, Platform } from 'react-native';
-import { androidContent } from './notificationContent';
-import { checkPermission, onPermissionChange } from './permissions';
+import { Platform } from 'react-native';
+import { appState } from '../appState';
+import { androidContent } from './androidContent';
+import { checkPermission, onPermissionChange } from '../permissions';
 
 // The first reason that is held gives the notification its words.
 const SERVICE_TYPES = {
@@ -23,7 +24,7 @@ const allowedReasons = async () => {
     reason =>
       held.has(reason) &&
       (reason !== 'location' || mayLocate) &&
-      (AppState.currentState === 'active' || running.includes(reason)),
+      (appState.isActive() || running.includes(reason)),
   );
 };
 

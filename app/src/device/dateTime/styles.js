@@ -1,4 +1,4 @@
-import { makeStyles } from '../theme';
+import { makeStyles } from '../../theme';
 
 export const useDateTimeStyles = makeStyles(
   ({ colors, radius, spacing, target, type }) => ({

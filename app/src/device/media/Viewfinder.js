@@ -1,6 +1,6 @@
 import { LIMITS } from '@fieldjob/domain/limits';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { AppState, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Camera,
   CommonResolutions,
@@ -8,6 +8,7 @@ import {
   usePhotoOutput,
   useVideoOutput,
 } from 'react-native-vision-camera';
+import { appState } from '../appState';
 import { savePhoto } from './images';
 import { timeRecording, VIDEO_BIT_RATE } from './recording';
 import { tempFile } from './tempFile';
@@ -75,12 +76,7 @@ export const Viewfinder = ({
     stopRecording,
   }));
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state =>
-      setIsActive(state !== 'background'),
-    );
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => appState.watch(setIsActive), []);
 
   if (!device) return <View style={style} />;
 

@@ -5,8 +5,8 @@ import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-
 import moment from 'moment';
 import { useState } from 'react';
 import { Keyboard, Platform, Pressable, Text } from 'react-native';
-import { useTheme } from '../theme';
-import { useDateTimeStyles } from './dateTimeStyles';
+import { useTheme } from '../../theme';
+import { useDateTimeStyles } from './styles';
 
 const MODES = {
   date: {
@@ -22,7 +22,7 @@ const MODES = {
     iosDisplay: 'spinner',
   },
 };
-const MONDAY = 2;
+const MONDAY = 1;
 
 export const DateTimeInput = ({
   mode = 'date',

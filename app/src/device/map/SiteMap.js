@@ -1,7 +1,7 @@
 import { NativeModules, Platform } from 'react-native';
-import { DrawnMap } from './map/DrawnMap';
-import { MapFrame } from './map/MapFrame';
-import { StreetMap } from './map/StreetMap';
+import { DrawnMap } from './DrawnMap';
+import { MapFrame } from './MapFrame';
+import { StreetMap } from './StreetMap';
 
 // On Android, react-native-maps crashes as it mounts unless there is a key.
 const hasStreetMap =

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { View } from 'react-native';
 import { documentPage } from './documentPage';
 import { useLoaded } from './useLoaded';
-import { FILL_PARENT } from './webStyles';
+import { FILL_PARENT } from '../webStyles';
 
 export const WebDocument = ({ uri, mime, label, onError, style }) => {
   const load = useCallback(() => documentPage(uri, mime), [uri, mime]);

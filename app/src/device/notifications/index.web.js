@@ -1,5 +1,5 @@
-import { onTap, reportTap } from './notificationTaps';
-import { checkPermission } from './permissions';
+import { onTap, reportTap } from './taps';
+import { checkPermission } from '../permissions';
 
 // Phone browsers show notifications only through a service worker.
 const activeRegistration = async () => {

@@ -1,7 +1,7 @@
 import notifee, { EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import { androidContent } from './notificationContent';
-import { onTap, reportTap } from './notificationTaps';
+import { androidContent } from './androidContent';
+import { onTap, reportTap } from './taps';
 
 const opened = new Set();
 let shownCount = 0;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { savePhoto } from './images';
 import { timeRecording, VIDEO_BIT_RATE } from './recording';
 import { tempFile } from './tempFile';
-import { FILL_PARENT } from './webStyles';
+import { FILL_PARENT } from '../webStyles';
 
 const BACK_CAMERA = { facingMode: 'environment', width: 1920, height: 1080 };
 const CHUNK_MS = 500;

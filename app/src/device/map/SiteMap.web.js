@@ -1,0 +1,4 @@
+import { DrawnMap } from './DrawnMap';
+import { MapFrame } from './MapFrame';
+
+export const SiteMap = props => <MapFrame Picture={DrawnMap} {...props} />;

@@ -90,7 +90,7 @@ describe('the foreground service', () => {
     const phone = startPhone(os, { granted });
     const tray = installNotifee();
     const types = () => tray.service?.android.foregroundServiceTypes ?? [];
-    const service = require('../../src/device/notifications/foregroundService');
+    const service = require('../../src/device/foregroundService');
     return { phone, tray, types, ...service };
   };
 

@@ -1,4 +1,4 @@
-import { createListeners } from './listeners';
+import { createListeners } from '../listeners';
 
 const STATUSES = { granted: 'granted', denied: 'blocked', prompt: 'notAsked' };
 

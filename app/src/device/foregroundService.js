@@ -1,8 +1,8 @@
 import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import { appState } from '../appState';
-import { androidContent } from './androidContent';
-import { checkPermission, onPermissionChange } from '../permissions';
+import { appState } from './appState';
+import { androidContent } from './notifications/androidContent';
+import { checkPermission, onPermissionChange } from './permissions';
 
 // The first reason that is held gives the notification its words.
 const SERVICE_TYPES = {

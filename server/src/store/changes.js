@@ -1,0 +1,189 @@
+import { inBatches, upsertRows } from './batches.js';
+import { columnsOf, keyOf, viewersOf } from './collections.js';
+import { toInstant } from './paging.js';
+import { findRecords, isSame } from './records.js';
+
+const KEY = ['companyId', 'collection', 'id'];
+
+function mapIn(maps, name) {
+  if (!maps.has(name)) maps.set(name, new Map());
+  return maps.get(name);
+}
+
+/**
+ * One transaction's view of a company. Records are loaded in sets, changed in
+ * memory and written in sets, so 500 writes take about as many queries as one.
+ */
+export class Changes {
+  #known = new Map();
+  #originals = new Map();
+  #feed = new Map();
+
+  /** Engineers whose sockets should be looked at once this is committed. */
+  affected = new Set();
+
+  constructor(db, companyId, { clock, sequence }) {
+    Object.assign(this, { db, companyId, clock, sequence });
+    this.now = toInstant(Date.now());
+  }
+
+  nextSequence() {
+    this.sequence += 1;
+    return this.sequence;
+  }
+
+  /** Makes stored records available to `get` and `all`. */
+  async load(collection, column, values) {
+    const known = mapIn(this.#known, collection);
+    const wanted =
+      column === 'id' ? values.filter(id => !known.has(id)) : values;
+    const { db, companyId } = this;
+    this.remember(
+      collection,
+      await findRecords(db, companyId, collection, column, wanted),
+    );
+  }
+
+  remember(collection, records) {
+    const known = mapIn(this.#known, collection);
+    for (const record of records) {
+      const id = keyOf(collection, record);
+      if (!known.has(id)) known.set(id, record);
+    }
+  }
+
+  get(collection, id) {
+    return this.#known.get(collection)?.get(id);
+  }
+
+  /** Every record of the collection that has been loaded or saved. */
+  all(collection) {
+    return [...mapIn(this.#known, collection).values()].filter(Boolean);
+  }
+
+  /** What has been saved or removed so far, as `{id, before, after}`. */
+  changed(collection) {
+    return [...(this.#originals.get(collection) ?? [])].map(([id, before]) => ({
+      id,
+      before,
+      after: this.get(collection, id),
+    }));
+  }
+
+  save(collection, fields) {
+    const { companyId, clock } = this;
+    const record = { ...fields, companyId, updatedAt: toInstant(clock) };
+    const id = keyOf(collection, record);
+    if (!this.get(collection, id)) {
+      const ticket = this.get('tickets', record.ticketId);
+      for (const viewer of viewersOf(collection, record, ticket)) {
+        this.show(viewer, collection, id);
+      }
+    }
+    this.#replace(collection, id, record);
+    return record;
+  }
+
+  /** Saves only what differs, so an unchanged record wakes no phone. */
+  update(collection, fields) {
+    const stored = this.get(collection, keyOf(collection, fields));
+    return stored &&
+      isSame(stored, {
+        ...fields,
+        companyId: this.companyId,
+        updatedAt: stored.updatedAt,
+      })
+      ? stored
+      : this.save(collection, fields);
+  }
+
+  remove(collection, id) {
+    this.#replace(collection, id, undefined);
+  }
+
+  show(viewer, collection, id) {
+    this.#setView({ viewer, collection, id, removed: 0 });
+  }
+
+  hide(viewer, collection, id) {
+    this.#setView({ viewer, collection, id, removed: 1 });
+  }
+
+  async flush() {
+    const rows = [];
+    for (const collection of this.#originals.keys()) {
+      const changed = this.changed(collection);
+      for (const { after } of changed) {
+        if (after) rows.push(this.#rowOf(collection, after, rows.length));
+      }
+      await this.#delete(
+        collection,
+        changed.filter(({ after }) => !after),
+      );
+      // An engineer may be given a vehicle before the office describes it.
+      await this.#resend(
+        collection,
+        changed.filter(({ before }) => before || collection === 'vehicles'),
+      );
+    }
+    await upsertRows(this.db, 'records', KEY, rows);
+    await upsertRows(
+      this.db,
+      'feed',
+      [...KEY, 'viewer'],
+      [...this.#feed.values()],
+    );
+  }
+
+  #replace(collection, id, record) {
+    const originals = mapIn(this.#originals, collection);
+    if (!originals.has(id)) originals.set(id, this.get(collection, id));
+    mapIn(this.#known, collection).set(id, record);
+  }
+
+  #setView(view) {
+    const { companyId, clock } = this;
+    const key = [view.viewer, view.collection, view.id].join('\n');
+    this.#feed.set(key, { companyId, changedAt: clock, ...view });
+    this.affected.add(view.viewer);
+  }
+
+  #rowOf(collection, record, position) {
+    return {
+      companyId: this.companyId,
+      collection,
+      id: keyOf(collection, record),
+      updatedAt: this.clock,
+      position,
+      ...columnsOf(collection, record),
+      body: JSON.stringify(record),
+    };
+  }
+
+  #matching(query, collection, changed) {
+    return query
+      .where('companyId', '=', this.companyId)
+      .where('collection', '=', collection)
+      .where(
+        'id',
+        'in',
+        changed.map(({ id }) => id),
+      );
+  }
+
+  #delete(collection, changed) {
+    return inBatches(changed, batch =>
+      this.#matching(this.db.deleteFrom('records'), collection, batch),
+    );
+  }
+
+  async #resend(collection, changed) {
+    const rows = await inBatches(changed, batch =>
+      this.#matching(this.db.updateTable('feed'), collection, batch)
+        .where('removed', '=', 0)
+        .set({ changedAt: this.clock })
+        .returning('viewer'),
+    );
+    for (const { viewer } of rows) this.affected.add(viewer);
+  }
+}

@@ -1,0 +1,29 @@
+import { isDeepStrictEqual } from 'node:util';
+import { inBatches } from './batches.js';
+
+export const recordsOf = (db, companyId, collection) =>
+  db
+    .selectFrom('records')
+    .where('companyId', '=', companyId)
+    .where('collection', '=', collection);
+
+/** The records whose `column` (id, ticketId, engineerId or siteId) is listed. */
+export async function findRecords(db, companyId, collection, column, values) {
+  const rows = await inBatches([...new Set(values)].filter(Boolean), batch =>
+    recordsOf(db, companyId, collection)
+      .select('body')
+      .where(column, 'in', batch),
+  );
+  return rows.map(row => JSON.parse(row.body));
+}
+
+export async function findRecord(db, companyId, collection, id) {
+  const [record] = await findRecords(db, companyId, collection, 'id', [id]);
+  return record;
+}
+
+const asStored = value => JSON.parse(JSON.stringify(value ?? null));
+
+/** Whether two values would be stored alike, whatever the order of their keys. */
+export const isSame = (one, other) =>
+  one === other || isDeepStrictEqual(asStored(one), asStored(other));

@@ -1,0 +1,129 @@
+import { LIMITS } from '#domain/limits';
+import { mime as mimeSchema } from '#domain/schemas/parts';
+import { notFound, reject, tooLarge } from './errors.js';
+import { findInFeed } from './store/feed.js';
+import { findRecord } from './store/records.js';
+import { write } from './store/write.js';
+import { parse } from './validation.js';
+
+const UNKNOWN_TYPE = 'application/octet-stream';
+const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
+
+const PHOTO = { what: 'A photo', maxBytes: LIMITS.photoBytes };
+const VIDEO = { what: 'A video', maxBytes: LIMITS.videoBytes };
+const DOCUMENT = { what: 'A document', maxBytes: LIMITS.documentBytes };
+
+const OWNER_COLLECTIONS = {
+  form: ['submissions', 'ticketNotes'],
+  vehicle_check: ['submissions'],
+  expense: ['expenses'],
+};
+
+/** Refuses at once what says that it is too big; the rest is counted as it comes. */
+function assertDeclaredSize(declaredBytes, { what, maxBytes }) {
+  if (declaredBytes > maxBytes) throw tooLarge(what, maxBytes);
+}
+
+async function assertOwnerIsNotAnothers(
+  db,
+  { company, engineer },
+  { ownerType, ownerId },
+) {
+  for (const collection of OWNER_COLLECTIONS[ownerType]) {
+    const owner = await findRecord(db, company.id, collection, ownerId);
+    if (owner && owner.engineerId !== engineer.id)
+      throw notFound('owner for this file');
+  }
+}
+
+function recordMedia(store, { company, engineer }, fields) {
+  return write(store, company.id, async changes => {
+    await changes.load('media', 'id', [fields.id]);
+    return (
+      changes.get('media', fields.id) ??
+      changes.save('media', {
+        ...fields,
+        remotePath: `/media/${encodeURIComponent(fields.id)}/file`,
+        uploadState: 'done',
+        engineerId: engineer.id,
+        engineerName: engineer.displayName,
+        sequence: changes.nextSequence(),
+        receivedAt: changes.now,
+        flags: [],
+      })
+    );
+  });
+}
+
+/** The bytes reach the disk first and outside the company's lock; then the record. */
+export async function receiveMedia(
+  store,
+  session,
+  fields,
+  { stream, type, declaredBytes },
+) {
+  const { company, engineer } = session;
+  const mime = parse(mimeSchema, type, 'the type of file');
+  const limit = mime.startsWith('video/') ? VIDEO : PHOTO;
+  assertDeclaredSize(declaredBytes - MULTIPART_OVERHEAD_BYTES, limit);
+  await assertOwnerIsNotAnothers(store.db, session, fields);
+
+  const file = await store.files.save(
+    company.id,
+    'media',
+    fields.id,
+    stream,
+    limit,
+  );
+  const upload = { ...fields, mime, ...file };
+  const first = await recordMedia(store, session, upload);
+  if (first.sha256 !== upload.sha256)
+    await store.files.remove(company.id, 'media', upload);
+  if (first.engineerId !== engineer.id)
+    reject('id', `The id "${fields.id}" is not one of yours`);
+  return first;
+}
+
+/** Engineers see their own files, and the photos on notes that they can see. */
+export async function findVisibleMedia(db, { company, engineer }, id) {
+  const media = await findRecord(db, company.id, 'media', id);
+  if (!media || media.engineerId === engineer.id) return media;
+  const [seen] = await findInFeed(db, company.id, engineer.id, 'ticketNotes', [
+    media.ownerId,
+  ]);
+  return seen && !seen.removed ? media : undefined;
+}
+
+export async function receiveDocument(
+  store,
+  companyId,
+  id,
+  { stream, type, declaredBytes },
+) {
+  if (!(await findRecord(store.db, companyId, 'documents', id)))
+    throw notFound('document');
+  assertDeclaredSize(declaredBytes, DOCUMENT);
+  const mime = parse(mimeSchema, type ?? UNKNOWN_TYPE, 'Content-Type');
+  const file = await store.files.save(
+    companyId,
+    'documents',
+    id,
+    stream,
+    DOCUMENT,
+  );
+
+  const { before, after } = await write(store, companyId, async changes => {
+    await changes.load('documents', 'id', [id]);
+    const stored = changes.get('documents', id);
+    if (!stored) throw notFound('document');
+    const typed = stored.mime === UNKNOWN_TYPE ? { ...stored, mime } : stored;
+    return {
+      before: stored,
+      after: changes.update('documents', { ...typed, ...file }),
+    };
+  });
+  if (before.sha256 && before.sha256 !== after.sha256) {
+    await store.files.remove(companyId, 'documents', before);
+  }
+  return after;
+}

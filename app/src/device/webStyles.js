@@ -3,5 +3,5 @@ export const FILL_PARENT = {
   position: 'absolute',
   width: '100%',
   height: '100%',
-  border: 0,
+  borderWidth: 0,
 };

@@ -1,27 +1,12 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import moment from 'moment';
 import { useState } from 'react';
-import { Keyboard, Platform, Pressable, Text } from 'react-native';
+import { Keyboard, Platform, Pressable } from 'react-native';
 import { useTheme } from '../../theme';
-import { useDateTimeStyles } from './styles';
+import { DateTimeBox, MODES, shownValue } from './DateTimeBox';
 
-const MODES = {
-  date: {
-    stored: 'YYYY-MM-DD',
-    shown: 'ddd D MMM YYYY',
-    icon: 'calendar-blank-outline',
-    iosDisplay: 'inline',
-  },
-  time: {
-    stored: 'HH:mm',
-    shown: 'HH:mm',
-    icon: 'clock-outline',
-    iosDisplay: 'spinner',
-  },
-};
 const MONDAY = 1;
 
 export const DateTimeInput = ({
@@ -35,16 +20,14 @@ export const DateTimeInput = ({
   invalid = false,
 }) => {
   const theme = useTheme();
-  const styles = useDateTimeStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const { stored, shown, icon, iosDisplay } = MODES[mode];
+  const { stored } = MODES[mode];
   // moment reads and writes these in the phone's own zone.
   const toDate = text => (text ? moment(text, stored).toDate() : undefined);
   const nearestToNow = () => {
     const now = moment().format(stored);
     return (now < min && min) || (now > max && max) || now;
   };
-  const text = value ? moment(value, stored).format(shown) : placeholder;
 
   const picker = {
     mode,
@@ -74,26 +57,17 @@ export const DateTimeInput = ({
       <Pressable
         role="button"
         aria-label={label}
-        aria-valuetext={text}
+        aria-valuetext={shownValue(mode, value) || placeholder}
         onPress={handlePress}
-        style={({ pressed }) => [
-          styles.field,
-          styles.row,
-          invalid && styles.invalid,
-          pressed && styles.pressed,
-        ]}
       >
-        <Text style={[styles.text, !value && styles.placeholder]}>{text}</Text>
-        <MaterialDesignIcons
-          name={icon}
-          size={22}
-          color={theme.colors.accent}
-        />
+        {({ pressed }) => (
+          <DateTimeBox {...{ mode, value, placeholder, invalid, pressed }} />
+        )}
       </Pressable>
       {isOpen && (
         <DateTimePicker
           {...picker}
-          display={iosDisplay}
+          display={mode === 'date' ? 'inline' : 'spinner'}
           locale="en-GB"
           themeVariant={theme.mode}
           accentColor={theme.colors.accent}

@@ -5,7 +5,7 @@ import { MapLabel } from './MapLabel';
 import { MapSymbol } from './MapSymbol';
 
 const INSET = 14;
-const RINGS = [1, 2, 3, 4, 5];
+const RINGS = [0.5, 1, 1.5];
 const ROUND_LINE = {
   fill: 'none',
   strokeLinecap: 'round',
@@ -14,7 +14,7 @@ const ROUND_LINE = {
 
 const pointsOf = points => points.map(({ x, y }) => `${x},${y}`).join(' ');
 
-/** Squares as wide as the scale bar, with a crossing at the origin. */
+/** Squares of one step, with a crossing at the origin. */
 const gridPath = (origin, step, { width, height }) => {
   const lines = (at, length) =>
     Array.from(
@@ -39,8 +39,11 @@ export const DrawnMap = ({ scene, size, labels }) => {
   return (
     <>
       <Svg {...size}>
-        <G stroke={colors.accent} strokeOpacity={0.14} fill={colors.accent}>
-          <Path d={gridPath(markers[0], scale.pixels, size)} />
+        <G stroke={colors.accent} strokeOpacity={0.22} fill={colors.accent}>
+          <Path
+            d={gridPath(markers[0], scale.pixels / 2, size)}
+            strokeOpacity={0.1}
+          />
           {site &&
             RINGS.map(ring => (
               <Circle
@@ -48,7 +51,7 @@ export const DrawnMap = ({ scene, size, labels }) => {
                 cx={site.x}
                 cy={site.y}
                 r={ring * scale.pixels}
-                fillOpacity={0.03}
+                fillOpacity={0.05}
               />
             ))}
           {position && (

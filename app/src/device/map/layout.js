@@ -1,8 +1,8 @@
 const METERS_PER_MILE = 1609.344;
 
 // Room at the edges for the pin, the labels, the scale and the compass.
-const MARGIN = { side: 56, top: 68, bottom: 60 };
-const MAX_SCALE_BAR = 104;
+const MARGIN = { side: 56, top: 68, bottom: 74 };
+const MAX_SCALE_BAR = 120;
 const ROUND_DISTANCES = [
   ...[10, 20, 50, 100, 200, 500],
   ...[1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000].map(

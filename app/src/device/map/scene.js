@@ -3,7 +3,7 @@ import { isPosition } from '@fieldjob/domain/geo';
 const METERS_PER_DEGREE = 111_195;
 const MAX_ROUTE_POINTS = 500;
 // How much ground shows around a lone point.
-const MIN_SPAN_METERS = 250;
+const MIN_SPAN_METERS = 160;
 
 const thin = route => {
   const step = Math.ceil(route.length / MAX_ROUTE_POINTS);

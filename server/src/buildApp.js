@@ -3,7 +3,6 @@ import Fastify from 'fastify';
 import { LIMITS } from '#domain/limits';
 import { replyNotFound, replyWithError } from './http/errorReplies.js';
 import { loggingOptions, logRequest } from './http/logging.js';
-import { describeRoutes } from './http/openApi.js';
 import { apiRoutes } from './routes/index.js';
 import { webRoutes } from './routes/web.js';
 import { validatorCompiler } from './validation.js';
@@ -28,6 +27,7 @@ export async function buildApp({
   store,
   webRoot,
   demo,
+  describeRoutes,
   tls,
   behindProxy,
   logLevel = 'silent',
@@ -59,7 +59,7 @@ export async function buildApp({
   });
   app.addHook('onResponse', logRequest);
 
-  await describeRoutes(app);
+  if (describeRoutes) await describeRoutes(app);
   await app.register(websocket, {
     options: {
       maxPayload: SOCKET_MESSAGE_BYTES,

@@ -1,5 +1,6 @@
 import { isIPv6 } from 'node:net';
 import { buildApp } from './buildApp.js';
+import { describeRoutes } from './http/openApi.js';
 
 const SHUTDOWN_GRACE_MS = 5000;
 
@@ -17,7 +18,7 @@ export async function startServer({
   port = 0,
   ...options
 }) {
-  const app = await buildApp(options);
+  const app = await buildApp({ ...options, describeRoutes });
 
   async function close() {
     const cutOff = setTimeout(

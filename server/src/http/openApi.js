@@ -24,8 +24,8 @@ const ERROR = {
  * Describes each route by the schemas that validate it. A route that checks its
  * records one by one gives those schemas as `config.describedBody`.
  */
-export const describeRoutes = app =>
-  app.register(swagger, {
+export async function describeRoutes(app) {
+  await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Fieldjob', version: '1' },
@@ -42,3 +42,9 @@ export const describeRoutes = app =>
       },
     }),
   });
+  app.get(
+    '/openapi.json',
+    { schema: { summary: 'This description' } },
+    async () => app.swagger(),
+  );
+}

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { checkLeave } from '#domain/leave';
 import { OFFICE_SCHEMAS, REVIEW_SCHEMAS } from '#domain/schemas/office';
 import { assertValid, notFound, reject } from '../errors.js';
@@ -12,14 +13,11 @@ function assertChangeable(schema, stored, patch) {
     key === 'id'
       ? patch.id !== stored.id
       : !Object.hasOwn(schema.properties, key) &&
-        !isEcho(patch[key], stored[key]),
+        !isDeepStrictEqual(patch[key], stored[key]),
   );
   if (field)
     reject(field, `${field} is not a field that the office can change`);
 }
-
-const isEcho = (sent, stored) =>
-  typeof sent === 'object' ? typeof stored === 'object' : sent === stored;
 
 async function checkExpenseDecision(
   changes,

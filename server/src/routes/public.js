@@ -15,12 +15,6 @@ export async function publicRoutes(app, { demo }) {
     },
   );
 
-  app.get(
-    '/openapi.json',
-    { schema: { summary: 'This description' } },
-    async () => app.swagger(),
-  );
-
   if (demo) {
     app.get(
       '/demo',

@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { fixForTap, isFarFromSite, toMiles } from '../src/geo.js';
+import { checkJourney, journeyForOffice } from '../src/journeys.js';
+import {
+  EMPTY_ROUTE,
+  extendRoute,
+  isSampleDue,
+  pathMeters,
+  routeMeters,
+  routePoints,
+} from '../src/route.js';
+import { codesOf } from './support.js';
+
+const METERS_PER_DEGREE = 111319.49;
+const fixAt = (metersNorth, seconds, accuracy = 10) => ({
+  lat: 53 + metersNorth / METERS_PER_DEGREE,
+  lng: -1.5,
+  t: seconds * 1000,
+  accuracy,
+});
+const drive = (count, from = 0) =>
+  Array.from({ length: count }, (_, n) =>
+    fixAt((from + n) * 100, (from + n) * 10),
+  );
+const routeOf = fixes => fixes.reduce(extendRoute, EMPTY_ROUTE);
+
+test('a tap takes the good fix nearest in time, else the most accurate', () => {
+  const [warm, warmer, rough, rougher] = [
+    fixAt(0, 80),
+    fixAt(0, 98, 50),
+    fixAt(0, 101, 70),
+    fixAt(0, 100, 900),
+  ];
+  assert.equal(fixForTap([warm, warmer, rough], 100000), warmer);
+  assert.equal(fixForTap([rougher, rough], 100000), rough);
+});
+
+test('a tap never takes a stale, late or 0,0 fix', () => {
+  const fixes = [
+    fixAt(0, 69),
+    fixAt(0, 116),
+    { ...fixAt(0, 100), lat: 0, lng: 0 },
+    fixAt(0, 100, -1),
+  ];
+  assert.equal(fixForTap(fixes, 100000), undefined);
+});
+
+test("far from site allows for the fix's accuracy, and an unknown place is not far", () => {
+  const ticket = { siteLat: 53, siteLng: -1.5 };
+  assert.equal(isFarFromSite(ticket, fixAt(340, 0, 50)), false);
+  assert.equal(isFarFromSite(ticket, fixAt(360, 0, 50)), true);
+  assert.equal(isFarFromSite(ticket, {}), false);
+});
+
+test('a sample is due every 10 s or 50 m, and only when accurate', () => {
+  const due = [fixAt(40, 9), fixAt(0, 10), fixAt(51, 2), fixAt(99, 99, 51)].map(
+    fix => isSampleDue(fixAt(0, 0), fix),
+  );
+  assert.deepEqual(due, [false, true, true, false]);
+});
+
+test('wrong fixes at the start or midway are skipped and the trip is joined across them', () => {
+  const wrong = seconds => [0, 1, 2].map(n => fixAt(90000, seconds + n));
+  const route = routeOf([
+    ...wrong(-5),
+    ...drive(10),
+    ...wrong(92),
+    ...drive(11, 10),
+  ]);
+  assert.equal(routeMeters(route), 2000);
+  assert.equal(pathMeters(routePoints(route)), 2000);
+});
+
+test('drift on the spot is no distance', () => {
+  const parked = Array.from({ length: 500 }, (_, n) =>
+    fixAt((n % 2) * 25, n * 10, 30),
+  );
+  assert.equal(routeMeters(routeOf(parked)), 0);
+});
+
+test("the spec's sum leaves out rough points and impossible jumps", () => {
+  assert.equal(
+    pathMeters([
+      fixAt(0, 0),
+      fixAt(500, 5, 80),
+      fixAt(100, 10),
+      fixAt(5100, 20),
+      fixAt(5200, 30),
+    ]),
+    200,
+  );
+  assert.equal(toMiles(8047), '5.0');
+});
+
+test('the office gets a work journey measured from its points, and no private route', () => {
+  const journey = { points: drive(3), distanceMeters: 9999 };
+  assert.equal(
+    journeyForOffice({ ...journey, type: 'work' }).distanceMeters,
+    200,
+  );
+  assert.deepEqual(journeyForOffice({ ...journey, type: 'private' }), {
+    type: 'private',
+    points: [],
+    distanceMeters: 9999,
+  });
+  assert.deepEqual(codesOf(checkJourney({ type: 'private', ticketId: 't' })), [
+    'private_journey_linked',
+  ]);
+});

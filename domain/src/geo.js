@@ -6,7 +6,7 @@ export const FIX_WAIT_MS = 15 * SECOND_MS;
 export const FIX_MAX_AGE_MS = 30 * SECOND_MS;
 export const ARRIVAL_OFFER_METERS = 150;
 const FAR_FROM_SITE_METERS = 300;
-const METERS_PER_MILE = 1609.344;
+export const METERS_PER_MILE = 1609.344;
 
 // geolib rounds to whole metres unless told otherwise, which adds up over a route.
 export const metersBetween = (from, to) =>

@@ -1,0 +1,11 @@
+import { AppRegistry } from 'react-native';
+import { name } from './app.json';
+import { App } from './src/App';
+import { registerBackgroundHandlers } from './src/device/notifications';
+
+registerBackgroundHandlers();
+AppRegistry.registerComponent(name, () => App);
+AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
+
+// Absent in a private window of some browsers: the app then opens only online.
+navigator.serviceWorker?.register('/service-worker.js');

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles, useTheme } from '../theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { toneIcons } from './toneIcons';
+
+export const Banner = ({
+  tone = 'info',
+  icon = toneIcons[tone],
+  title,
+  message,
+  action,
+  onDismiss,
+  children,
+  style,
+}) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { tint } = useTheme().tones[tone];
+
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: tint }, style]}
+    >
+      <Icon name={icon} color={tone} />
+      <View style={styles.body}>
+        {title ? (
+          <Text variant="title" color={tone}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? <Text>{message}</Text> : null}
+        {children}
+        {action && (
+          <Button variant="outlined" style={styles.action} {...action} />
+        )}
+      </View>
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          label={t('dismiss')}
+          color={tone}
+          style={styles.dismiss}
+          onPress={onDismiss}
+        />
+      )}
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ radius, spacing }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radius.card,
+  },
+  body: { flex: 1, gap: 2 },
+  action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: spacing.sm },
+  dismiss: { margin: -spacing.md },
+}));

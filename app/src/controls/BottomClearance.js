@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** The room that a Screen's list leaves for the home bar and floating button. */
+export const BottomClearance = createContext(0);

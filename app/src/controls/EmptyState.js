@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import { makeStyles } from '../theme';
+import { Button } from './Button';
+import { IconDisc } from './IconDisc';
+import { Text } from './Text';
+
+export const EmptyState = ({ icon, tone, title, message, action }) => {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.box}>
+      {icon && <IconDisc name={icon} tone={tone} size={64} />}
+      <Text variant="header" style={[styles.text, styles.apart]}>
+        {title}
+      </Text>
+      {message ? (
+        <Text color="muted" style={styles.text}>
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button variant="outlined" style={styles.apart} {...action} />}
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ spacing }) => ({
+  box: { alignItems: 'center', gap: spacing.xs, padding: spacing.xl },
+  text: { maxWidth: '100%', textAlign: 'center' },
+  apart: { marginTop: spacing.md },
+}));

@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+import { makeStyles } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export const FieldError = ({ message }) => {
+  const styles = useStyles();
+
+  if (!message) return null;
+  return (
+    <View role="alert" aria-live="polite" style={styles.error}>
+      <Icon name="alert-circle" size={20} color="danger" />
+      <Text variant="secondary" color="danger" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+};
+
+/** The label, hint and error around any kind of input. */
+export const Field = ({ label, hint, error, required, style, children }) => {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.field, style]}>
+      {label ? (
+        <Text variant="label">
+          {label}
+          {required && (
+            <Text aria-hidden variant="label" color="danger">
+              {' *'}
+            </Text>
+          )}
+        </Text>
+      ) : null}
+      {hint ? (
+        <Text variant="secondary" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+      {children}
+      <FieldError message={error} />
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ spacing }) => ({
+  field: { gap: 6 },
+  error: { flexDirection: 'row', gap: spacing.xs },
+  message: { flex: 1 },
+}));

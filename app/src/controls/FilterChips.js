@@ -1,0 +1,85 @@
+import { ScrollView, View } from 'react-native';
+import { formatNumber } from '../locales/format';
+import { makeStyles } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const Chip = ({ label, count, selected, onPress }) => {
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      style={[styles.chip, selected && styles.selected]}
+      onPress={onPress}
+    >
+      <Text variant="label" color={selected ? 'onPrimary' : 'text'}>
+        {label}
+      </Text>
+      {count !== undefined && (
+        <View style={[styles.bubble, selected && styles.selectedBubble]}>
+          <Text variant="badge" color={selected ? 'primary' : 'accent'}>
+            {formatNumber(count)}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+};
+
+/** `options` are `{value, label, count?}`. The strip runs to the page's edges. */
+export const FilterChips = ({ label, options, value, onChange }) => {
+  const styles = useStyles();
+
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {options.map(option => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          count={option.count}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ScrollView>
+  );
+};
+
+const useStyles = makeStyles(({ colors, tones, radius, spacing, target }) => ({
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md },
+  chips: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.md },
+  chip: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minWidth: target.main,
+    paddingVertical: 5,
+    minHeight: target.min,
+    paddingHorizontal: 10,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  bubble: {
+    minWidth: 26,
+    alignItems: 'center',
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: radius.pill,
+    backgroundColor: tones.info.tint,
+  },
+  selectedBubble: { backgroundColor: colors.onPrimary },
+}));

@@ -1,0 +1,77 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** `actions` are IconButton props: `{icon, label, onPress, count?}`. */
+export const Header = ({ title, subtitle, actions = [], onBack }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const isFirst = useRoute().key === navigation.getState().routes[0].key;
+  const side = [styles.side, actions.length > 1 && styles.wideSide];
+
+  return (
+    <View style={[styles.header, { paddingTop: top }]}>
+      <View style={side}>
+        {!isFirst && (
+          <IconButton
+            icon="arrow-left"
+            label={t('back')}
+            color="onPrimary"
+            onPress={onBack ?? navigation.goBack}
+          />
+        )}
+      </View>
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          variant="header"
+          color="onPrimary"
+          numberOfLines={2}
+          style={styles.centred}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="caption"
+            color="onPrimaryMuted"
+            numberOfLines={1}
+            style={styles.centred}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <View style={[side, styles.end]}>
+        {actions.map(action => (
+          <IconButton key={action.label} color="onPrimary" {...action} />
+        ))}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ colors, spacing, target }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.primary,
+  },
+  side: { flexDirection: 'row', minWidth: target.min },
+  wideSide: { minWidth: target.min * 2 },
+  end: { justifyContent: 'flex-end' },
+  titles: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: target.main,
+    padding: spacing.xs,
+  },
+  centred: { textAlign: 'center' },
+}));

@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+import { makeStyles, useTheme } from '../theme';
+import { Icon } from './Icon';
+
+export const IconDisc = ({ name, tone = 'info', size = 44, filled }) => {
+  const styles = useStyles();
+  const { fill, onFill, tint, text } = useTheme().tones[tone];
+  const disc = {
+    width: size,
+    height: size,
+    borderRadius: size / 2,
+    backgroundColor: filled ? fill : tint,
+  };
+
+  return (
+    <View style={[styles.disc, disc]}>
+      <Icon
+        name={name}
+        size={Math.round(size * 0.54)}
+        color={filled ? onFill : text}
+      />
+    </View>
+  );
+};
+
+const useStyles = makeStyles(() => ({
+  disc: { alignItems: 'center', justifyContent: 'center' },
+}));

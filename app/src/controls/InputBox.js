@@ -1,0 +1,71 @@
+import { Input } from '@rneui/themed';
+import { useState } from 'react';
+import { makeStyles, useTheme } from '../theme';
+
+/** The box that TextField and SearchBar type in. */
+export const InputBox = ({
+  leading,
+  trailing,
+  boxStyle,
+  onFocus,
+  onBlur,
+  ...props
+}) => {
+  const styles = useStyles();
+  const { colors, mode } = useTheme();
+  const [focused, setFocused] = useState(false);
+
+  const focus = event => {
+    setFocused(true);
+    onFocus?.(event);
+  };
+  const blur = event => {
+    setFocused(false);
+    onBlur?.(event);
+  };
+
+  return (
+    <Input
+      renderErrorMessage={false}
+      placeholderTextColor={colors.muted}
+      keyboardAppearance={mode}
+      leftIcon={leading}
+      rightIcon={trailing}
+      containerStyle={styles.container}
+      inputContainerStyle={[styles.box, focused && styles.focused, boxStyle]}
+      inputStyle={[styles.input, props.multiline && styles.multiline]}
+      leftIconContainerStyle={[styles.side, styles.leading]}
+      rightIconContainerStyle={styles.side}
+      onFocus={focus}
+      onBlur={blur}
+      {...props}
+    />
+  );
+};
+
+const useStyles = makeStyles(({ colors, radius, spacing, target, type }) => ({
+  container: { paddingHorizontal: 0 },
+  box: {
+    borderWidth: 1,
+    borderRadius: radius.card,
+    borderColor: colors.outline,
+    backgroundColor: colors.input,
+  },
+  focused: {
+    borderColor: colors.accent,
+    boxShadow: `inset 0 0 0 1px ${colors.accent}`,
+  },
+  input: {
+    fontFamily: type.input.fontFamily,
+    fontSize: type.input.fontSize,
+    minWidth: 0,
+    minHeight: target.min,
+    padding: spacing.md,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  side: { height: 'auto', marginVertical: 0, paddingRight: 0 },
+  leading: { paddingLeft: spacing.md },
+}));

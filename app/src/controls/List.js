@@ -1,0 +1,95 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useContext, useMemo } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../theme';
+import { BottomClearance } from './BottomClearance';
+import { PullToRefresh } from './PullToRefresh';
+import { SectionHeading } from './SectionHeading';
+
+class Heading {
+  constructor(section) {
+    this.section = section;
+  }
+}
+
+const rowsOf = sections =>
+  sections.flatMap(section => [new Heading(section), ...section.data]);
+const idOf = item => item.id;
+
+// Left on, a list that is filtered or sorted would chase its old first row.
+const startFromTop = { disabled: true };
+
+/**
+ * Takes `data`, or `sections` of `{key?, title, detail?, data}`. Other props go
+ * to FlashList. Rows are recycled, so a row must keep no state of its own.
+ */
+export const List = ({
+  data,
+  sections,
+  renderItem,
+  keyExtractor = idOf,
+  getItemType,
+  header,
+  empty,
+  onRefresh,
+  ...props
+}) => {
+  const styles = useStyles();
+  const paddingBottom = useContext(BottomClearance);
+  const rows = useMemo(
+    () => (sections ? rowsOf(sections) : data),
+    [sections, data],
+  );
+
+  const keyOf = useCallback(
+    row =>
+      row instanceof Heading
+        ? `heading:${row.section.key ?? row.section.title}`
+        : keyExtractor(row),
+    [keyExtractor],
+  );
+  const typeOf = useCallback(
+    row =>
+      row instanceof Heading ? 'heading' : (getItemType?.(row) ?? 'item'),
+    [getItemType],
+  );
+  const renderRow = useCallback(
+    info => (
+      <View style={styles.row}>
+        {info.item instanceof Heading ? (
+          <SectionHeading
+            title={info.item.section.title}
+            detail={info.item.section.detail}
+          />
+        ) : (
+          renderItem(info)
+        )}
+      </View>
+    ),
+    [renderItem, styles],
+  );
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      ListHeaderComponent={
+        <View style={header ? styles.header : styles.noHeader}>{header}</View>
+      }
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={startFromTop}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+      contentContainerStyle={{ paddingBottom }}
+      {...props}
+    />
+  );
+};
+
+const useStyles = makeStyles(({ spacing }) => ({
+  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  header: { gap: spacing.md, padding: spacing.md, paddingBottom: spacing.sm },
+  noHeader: { height: spacing.sm },
+}));

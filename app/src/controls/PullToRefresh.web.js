@@ -1,0 +1,71 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { makeStyles, useTheme } from '../theme';
+import { useRefreshing } from './useRefreshing';
+
+const PULL_TO_START = 96;
+
+const fingerY = event => event.nativeEvent.touches[0].pageY;
+
+/** react-native-web's RefreshControl does nothing. `children` is the scroller. */
+export const PullToRefresh = ({ onRefresh, children }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { refreshing, refresh } = useRefreshing(onRefresh);
+  const [pulled, setPulled] = useState(0);
+  const startY = useRef(null);
+  const shown = refreshing ? 1 : pulled;
+
+  const start = event => {
+    const atTop = event.currentTarget.firstElementChild.scrollTop <= 0;
+    startY.current = atTop && !refreshing ? fingerY(event) : null;
+  };
+  const move = event => {
+    if (startY.current === null) return;
+    const share = (fingerY(event) - startY.current) / PULL_TO_START;
+    setPulled(Math.min(Math.max(share, 0), 1));
+  };
+  const release = () => {
+    if (pulled === 1) refresh();
+    setPulled(0);
+  };
+
+  return (
+    <View
+      style={styles.area}
+      onTouchStart={start}
+      onTouchMove={move}
+      onTouchEnd={release}
+      onTouchCancel={() => setPulled(0)}
+    >
+      {children}
+      {shown > 0 && (
+        <View
+          style={[styles.spinner, { opacity: shown, top: shown * 48 - 32 }]}
+        >
+          <ActivityIndicator
+            aria-label={t('refreshing')}
+            color={colors.accent}
+            animating={refreshing}
+            hidesWhenStopped={false}
+          />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  area: { flex: 1, overflow: 'hidden' },
+  spinner: {
+    position: 'absolute',
+    alignSelf: 'center',
+    padding: spacing.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+    boxShadow: '0 2px 6px rgba(0, 0, 0, 0.25)',
+    pointerEvents: 'none',
+  },
+}));

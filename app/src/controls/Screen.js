@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, useTheme } from '../theme';
+import { BottomClearance } from './BottomClearance';
+import { Header } from './Header';
+import { PullToRefresh } from './PullToRefresh';
+
+// The keyboard also leaves room for the error beneath the focused field.
+const ERROR_ROOM = 48;
+
+/**
+ * A scrolling body keeps the focused field above the keyboard and the footer.
+ * With `scroll={false}` the body, such as a List, shrinks to fit above both.
+ */
+export const Screen = ({
+  header,
+  toolbar,
+  footer,
+  floating,
+  scroll = true,
+  scrollRef,
+  onRefresh,
+  children,
+  ...headerProps
+}) => {
+  const styles = useStyles();
+  const { spacing, target } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const homeBar = footer ? 0 : bottom;
+  const clearance =
+    homeBar + spacing.md + (floating ? target.main + spacing.lg : 0);
+
+  const measureFooter = event =>
+    setFooterHeight(event.nativeEvent.layout.height);
+
+  const footerBar = footer && (
+    <View
+      style={[styles.footer, { paddingBottom: bottom + spacing.md }]}
+      onLayout={scroll ? measureFooter : undefined}
+    >
+      {footer}
+    </View>
+  );
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!scroll}
+      keyboardVerticalOffset={-bottom}
+      style={styles.page}
+    >
+      {header === undefined ? <Header {...headerProps} /> : header}
+      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      <View style={styles.body}>
+        {scroll ? (
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            bottomOffset={(footer ? footerHeight : 0) + ERROR_ROOM}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={
+              onRefresh && <PullToRefresh onRefresh={onRefresh} />
+            }
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: clearance },
+            ]}
+          >
+            <View style={styles.blocks}>{children}</View>
+          </KeyboardAwareScrollView>
+        ) : (
+          <BottomClearance value={clearance}>{children}</BottomClearance>
+        )}
+        {floating && (
+          <View style={[styles.floating, { bottom: homeBar + spacing.lg }]}>
+            {floating}
+          </View>
+        )}
+      </View>
+      {footerBar && scroll ? (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          {footerBar}
+        </KeyboardStickyView>
+      ) : (
+        footerBar
+      )}
+    </KeyboardAvoidingView>
+  );
+};
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  toolbar: { gap: spacing.sm, padding: spacing.md, paddingBottom: spacing.xs },
+  body: { flex: 1 },
+  content: { padding: spacing.md },
+  blocks: { gap: spacing.md },
+  floating: { position: 'absolute', right: spacing.lg, maxWidth: '90%' },
+  footer: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../theme';
+import { CountBubble } from './CountBubble';
+import { IconDisc } from './IconDisc';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export const TileGrid = ({ children }) => {
+  const styles = useStyles();
+
+  return <View style={styles.grid}>{children}</View>;
+};
+
+export const Tile = ({ label, icon, count, ...props }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View style={styles.cell}>
+      <Touchable
+        aria-label={count ? t('withCount', { label, count }) : label}
+        style={styles.tile}
+        {...props}
+      >
+        <View>
+          <IconDisc name={icon} />
+          <CountBubble count={count} style={styles.count} />
+        </View>
+        <Text variant="label" style={styles.label}>
+          {label}
+        </Text>
+      </Touchable>
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ colors, radius, spacing, textRoom }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  // Three across, and fewer once large text needs the room.
+  cell: {
+    flexGrow: 1,
+    flexBasis: '33%',
+    minWidth: textRoom(80),
+    padding: spacing.xs,
+  },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.panel,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  count: { top: -4, right: -8 },
+  label: { maxWidth: '100%', textAlign: 'center' },
+}));

@@ -1,0 +1,80 @@
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastMessage from 'react-native-toast-message';
+import { makeStyles, useTheme } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { toneIcons } from './toneIcons';
+
+const SHOWN_MS = 3500;
+const FAILURE_SHOWN_MS = 7000;
+
+export const showToast = (title, { message, tone = 'success' } = {}) => {
+  ToastMessage.show({
+    type: 'notice',
+    props: { title, message, tone },
+    visibilityTime: tone === 'danger' ? FAILURE_SHOWN_MS : SHOWN_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(
+    [title, message].filter(Boolean).join('. '),
+  );
+};
+
+const Notice = ({ title, message, tone }) => {
+  const styles = useStyles();
+  const { colors } = useTheme();
+
+  return (
+    <View
+      role="alert"
+      style={[styles.notice, { borderLeftColor: colors[tone] }]}
+    >
+      <Icon name={toneIcons[tone]} color={tone} />
+      <View style={styles.words}>
+        <Text variant="title">{title}</Text>
+        {message ? (
+          <Text variant="secondary" color="muted">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+};
+
+const config = {
+  notice: ({ isVisible, props }) => isVisible && <Notice {...props} />,
+};
+
+/** A toast drops to just beneath the header, and taps pass through it. */
+export const ToastHost = () => {
+  const { top } = useSafeAreaInsets();
+  const { spacing, target } = useTheme();
+
+  return (
+    <ToastMessage
+      config={config}
+      swipeable={false}
+      topOffset={top + target.main + spacing.sm}
+    />
+  );
+};
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.md,
+    marginHorizontal: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderLeftWidth: 5,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.28)',
+    pointerEvents: 'none',
+  },
+  words: { flex: 1 },
+}));

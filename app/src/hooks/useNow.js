@@ -1,0 +1,36 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+/**
+ * The time in milliseconds, renewed on each whole interval of the clock. It
+ * rests while its screen is covered, and catches up on return or on resume.
+ */
+export const useNow = (intervalMs = 60_000) => {
+  const navigation = useContext(NavigationContext);
+  const [now, setNow] = useState(Date.now);
+
+  useEffect(() => {
+    let timer;
+    const schedule = () => {
+      clearTimeout(timer);
+      timer = setTimeout(tick, intervalMs - (Date.now() % intervalMs));
+    };
+    const tick = () => {
+      if (navigation && !navigation.isFocused()) return;
+      setNow(Date.now());
+      schedule();
+    };
+
+    schedule();
+    const appState = AppState.addEventListener('change', tick);
+    const stopWatchingFocus = navigation?.addListener('focus', tick);
+    return () => {
+      clearTimeout(timer);
+      appState.remove();
+      stopWatchingFocus?.();
+    };
+  }, [intervalMs, navigation]);
+
+  return now;
+};

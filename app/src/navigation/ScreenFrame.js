@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect, useMemo } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Provider, useStore } from 'react-redux';
+import { ErrorBoundary } from '../controls';
+
+/** A view of the store whose subscribers hear nothing while it is paused. */
+const pausable = store => {
+  const listeners = new Set();
+  let paused = false;
+
+  return {
+    ...store,
+    subscribe(listener) {
+      listeners.add(listener);
+      const unsubscribe = store.subscribe(() => paused || listener());
+      return () => {
+        listeners.delete(listener);
+        unsubscribe();
+      };
+    },
+    setPaused(value) {
+      paused = value;
+      if (!paused) listeners.forEach(listener => listener());
+    },
+  };
+};
+
+/** A covered screen runs no selector, and catches up before it is painted again. */
+export const ScreenFrame = ({ navigation, route, children }) => {
+  const store = useStore();
+  const focused = useIsFocused();
+  const screenStore = useMemo(() => pausable(store), [store]);
+  const isFirst = route.key === navigation.getState().routes[0].key;
+
+  useLayoutEffect(
+    () => screenStore.setPaused(!focused),
+    [screenStore, focused],
+  );
+
+  return (
+    <Provider store={screenStore}>
+      <View style={[styles.frame, !focused && styles.covered]}>
+        <ErrorBoundary onBack={isFirst ? undefined : navigation.goBack}>
+          {children}
+        </ErrorBoundary>
+      </View>
+    </Provider>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  covered: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
+});

@@ -1,0 +1,3 @@
+export const ticketRoutes = {
+  Today: () => require('../../features/today/TodayScreen').TodayScreen,
+};

@@ -1,0 +1,6 @@
+const DEFAULT_ROOT_FONT_SIZE = 16;
+
+/** In rem, so that text follows the browser's font size setting. */
+export const textSize = points => `${points / DEFAULT_ROOT_FONT_SIZE}rem`;
+
+export const textRoom = textSize;

@@ -1,0 +1,48 @@
+@font-face {
+  font-family: Roboto-Regular;
+  src: url(/Roboto-Regular.ttf);
+}
+@font-face {
+  font-family: Roboto-Medium;
+  src: url(/Roboto-Medium.ttf);
+}
+@font-face {
+  font-family: Roboto-Bold;
+  src: url(/Roboto-Bold.ttf);
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url(/MaterialDesignIcons.ttf);
+}
+
+html {
+  height: 100%;
+  background: #d9dee7;
+  overscroll-behavior: none;
+}
+
+/* A phone-width column. Containment keeps fixed sheets inside it too. */
+body {
+  height: 100%;
+  max-width: 480px;
+  margin: 0 auto;
+  contain: strict;
+  background: #f1f2f7;
+  box-shadow: 0 0 32px rgb(0 0 0 / 20%);
+  touch-action: manipulation;
+  -webkit-tap-highlight-color: transparent;
+}
+
+#root {
+  display: flex;
+  height: 100%;
+}
+
+@media (prefers-color-scheme: dark) {
+  html {
+    background: #22262b;
+  }
+  body {
+    background: #040303;
+  }
+}

@@ -1,0 +1,42 @@
+// Bundles the app for iOS and Android and compiles each with hermesc, as a
+// release build does. It needs neither platform's SDK.
+import { mkdir, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { bundle, packageFolder, root, runTool } from './lib/bundle.js';
+
+const compilers = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+const hermesc = path.join(
+  packageFolder('hermes-compiler'),
+  'hermesc',
+  compilers[process.platform],
+);
+
+for (const platform of ['ios', 'android']) {
+  const folder = path.join(root, 'build', platform);
+  const script = path.join(folder, 'main.jsbundle');
+  const bytecode = path.join(folder, 'main.hbc');
+
+  await mkdir(folder, { recursive: true });
+  await bundle({
+    platform,
+    minify: false,
+    'entry-file': 'index.js',
+    'bundle-output': script,
+    'assets-dest': folder,
+  });
+  await runTool(hermesc, [
+    '-w',
+    '-O',
+    '-emit-binary',
+    '-out',
+    bytecode,
+    script,
+  ]);
+
+  const megabytes = ((await stat(bytecode)).size / 1e6).toFixed(1);
+  console.log(`Built ${path.relative(root, bytecode)} (${megabytes} MB)`);
+}

@@ -1,4 +1,4 @@
-const METERS_PER_MILE = 1609.344;
+import { METERS_PER_MILE } from '@fieldjob/domain/geo';
 
 // Room at the edges for the pin, the labels, the scale and the compass.
 const MARGIN = { side: 56, top: 68, bottom: 74 };

@@ -2,14 +2,7 @@ import { isOpen } from '@fieldjob/domain/ticketStatus';
 import { mediaIdsOf } from './collections';
 import { TICKET_NOTICE } from './notices';
 import { dropWrite, isHeld, putWrite, released, writesOf } from './outbox';
-import {
-  allDrafts,
-  cursorOf,
-  drop,
-  localTable,
-  rowsOf,
-  valuesOf,
-} from './tables';
+import { allDrafts, cursorOf, drop, localTable, valuesOf } from './tables';
 import { isUploaded, mediaOf } from './uploads';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -87,16 +80,20 @@ export const removeMedia = async ({ replica, files }, isCandidate) => {
   for (const { localUri } of unused) await files.remove(localUri);
 };
 
+const removeWithdrawnDocuments = async ({ replica, files }) => {
+  const withdrawn = valuesOf(replica.tables(), 'downloads').filter(
+    ({ id }) => !replica.row('documents', id),
+  );
+  await replica.commit(() => withdrawn.map(({ id }) => drop('downloads', id)));
+  for (const { path } of withdrawn) await files.remove(path);
+};
+
 /** Clears what the server has had for long enough. Unsent work always stays. */
 export const clearExpired = async ({ replica, files }) => {
   await replica.commit(tables => expiredWrites(tables).map(dropWrite));
-  await replica.commit(tables => [
-    ...dropTickets(tables, expiredTicketIds(tables)),
-    ...valuesOf(tables, 'downloads')
-      .filter(({ id }) => !rowsOf(tables, 'documents').has(id))
-      .map(({ id }) => drop('downloads', id)),
-  ]);
+  await replica.commit(tables => dropTickets(tables, expiredTicketIds(tables)));
   await removeMedia({ replica, files }, isUploaded);
+  await removeWithdrawnDocuments({ replica, files });
 };
 
 /** Before any screen opens: ends old holds, and deletes files that nothing owns. */

@@ -1,27 +1,19 @@
-// Which GPS fixes become a journey's points, and how far the points go.
-import { HOUR_MS, SECOND_MS, toMs } from './dates.js';
+// Which samples become a journey's points, and how far the points go.
+import { HOUR_MS, toMs } from './dates.js';
 import { GOOD_ACCURACY_METERS, isPosition, metersBetween } from './geo.js';
 
-const SAMPLE_MS = 10 * SECOND_MS;
-const SAMPLE_METERS = 50;
 const MAX_METERS_PER_MS = 200000 / HOUR_MS;
-const MIN_STEP_METERS = 15;
+export const MIN_STEP_METERS = 15;
 // How long a run of wrong fixes can be skipped. It bounds the work per fix.
 const LOOK_BACK = 64;
 
-const isAccurate = fix => {
+export const isAccurate = fix => {
   const accuracy = fix.accuracy ?? 0;
   return isPosition(fix) && accuracy >= 0 && accuracy <= GOOD_ACCURACY_METERS;
 };
 
 const isDrivable = (from, to, meters = metersBetween(from, to)) =>
   meters <= MAX_METERS_PER_MS * (toMs(to.t) - toMs(from.t));
-
-export const isSampleDue = (lastSample, fix) =>
-  isAccurate(fix) &&
-  (!lastSample ||
-    Math.abs(fix.t - lastSample.t) >= SAMPLE_MS ||
-    metersBetween(lastSample, fix) >= SAMPLE_METERS);
 
 // A chain is a run of fixes with no impossible step. `kept` lists, newest first, those far enough apart not to be drift.
 const extendChain = (chain, fix) => {
@@ -45,7 +37,7 @@ const longestReaching = (chains, fix) =>
     undefined,
   );
 
-export const EMPTY_ROUTE = { recent: [], longest: undefined };
+const EMPTY_ROUTE = { recent: [], longest: undefined };
 
 // The route is the longest chain, so a wrong fix is outvoted even when it comes first.
 export const extendRoute = (route, fix) => {
@@ -60,6 +52,8 @@ export const extendRoute = (route, fix) => {
     longest: chain.length >= (longest?.length ?? 0) ? chain : longest,
   };
 };
+
+export const routeOf = fixes => fixes.reduce(extendRoute, EMPTY_ROUTE);
 
 export const routeMeters = route => Math.round(route.longest?.meters ?? 0);
 

@@ -1,0 +1,6 @@
+export const BAND_TONES = {
+  low: 'success',
+  medium: 'warning',
+  high: 'serious',
+  stop: 'danger',
+};

@@ -1,0 +1,27 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { stable } from '../memo';
+import { selectLatestTemplates, selectRecord, selectRecords } from '../records';
+
+export const selectCheckTemplates = createSelector(
+  [selectLatestTemplates],
+  templates =>
+    [...templates.values()].filter(({ kind }) => kind === 'vehicle_check'),
+);
+
+/** A vehicle's checks, oldest first. */
+export const selectVehicleChecks = (state, vehicleId) =>
+  stable(
+    'vehicleChecks',
+    selectRecords(state, 'submissions').filter(
+      form => form.vehicleId === vehicleId,
+    ),
+  );
+
+/** The office's reading, or a higher one from a check that it has yet to get. */
+export const selectLastOdometer = (state, vehicleId) =>
+  Math.max(
+    selectRecord(state, 'vehicles', vehicleId)?.lastOdometer ?? 0,
+    ...selectVehicleChecks(state, vehicleId)
+      .filter(check => check.state !== 'synced')
+      .map(check => check.values.odometer),
+  );

@@ -45,6 +45,9 @@ export const selectUnsentWrite = (state, collection, id) =>
 export const selectSyncState = (state, collection, id) =>
   selectUnsentWrite(state, collection, id)?.state ?? 'synced';
 
+export const selectIsHeld = (state, clientId) =>
+  selectOutbox(state).get(clientId)?.state === 'held';
+
 /** The files of submitted records that have not reached the server. */
 export const selectUnsentMedia = createSelector(
   [selectOutbox, selectMediaRows],

@@ -5,6 +5,7 @@ import expenses from './expenses.json';
 import forms from './forms.json';
 import knowledge from './knowledge.json';
 import leave from './leave.json';
+import location from './location.json';
 import media from './media.json';
 import messages from './messages.json';
 import mileage from './mileage.json';
@@ -24,6 +25,7 @@ export const namespaces = {
   forms,
   knowledge,
   leave,
+  location,
   media,
   messages,
   mileage,

@@ -3,11 +3,12 @@ import { engineerRoutes } from './engineer.js';
 import { engineerFileRoutes, officeFileRoutes } from './files.js';
 import { officeRoutes } from './office.js';
 import { publicRoutes } from './public.js';
+import { reportRoutes } from '../report/reportRoutes.js';
 import { socketRoutes } from './socket.js';
 
 const ENGINEER_ROUTES = [engineerRoutes, engineerFileRoutes];
 
-const OFFICE_ROUTES = [officeRoutes, officeFileRoutes];
+const OFFICE_ROUTES = [officeRoutes, officeFileRoutes, reportRoutes];
 
 /** The key is checked before a body is read, on every route of the group. */
 const guarded = (scheme, guard, groups) => async app => {

@@ -1,11 +1,11 @@
 // The records that are the engineer's own business, not a ticket's.
-import { DateTime } from 'luxon';
 import { checkExpense } from '#domain/expenses';
 import { checkJourney, journeyForOffice } from '#domain/journeys';
 import { checkLeave, checkLeaveCancellation, leaveDays } from '#domain/leave';
 import { found } from '#domain/problems';
 import { checkTimeEntry, isOpenEntry } from '#domain/timeEntries';
 import { assertValid, reject } from '../../errors.js';
+import { ukDay } from '../../ukTime.js';
 import { assertRepeat } from '../sender.js';
 
 const ownIn = ({ changes, engineer }, collection) =>
@@ -13,7 +13,7 @@ const ownIn = ({ changes, engineer }, collection) =>
 
 export function expenses(sender, expense, stored) {
   if (stored) return assertRepeat(stored, expense);
-  const today = DateTime.now().setZone('Europe/London').toISODate();
+  const today = ukDay(Date.now());
   assertValid(checkExpense(expense, { today }));
   if (expense.ticketId) sender.ticket(expense.ticketId);
   sender.assertOwnsMedia('receiptMediaId', found(expense.receiptMediaId));

@@ -19,11 +19,16 @@ export const isCheckItem = field =>
   field.options.length === CHECK_RESULTS.length &&
   field.options.every(option => CHECK_RESULTS.includes(resultOf(option)));
 
-export const hasFailedItem = (template, values) =>
-  template.kind === 'vehicle_check' &&
-  template.fields.some(
-    field => isCheckItem(field) && resultOf(values[field.key]) === 'fail',
+export const failedItems = (template, values) =>
+  template.fields.filter(
+    field =>
+      template.kind === 'vehicle_check' &&
+      isCheckItem(field) &&
+      resultOf(values[field.key]) === 'fail',
   );
+
+export const hasFailedItem = (template, values) =>
+  failedItems(template, values).length > 0;
 
 // A fail must be described and photographed; an advisory may be.
 const evidenceFields = ({ key, label, section }, answer) => {

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-/** The tables that a backup holds. */
-export const TABLES = [
-  'companies',
-  'accounts',
-  'sessions',
-  'records',
-  'feed',
-  'receipts',
-];
+/** The tables that a backup holds, each with its primary key. */
+export const TABLE_KEYS = {
+  companies: ['id'],
+  accounts: ['companyId', 'engineerId'],
+  sessions: ['tokenHash'],
+  records: ['companyId', 'collection', 'id'],
+  feed: ['companyId', 'collection', 'id', 'viewer'],
+  receipts: ['companyId', 'engineerId', 'clientId'],
+};
 
 /** Tells every phone to send again what a restored backup may have missed. */
 export const renewEpoch = db =>

@@ -14,7 +14,7 @@ export const WEB_ROOT = fileURLToPath(
   new URL('../../../app/web/dist', import.meta.url),
 );
 
-function isLoopback(host) {
+export function isLoopback(host) {
   const loopback = new BlockList();
   loopback.addSubnet('127.0.0.0', 8);
   loopback.addAddress('::1', 'ipv6');

@@ -1,0 +1,45 @@
+import { existsSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { addStoreOptions, option, withStore } from './options.js';
+
+async function makeBackup(file, options) {
+  for (const folder of [options.data, dirname(file)]) {
+    if (!existsSync(folder))
+      throw new Error(`The folder ${folder} does not exist.`);
+  }
+  const { backUp } = await import('../backup/backUp.js');
+  const { records, files, missingFiles } = await withStore(options, store =>
+    backUp(store, file),
+  );
+  console.log(`Wrote ${file}. Records: ${records}. Files: ${files}.`);
+  if (missingFiles > 0) {
+    throw new Error(
+      `The backup lacks ${missingFiles} of the uploaded files, which are not in ${options.data}. Check --data, or run it again if a document was being replaced.`,
+    );
+  }
+}
+
+async function restoreBackup(file, options) {
+  if (!existsSync(file)) throw new Error(`The file ${file} does not exist.`);
+  const { restore } = await import('../backup/restore.js');
+  const { madeAt, rows, files } = await withStore(options, store =>
+    restore(store, file, options),
+  );
+  console.log(
+    `Restored the backup of ${madeAt}. Records: ${rows.records}. Files: ${files}.`,
+  );
+  console.log('Phones will send again what it missed when they next connect.');
+}
+
+export function addBackupCommands(program) {
+  addStoreOptions(program.command('backup'))
+    .description('save every record and file; safe while the server runs')
+    .argument('<file>', 'the backup to write, a .tar.gz')
+    .action(makeBackup);
+
+  addStoreOptions(program.command('restore'))
+    .description('bring back a backup, into SQLite or PostgreSQL')
+    .argument('<file>', 'the backup to read')
+    .addOption(option('--replace', 'discard the companies that are there now'))
+    .action(restoreBackup);
+}

@@ -1,14 +1,14 @@
 import { timeoutFor } from './client';
-import { ApiError, errorFromReply } from './errors';
+import { ApiError } from './errors';
 
-export const mediaApi = ({ request, source }, files) => {
+export const mediaApi = ({ request, refusal, source }, files) => {
   const downloadFrom = collection => async (id, path) => {
     const from = source(`/${collection}/${encodeURIComponent(id)}/file`);
     const status = await files.download(from, path).catch(error => {
       throw new ApiError('unreachable', { message: error.message });
     });
     if (status === 404) throw new ApiError('not_found', { status });
-    if (status !== 200) throw errorFromReply(status);
+    if (status !== 200) throw refusal(status);
   };
 
   return {

@@ -22,10 +22,13 @@ const liveWrites = weakMapMemoize(outbox =>
 );
 
 const afterEvent = (ticket, { record, conflict }) => {
+  if (conflict) {
+    return conflict.ticket?.updatedAt > ticket?.updatedAt
+      ? conflict.ticket
+      : undefined;
+  }
   const applies =
-    !conflict &&
-    ticket?.status === record.from &&
-    visitOf(record) === visitOf(ticket);
+    ticket?.status === record.from && visitOf(record) === visitOf(ticket);
   return applies ? withStatus(ticket, record.to) : undefined;
 };
 

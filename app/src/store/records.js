@@ -30,7 +30,9 @@ const byId = weakMapMemoize(
 const layOver = (stored, rows, overlay) => {
   const records = [...stored];
   for (const record of overlay.filter(({ removed }) => !removed)) {
-    const position = stored.indexOf(rows.get(record.id));
+    const position = rows.has(record.id)
+      ? stored.indexOf(rows.get(record.id))
+      : -1;
     records[position < 0 ? records.length : position] = record;
   }
   return records;

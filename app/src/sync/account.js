@@ -9,7 +9,7 @@ import { recover } from './tidy';
  */
 export const openAccount = async ({ session, folder, device, listeners }) => {
   const { serverUrl, token } = session;
-  const { onChange, ...engineListeners } = listeners;
+  const { onChange, onAccessEnded, ...engineListeners } = listeners;
   const replica = await openReplica(device.storage.open(folder), onChange);
   const context = {
     ...device,
@@ -17,7 +17,7 @@ export const openAccount = async ({ session, folder, device, listeners }) => {
     replica,
     folder,
     token,
-    api: device.createApi({ serverUrl, token }),
+    api: device.createApi({ serverUrl, token, onAccessEnded }),
     pushChannel: device.createPushChannel({ serverUrl }),
   };
   // A full disk must not keep the engineer from reading their tickets.

@@ -9,17 +9,12 @@ import { createWorker } from './worker';
 // Changes arrive by push. This catches them when the socket cannot connect.
 const POLL_MS = 5 * 60 * 1000;
 
-const ACCESS_ENDINGS = {
-  unauthorized: 'expired',
-  company_inactive: 'company_inactive',
-};
-
 /**
  * Keeps one engineer's replica and the server in step. Records and files have
  * a worker each, so that a video never holds up a status event.
  */
 export const createEngine = context => {
-  const { replica, library, clock, report, onAccessEnded } = context;
+  const { replica, library, clock, report } = context;
   const { connection, appState, pushChannel, token } = context;
   let isOnline = true;
   let isStopped = false;
@@ -33,10 +28,6 @@ export const createEngine = context => {
     ...context,
     mayUpload: () => isOnline && !isStopped,
   });
-
-  const checkAccess = ({ code }) => {
-    if (ACCESS_ENDINGS[code]) onAccessEnded(ACCESS_ENDINGS[code]);
-  };
 
   // Writes go first, also between the pages of a long pull. A server that
   // fails on a push is still asked for its changes.
@@ -60,7 +51,6 @@ export const createEngine = context => {
 
   const transfers = createWorker({
     clock,
-    onError: checkAccess,
     async job() {
       await upload();
       if (isOnline) await library.refreshDocuments();
@@ -69,10 +59,7 @@ export const createEngine = context => {
 
   const records = createWorker({
     clock,
-    onError(error) {
-      report({ syncing: false, error: error.code ?? 'storage' });
-      checkAccess(error);
-    },
+    onError: ({ code = 'storage' }) => report({ syncing: false, error: code }),
     async job() {
       cancelPoll();
       report({ syncing: true });

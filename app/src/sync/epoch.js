@@ -9,7 +9,9 @@ export const isNewEpoch = (tables, { epoch }) =>
 export const beginEpoch = (tables, { epoch }) => [
   ...valuesOf(tables, 'outbox')
     .filter(write => !isUnsent(write))
-    .map(({ acknowledgedAt, settled, ...write }) => putWrite(released(write))),
+    .map(({ acknowledgedAt, settled, conflict, ...write }) =>
+      putWrite(released(write)),
+    ),
   ...valuesOf(tables, 'media')
     .filter(item => item.uploadState === 'done')
     .map(item => put('media', item.id, { ...item, uploadState: 'pending' })),

@@ -30,9 +30,10 @@ const refuse = (tables, write, { code, message }) => {
   ];
 };
 
-// The server's ticket comes with the next pull, which tells what changed.
-const lose = (tables, write, acknowledgedAt) => [
-  ...acknowledge(tables, { ...write, conflict: true }, acknowledgedAt),
+// The server's ticket is laid over the phone's copy until the pull replaces it,
+// so that the pull can still tell what changed.
+const lose = (tables, write, { ticket }, acknowledgedAt) => [
+  ...acknowledge(tables, { ...write, conflict: { ticket } }, acknowledgedAt),
   ...noticeConflict(tables, write),
 ];
 
@@ -44,7 +45,7 @@ const settle = (tables, batch, { results, serverTime }) => {
       case 'applied':
         return acknowledge(tables, write, serverTime);
       case 'conflict':
-        return lose(tables, write, serverTime);
+        return lose(tables, write, result, serverTime);
       case 'refused':
         return refuse(tables, write, result);
       default:

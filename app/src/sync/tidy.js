@@ -1,4 +1,3 @@
-import { isOpen } from '@fieldjob/domain/ticketStatus';
 import { mediaIdsOf } from './collections';
 import { TICKET_NOTICE } from './notices';
 import { dropWrite, isHeld, putWrite, released, writesOf } from './outbox';
@@ -33,8 +32,7 @@ const expiredWrites = tables => {
 
 const expiredTicketIds = tables => {
   const limit = daysAgo(tables, KEEP_CLOSED_DAYS);
-  const isExpired = ticket =>
-    ticket.removed || (!isOpen(ticket) && ticket.updatedAt < limit);
+  const isExpired = ticket => ticket.removed || ticket.closedAt < limit;
   const inUse = new Set(
     [
       ...allDrafts(tables),
@@ -60,6 +58,15 @@ const dropTickets = (tables, ids) => [
     drop('tickets', id),
   ]),
 ];
+
+const dropOldJourneys = (tables, points) => {
+  const limit = daysAgo(tables, KEEP_CLOSED_DAYS);
+  return valuesOf(tables, 'journeys')
+    .filter(
+      ({ state, updatedAt }) => state === 'submitted' && updatedAt < limit,
+    )
+    .flatMap(({ id }) => [...points.replace(id, []), drop('journeys', id)]);
+};
 
 /** Those of `items` that no write names, and no draft mentions anywhere. */
 const unusedMedia = (tables, items) => {
@@ -92,6 +99,7 @@ const removeWithdrawnDocuments = async ({ replica, files }) => {
 export const clearExpired = async ({ replica, files }) => {
   await replica.commit(tables => expiredWrites(tables).map(dropWrite));
   await replica.commit(tables => dropTickets(tables, expiredTicketIds(tables)));
+  await replica.commit(dropOldJourneys);
   await removeMedia({ replica, files }, isUploaded);
   await removeWithdrawnDocuments({ replica, files });
 };

@@ -22,7 +22,7 @@ export const createWorker = ({ job, clock, onError }) => {
       const delay = RETRY_DELAYS_MS[failures] ?? RETRY_DELAYS_MS.at(-1);
       failures += 1;
       cancelRetry = clock.after(delay, run);
-      onError(error);
+      onError?.(error);
     }
   };
 

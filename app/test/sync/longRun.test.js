@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { putDraft } from '../../src/store/drafts';
 import { keepMedia } from '../../src/store/media';
 import { selectPendingCounts } from '../../src/store/outbox';
+import { readPoints } from '../../src/store/points';
 import {
   selectRecord,
   selectRecords,
@@ -109,6 +110,15 @@ describe('clearing the phone', () => {
     await passDays(366);
     expect(idsOf(phone.select(selectRecords, 'tickets'))).toEqual([open.id]);
     expect(phone.select(selectRecords, 'statusEvents')).toEqual([]);
+  });
+
+  test('a submitted journey goes after a year, with its points', async () => {
+    const { phone } = world;
+    const journey = work.journey({ points: work.routeOf(300) });
+    await submit(phone, journey);
+    await passDays(366);
+    expect(phone.select(selectRecords, 'journeys')).toEqual([]);
+    expect(await phone.dispatch(readPoints(journey.record.id))).toEqual([]);
   });
 
   test('unsent work never goes', async () => {

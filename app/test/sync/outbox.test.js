@@ -13,7 +13,7 @@ import {
 } from '../../src/store/outbox';
 import { selectRecord } from '../../src/store/records';
 import { save } from '../../src/store/save';
-import { answerStatus, conflict } from '../support/faults';
+import { answerStatus, conflict, timeOut } from '../support/faults';
 import { withPhone } from '../support/withPhone';
 import * as work from '../support/work';
 
@@ -160,6 +160,7 @@ test('on a 409 the server wins', async () => {
 test('"Ticket changed by office" is raised once, and stays until dismissed', async () => {
   const held = { ...arrive(ticket), held: true };
   await server.office.patch('tickets', ticket.id, { status: 'cancelled' });
+  server.fail('/sync', timeOut);
   await submit(phone, startTravel(ticket), held);
   expect(shownStatus()).toBe('cancelled');
 

@@ -17,6 +17,14 @@ const SIGN_IN_FAILURES = [
 const folderKey = ({ serverUrl, company, engineer }) =>
   `account:${JSON.stringify([serverUrl, company.id, engineer.id])}`;
 
+const folderFor = async (session, { storage, newId }) => {
+  const known = await readSetting(storage, folderKey(session));
+  if (known) return known;
+  const folder = `account-${newId()}`;
+  await writeSetting(storage, folderKey(session), folder);
+  return folder;
+};
+
 const failureCode = error => {
   if (!(error instanceof ApiError)) return 'storage';
   if ([401, 422].includes(error.status)) return 'wrong_password';
@@ -64,7 +72,7 @@ export const boot = ({ takeOver = false } = {}) =>
 /** Resolves with null, or with a code that says why it failed. */
 export const signIn = ({ serverUrl: typedAddress, email, password }) =>
   oneAtATime(async (dispatch, getState, deps) => {
-    const { createApi, newId, secrets, storage } = deps;
+    const { createApi, secrets } = deps;
     try {
       const serverUrl = parseServerAddress(typedAddress);
       const { token, engineer, company } = await createApi({ serverUrl }).login(
@@ -74,9 +82,7 @@ export const signIn = ({ serverUrl: typedAddress, email, password }) =>
       if (company.status !== 'active') return 'company_inactive';
 
       const session = { serverUrl, token, engineer, company };
-      const key = folderKey(session);
-      const folder = (await readSetting(storage, key)) ?? `account-${newId()}`;
-      await writeSetting(storage, key, folder);
+      const folder = await folderFor(session, deps);
       await secrets.write(JSON.stringify(session));
       await dispatch(setPreferences({ serverUrl, email: email.trim() }));
       await dispatch(openSession(session, folder));

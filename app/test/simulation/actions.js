@@ -128,7 +128,7 @@ const ACTIONS = {
   reassign: [
     2,
     officePatch((world, n) => ({
-      assignedEngineerId: choose(world.engineers, n >> 3).id,
+      assignedEngineerId: choose(world.engineers, Math.floor(n / 10)).id,
     })),
   ],
 

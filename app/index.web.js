@@ -1,10 +1,7 @@
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
-import { App } from './src/App';
-import { registerBackgroundHandlers } from './src/device/notifications';
+import './index.js';
 
-registerBackgroundHandlers();
-AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
 
 // Absent in a private window of some browsers: the app then opens only online.

@@ -20,6 +20,7 @@ const sources = [
   'app/assets',
   'app/web',
   'app/app.json',
+  'app/index.js',
   'app/index.web.js',
   'app/babel.config.js',
   'app/metro.config.js',

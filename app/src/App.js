@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { KeyboardProvider } from './controls/keyboard';
 import {
   SafeAreaProvider,
   initialWindowMetrics,
@@ -13,7 +13,6 @@ import { BootScreen } from './features/boot/BootScreen';
 import { useSaveFailureToast } from './hooks/useSaveFailureToast';
 import { i18n } from './locales/i18n';
 import { Navigator } from './navigation/Navigator';
-import { store as appStore } from './store/appStore';
 import { selectPreferences } from './store/preferences';
 import { selectSessionStatus } from './store/session/selectors';
 import { boot } from './store/session/thunks';
@@ -45,7 +44,7 @@ const Root = () => {
   );
 };
 
-export const App = ({ store = appStore }) => (
+export const App = ({ store }) => (
   <GestureHandlerRootView style={styles.root}>
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <KeyboardProvider>

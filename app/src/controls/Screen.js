@@ -4,7 +4,7 @@ import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+} from './keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../theme';
 import { BottomClearance } from './BottomClearance';

@@ -51,5 +51,9 @@ export const ScreenFrame = ({ navigation, route, children }) => {
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  covered: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
+  // Unlike display or visibility, this keeps the page's layout for the way back.
+  covered: Platform.select({
+    web: { contentVisibility: 'hidden' },
+    default: {},
+  }),
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from '../../controls/keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../../controls';
 import { makeStyles } from '../../theme';

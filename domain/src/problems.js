@@ -48,6 +48,11 @@ export const RULE_MESSAGES = {
   note_empty: 'Write a note or add a photo',
   eta_required: 'Choose a time of arrival',
 
+  video_too_long:
+    'This video is {{seconds}} seconds long. Trim it to {{max}} seconds or less',
+  video_too_large:
+    'This video is {{megabytes}} MB. Choose one of {{max}} MB or less',
+
   not_money: 'Enter an amount in pounds, such as 12.50',
   amount_out_of_range: 'The amount must be between £0.01 and £5,000.00',
   vat_above_amount: 'VAT cannot be more than the amount',

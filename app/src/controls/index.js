@@ -28,6 +28,8 @@ export { Screen } from './Screen';
 export { SearchBar } from './SearchBar';
 export { SectionHeading } from './SectionHeading';
 export { Sheet } from './Sheet';
+export { SignaturePad } from './SignaturePad';
+export { SignatureView } from './SignatureView';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextField } from './TextField';

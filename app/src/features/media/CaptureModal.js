@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CameraStep } from './CameraStep';
+import { MediaModal } from './MediaModal';
+import { ReviewStep } from './ReviewStep';
+
+/** The camera, then a look at what it took. A `picked` file starts at the look. */
+export const CaptureModal = ({ kind, picked, crop, onUse, onClose }) => {
+  const { t } = useTranslation('media');
+  const [file, setFile] = useState(picked);
+  const reviewTitle = crop ? 'crop.title' : `${kind}.review`;
+
+  const use = async finished => {
+    const isKept = await onUse(finished);
+    if (isKept) onClose();
+    return isKept;
+  };
+
+  return (
+    <MediaModal
+      title={t(file ? reviewTitle : `${kind}.capture`)}
+      onClose={onClose}
+    >
+      {file ? (
+        <ReviewStep
+          kind={kind}
+          file={file}
+          crop={crop}
+          onRetake={() => setFile(null)}
+          onUse={use}
+        />
+      ) : (
+        <CameraStep kind={kind} onCapture={setFile} />
+      )}
+    </MediaModal>
+  );
+};

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Column, FieldError } from '../../controls';
+import { selectMedia } from '../../store/media';
+import { Gallery } from './Gallery';
+import { UploadStatus } from './UploadStatus';
+
+const renderStatus = id => <UploadStatus id={id} />;
+
+/** The files of a submitted record, each with how far its upload has got. */
+export const MediaGrid = ({ mediaIds = [], kind = 'photo' }) => {
+  const { t } = useTranslation('media');
+  const failure = useSelector(state =>
+    mediaIds.map(id => selectMedia(state, id)?.problem?.code).find(Boolean),
+  );
+
+  if (mediaIds.length === 0) return null;
+  return (
+    <Column>
+      <Gallery mediaIds={mediaIds} kind={kind} renderExtra={renderStatus} />
+      <FieldError
+        message={failure && t('upload.problem', { context: failure })}
+      />
+    </Column>
+  );
+};

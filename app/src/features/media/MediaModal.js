@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, Row, Text } from '../../controls';
+import { makeStyles, ThemeProvider } from '../../theme';
+
+const Frame = ({ title, onClose, children }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+
+  // On Android a modal is a window of its own, outside the app's gesture root.
+  return (
+    <GestureHandlerRootView
+      style={[styles.frame, { paddingTop: top, paddingBottom: bottom }]}
+    >
+      <Row style={styles.bar}>
+        <IconButton
+          icon="close"
+          label={t('close')}
+          color="text"
+          onPress={onClose}
+        />
+        <Text role="heading" variant="header" style={styles.title}>
+          {title}
+        </Text>
+      </Row>
+      {children}
+    </GestureHandlerRootView>
+  );
+};
+
+/** A black page over everything. It is no route, so it can open from a sheet. */
+export const MediaModal = props => (
+  <Modal
+    statusBarTranslucent
+    navigationBarTranslucent
+    aria-label={props.title}
+    onRequestClose={props.onClose}
+  >
+    <ThemeProvider appearance="dark">
+      <Frame {...props} />
+    </ThemeProvider>
+  </Modal>
+);
+
+/** A MediaModal's content: the picture, with its controls at the foot. */
+export const Stage = ({ footer, children }) => {
+  const styles = useStyles();
+
+  return (
+    <>
+      <View style={styles.picture}>{children}</View>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </>
+  );
+};
+
+const useStyles = makeStyles(({ colors, spacing, target }) => ({
+  frame: { flex: 1, backgroundColor: colors.page },
+  bar: { minHeight: target.main, paddingHorizontal: spacing.xs },
+  title: { flex: 1, marginRight: target.main, textAlign: 'center' },
+  picture: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  footer: { gap: spacing.md, padding: spacing.lg },
+}));

@@ -1,0 +1,106 @@
+import { toMs } from '@fieldjob/domain/dates';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Field, Icon, MenuSheet, Text, Touchable } from '../../controls';
+import { useNow } from '../../hooks/useNow';
+import { formatRelativeDay } from '../../locales/format';
+import { selectRecords } from '../../store/records';
+import { makeStyles } from '../../theme';
+import { useTicketName } from './useTicketName';
+
+const OFFERED = 40;
+
+const nearestInTime = (tickets, now) =>
+  tickets
+    .map(ticket => [Math.abs(toMs(ticket.scheduledStart) - now), ticket])
+    .sort(([a], [b]) => a - b)
+    .slice(0, OFFERED)
+    .map(([, ticket]) => ticket);
+
+const TicketMenu = ({ value, onChange, onClose }) => {
+  const { t } = useTranslation('media', { keyPrefix: 'ticketPicker' });
+  const tickets = useSelector(state => selectRecords(state, 'tickets'));
+  const now = useNow();
+  const offered = useMemo(() => nearestInTime(tickets, now), [tickets, now]);
+
+  const choice = id => ({
+    selected: id === value,
+    onPress: () => onChange(id),
+  });
+  const items = offered.map(
+    ({ id, reference, customerName, siteAddress, scheduledStart }) => ({
+      key: id,
+      label: t('summary', { reference, customerName }),
+      hint: t('detail', {
+        day: formatRelativeDay(scheduledStart, now),
+        siteAddress,
+      }),
+      ...choice(id),
+    }),
+  );
+
+  return (
+    <MenuSheet
+      title={t('title')}
+      items={[{ label: t('none'), ...choice(undefined) }, ...items]}
+      onClose={onClose}
+    />
+  );
+};
+
+/** A labelled field for one of the engineer's tickets. No ticket is `undefined`. */
+export const TicketPicker = ({ value, onChange }) => {
+  const { t } = useTranslation('media', { keyPrefix: 'ticketPicker' });
+  const styles = useStyles();
+  const name = useTicketName(value);
+  const [isOpen, setIsOpen] = useState(false);
+
+  const open = () => {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  };
+
+  return (
+    <Field label={t('label')}>
+      <Touchable
+        aria-label={t('label')}
+        aria-valuetext={name}
+        style={styles.box}
+        onPress={open}
+      >
+        <Text
+          variant="input"
+          color={value ? 'text' : 'muted'}
+          style={styles.name}
+        >
+          {name}
+        </Text>
+        <Icon name="chevron-down" color="muted" />
+      </Touchable>
+      {isOpen && (
+        <TicketMenu
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Field>
+  );
+};
+
+const useStyles = makeStyles(({ colors, radius, spacing, target }) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: target.min,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderRadius: radius.card,
+    borderColor: colors.outline,
+    backgroundColor: colors.input,
+  },
+  name: { flex: 1 },
+}));

@@ -1,5 +1,7 @@
 import { isCalendarDate } from './dates.js';
+import { parsePence } from './money.js';
 import { found, problem } from './problems.js';
+import { isBlank } from './text.js';
 
 export const EXPENSE_CATEGORIES = [
   'fuel',
@@ -49,3 +51,24 @@ export const checkExpense = (expense, { today }) =>
       !expense.receiptMediaId &&
       problem('receipt_required', 'receiptMediaId'),
   );
+
+// A draft holds its amounts as they were typed. One that cannot be read becomes null.
+export const expenseFromDraft = ({
+  amount = '',
+  vat,
+  merchant = '',
+  notes = '',
+  ...chosen
+}) => ({
+  ...chosen,
+  amountPence: parsePence(amount),
+  vatPence: isBlank(vat) ? 0 : parsePence(vat),
+  merchant: merchant.trim(),
+  notes: notes.trim() || undefined,
+  state: 'draft',
+});
+
+export const isCounted = ({ state }) => state !== 'rejected';
+
+export const totalPence = expenses =>
+  expenses.filter(isCounted).reduce((sum, each) => sum + each.amountPence, 0);

@@ -1,1 +1,5 @@
-export const moneyRoutes = {};
+export const moneyRoutes = {
+  Expenses: () =>
+    require('../../features/expenses/ExpensesScreen').ExpensesScreen,
+  Expense: () => require('../../features/expenses/ExpenseScreen').ExpenseScreen,
+};

@@ -1,0 +1,60 @@
+import { localDate } from '@fieldjob/domain/dates';
+import {
+  checkExpense,
+  expenseFromDraft,
+  totalPence,
+} from '@fieldjob/domain/expenses';
+import { createSelector } from '@reduxjs/toolkit';
+import { selectDraft, selectDrafts } from '../drafts';
+import { selectRecords } from '../records';
+
+export const EXPENSE_DRAFT = 'expense';
+
+export const selectExpenseDraft = (state, id) =>
+  selectDraft(state, EXPENSE_DRAFT, id);
+
+export const checkDraft = draft =>
+  checkExpense(expenseFromDraft(draft), { today: localDate(Date.now()) });
+
+// Whatever was typed is kept, but it is no expense until it passes the rules.
+const asExpense = draft => ({
+  ...expenseFromDraft(draft),
+  ...(checkDraft(draft).length > 0 && { state: 'unfinished' }),
+});
+
+export const isFinished = ({ state }) => state !== 'unfinished';
+
+const newestFirst = ({ date: a = '' }, { date: b = '' }) =>
+  Number(a < b) - Number(a > b);
+
+const selectExpenses = createSelector(
+  [
+    state => selectRecords(state, 'expenses'),
+    state => selectDrafts(state, EXPENSE_DRAFT),
+  ],
+  (records, drafts) =>
+    [...records, ...drafts.map(asExpense)].reverse().sort(newestFirst),
+);
+
+/** `{unfinished, months: [{month: 'YYYY-MM', totalPence, expenses}]}`, newest first. */
+export const selectExpenseMonths = createSelector([selectExpenses], all => {
+  const byMonth = new Map();
+  for (const expense of all.filter(isFinished)) {
+    const month = expense.date.slice(0, 'YYYY-MM'.length);
+    if (!byMonth.has(month)) byMonth.set(month, []);
+    byMonth.get(month).push(expense);
+  }
+  return {
+    unfinished: all.filter(expense => !isFinished(expense)),
+    months: [...byMonth].map(([month, expenses]) => ({
+      month,
+      totalPence: totalPence(expenses),
+      expenses,
+    })),
+  };
+});
+
+export const selectTicketExpenses = createSelector(
+  [selectExpenses, (state, ticketId) => ticketId],
+  (all, ticketId) => all.filter(expense => expense.ticketId === ticketId),
+);

@@ -38,13 +38,14 @@ export const FormRow = ({ name, state, details = [], onPress }) => {
   );
 };
 
-export const DraftRow = ({ name, draft, detail }) => {
+export const DraftRow = ({ draft, detail }) => {
   const navigation = useNavigation();
+  const template = useSelector(state => selectTemplateOf(state, draft));
   const refusal = useSelector(state => selectRefusal(state, draft));
 
   return (
     <FormRow
-      name={name}
+      name={template.name}
       state={refusal ? 'refused' : 'draft'}
       details={[detail]}
       onPress={() => navigation.navigate('Form', { draftId: draft.id })}

@@ -33,12 +33,7 @@ export const TicketForms = ({ ticket }) => {
       />
     )),
     ...drafts.map(draft => (
-      <DraftRow
-        key={draft.id}
-        name={template.name}
-        draft={draft}
-        detail={earlierVisit(draft)}
-      />
+      <DraftRow key={draft.id} draft={draft} detail={earlierVisit(draft)} />
     )),
     isDue && (
       <FormRow

@@ -3,25 +3,28 @@ import { Banner, Column } from '../../controls';
 import { formatDateTime } from '../../locales/format';
 import { HazardSummary } from './HazardSummary';
 
-/** The stops and hazards of one entry in a site's history. */
-export const VisitRisks = ({ visit: { stops, hazards } }) => {
+export const EarlierStop = ({ stop }) => {
   const { t } = useTranslation('risk');
 
-  if (stops.length + hazards.length === 0) return null;
   return (
+    <Banner
+      tone="serious"
+      icon="hand-back-right"
+      title={t('stopped.earlier')}
+      message={`${formatDateTime(stop.at)}: ${stop.reason}`}
+    />
+  );
+};
+
+/** The stops and hazards of one entry in a site's history. */
+export const VisitRisks = ({ visit: { stops, hazards } }) =>
+  stops.length + hazards.length > 0 && (
     <Column gap="md">
-      {stops.map(({ at, reason }) => (
-        <Banner
-          key={at}
-          tone="serious"
-          icon="hand-back-right"
-          title={t('stopped.earlier', { when: formatDateTime(at) })}
-          message={reason}
-        />
+      {stops.map(stop => (
+        <EarlierStop key={stop.at} stop={stop} />
       ))}
       {hazards.map(hazard => (
         <HazardSummary key={`${hazard.key}/${hazard.name}`} hazard={hazard} />
       ))}
     </Column>
   );
-};

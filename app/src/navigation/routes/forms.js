@@ -1,1 +1,9 @@
-export const formRoutes = {};
+export const formsRoutes = {
+  Form: () => require('../../features/forms/FormScreen').FormScreen,
+  FormReview: () =>
+    require('../../features/forms/FormReviewScreen').FormReviewScreen,
+  SubmittedForm: () =>
+    require('../../features/forms/SubmittedFormScreen').SubmittedFormScreen,
+  Vehicles: () =>
+    require('../../features/vehicles/VehiclesScreen').VehiclesScreen,
+};

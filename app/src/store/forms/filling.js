@@ -17,8 +17,11 @@ import { selectLastOdometer } from './vehicles';
 // Every keystroke makes a new draft, so only the latest answers are worth keeping.
 const latestOnly = { memoize: lruMemoize, argsMemoize: lruMemoize };
 
+/** The answers as they stand, also while a form just submitted leaves the screen. */
 export const selectFormDraft = (state, form) =>
-  selectDraft(state, FORM_DRAFT, form.id) ?? form;
+  selectDraft(state, FORM_DRAFT, form.id) ??
+  selectRecord(state, 'submissions', form.id) ??
+  form;
 
 const selectOdometerFloor = (state, { vehicleId }) =>
   vehicleId && selectLastOdometer(state, vehicleId);
@@ -79,7 +82,13 @@ export const selectHazardOffers = createSelector(
   [selectTemplateOf, selectFormDraft, selectEarlier],
   (template, draft, earlier) =>
     offeredHazards(template, draft, earlier).filter(
-      ({ hazard }) => !draft.ruledOut.includes(hazard.name),
+      ({ hazard }) => !draft.ruledOut?.includes(hazard.name),
     ),
   latestOnly,
 );
+
+/** The site's latest stop on an earlier visit: `{at, reason}`. */
+export const selectEarlierStop = (state, { ticketId }) =>
+  selectRecord(state, 'tickets', ticketId)
+    ?.siteHistory?.find(visit => visit.stops.length > 0)
+    ?.stops.at(-1);

@@ -6,7 +6,7 @@ import {
   visitOf,
 } from '@fieldjob/domain/ticketStatus';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectDrafts } from '../drafts';
+import { selectDraft, selectDrafts } from '../drafts';
 import { stable } from '../memo';
 import { selectUnsentWrite } from '../outbox';
 import {
@@ -73,3 +73,6 @@ export const selectStopTemplate = (state, ticket) =>
   [...(ticket.requiredTemplateIds ?? []), STARTER_ASSESSMENT.id]
     .map(id => selectTemplate(state, id))
     .find(template => template?.kind === 'risk_assessment');
+
+export const selectHasDraft = (state, form) =>
+  selectDraft(state, FORM_DRAFT, form.id) !== undefined;

@@ -1,0 +1,94 @@
+import { useImperativeHandle, useRef } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSelector } from 'react-redux';
+import { Column, List, Screen } from '../../controls';
+import { selectRecord } from '../../store/records';
+
+// A template with more fields than this draws only those near the screen.
+const MOST_FIELDS_AT_ONCE = 50;
+// Above the keyboard: the footer, and the error beneath the focused field.
+const KEYBOARD_ROOM = 180;
+
+const KeyboardScroller = props => (
+  <KeyboardAwareScrollView bottomOffset={KEYBOARD_ROOM} {...props} />
+);
+const typeOf = row => row.type;
+
+const selectSubject = (state, { ticketId, vehicleId }) => {
+  const ticket = selectRecord(state, 'tickets', ticketId);
+  return ticket
+    ? `${ticket.reference} · ${ticket.customerName}`
+    : selectRecord(state, 'vehicles', vehicleId)?.registration;
+};
+
+/**
+ * The screen around a form's `rows`, each `{id, type}`, with its children above
+ * them. Its `ref` has `scrollToRow(id)`. Other props go to the Screen.
+ */
+export const FormPage = ({
+  ref,
+  form,
+  template,
+  rows,
+  renderItem,
+  children,
+  ...screen
+}) => {
+  const subject = useSelector(state => selectSubject(state, form));
+  const scroller = useRef(null);
+  const content = useRef(null);
+  const views = useRef(new Map());
+  const isLong = template.fields.length > MOST_FIELDS_AT_ONCE;
+
+  const scrollToRow = id => {
+    if (isLong) {
+      const index = rows.findIndex(row => row.id === id);
+      scroller.current.scrollToIndex({ index });
+    } else {
+      views.current
+        .get(id)
+        .measureLayout(content.current, (x, y) =>
+          scroller.current.scrollTo({ y }),
+        );
+    }
+  };
+
+  useImperativeHandle(ref, () => ({ scrollToRow }));
+
+  return (
+    <Screen
+      title={template.name}
+      subtitle={subject}
+      scroll={!isLong}
+      scrollRef={scroller}
+      {...screen}
+    >
+      {isLong ? (
+        <List
+          ref={scroller}
+          data={rows}
+          header={children}
+          renderItem={renderItem}
+          getItemType={typeOf}
+          renderScrollComponent={KeyboardScroller}
+        />
+      ) : (
+        <Column ref={content} collapsable={false}>
+          {children}
+          {rows.map(item => (
+            <View
+              key={item.id}
+              ref={view => {
+                views.current.set(item.id, view);
+              }}
+              collapsable={false}
+            >
+              {renderItem({ item })}
+            </View>
+          ))}
+        </Column>
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,93 @@
+import { answerOf, isAnswered } from '@fieldjob/domain/forms/answers';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import {
+  Banner,
+  Card,
+  Column,
+  FieldError,
+  IconDisc,
+  Row,
+  Text,
+} from '../../../controls';
+import { problemText } from '../../../locales/problemText';
+import { answerField } from '../../../store/forms/thunks';
+import { makeStyles } from '../../../theme';
+import { inputFor } from './inputs';
+import { useFilling } from './useFilling';
+
+const stateOf = ({ draft, problems, causes }, { key }, showsProblem) => {
+  const problem = showsProblem && problems.find(({ field }) => field === key);
+  return {
+    value: answerOf(draft.values, key),
+    error: problem ? problemText(problem) : undefined,
+    stop: causes.find(({ field }) => field?.key === key)?.cause,
+  };
+};
+
+/** One question: its words, the input for its type, and what is wrong with it. */
+export const FieldCard = memo(({ form, template, field, showsProblem }) => {
+  const { t } = useTranslation('risk');
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const { value, error, stop } = useFilling(form, filling =>
+    stateOf(filling, field, showsProblem),
+  );
+  const { Input, icon } = inputFor(field);
+  const isAtFault = Boolean(error || stop);
+  const hasValue = isAnswered(value);
+
+  const answer = next => dispatch(answerField(form, field.key, next));
+
+  return (
+    <Card style={isAtFault && styles.atFault}>
+      <Row gap="md" style={styles.head}>
+        <IconDisc
+          name={hasValue && !isAtFault ? 'check' : icon}
+          size={32}
+          tone={isAtFault ? 'danger' : 'info'}
+          filled={hasValue}
+        />
+        <Column grow gap="none" style={styles.words}>
+          <Text variant="title">
+            {field.label}
+            {field.required && (
+              <Text aria-hidden variant="title" color="danger">
+                {'\u00a0*'}
+              </Text>
+            )}
+          </Text>
+          {field.help ? (
+            <Text variant="secondary" color="muted">
+              {field.help}
+            </Text>
+          ) : null}
+        </Column>
+      </Row>
+      <Input
+        form={form}
+        template={template}
+        field={field}
+        value={value}
+        invalid={Boolean(error)}
+        onChange={answer}
+      />
+      <FieldError message={error} />
+      {stop && (
+        <Banner
+          tone="danger"
+          icon="hand-back-right"
+          title={t(`stops.${stop}`)}
+          message={t('stops.advice')}
+        />
+      )}
+    </Card>
+  );
+});
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  atFault: { borderColor: colors.danger },
+  head: { alignItems: 'flex-start' },
+  words: { paddingTop: spacing.xs },
+}));

@@ -1,0 +1,113 @@
+import { sectionsOf } from '@fieldjob/domain/forms/filling';
+import { dependencyChain } from '@fieldjob/domain/forms/hazards';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useSelector, useStore } from 'react-redux';
+import {
+  selectFilling,
+  selectHazardOffers,
+} from '../../../store/forms/filling';
+import { HazardOffers } from '../../risk/HazardOffers';
+import { FormPage } from '../FormPage';
+import { useDeleteDraft } from '../useDeleteDraft';
+import { useSubmit } from '../useSubmit';
+import { FieldCard } from './FieldCard';
+import { FormFooter } from './FormFooter';
+import { FormNotices } from './FormNotices';
+import { FormProgress, SectionProgress } from './Progress';
+import { useFilling } from './useFilling';
+
+const fieldRowId = key => `field/${key}`;
+
+// Earlier hazards are offered just before the question that leads to this visit's.
+const offersKeyOf = template =>
+  dependencyChain(
+    template,
+    template.fields.find(field => field.hazards).key,
+  ).at(-1).key;
+
+const rowsOf = (fields, offersKey) =>
+  sectionsOf(fields).flatMap(({ title, fields: own }, index) => [
+    ...(title ? [{ id: `section/${index}`, type: 'section', index }] : []),
+    ...own.flatMap(field => [
+      ...(field.key === offersKey ? [{ id: 'offers', type: 'offers' }] : []),
+      { id: fieldRowId(field.key), type: field.type, field },
+    ]),
+  ]);
+
+export const FormFiller = ({ form, template }) => {
+  const store = useStore();
+  const navigation = useNavigation();
+  const page = useRef(null);
+  const [showsProblems, setShowsProblems] = useState(false);
+  const fields = useFilling(form, filling => filling.fields);
+  const offersKey = useSelector(
+    state =>
+      selectHazardOffers(state, form).length > 0 && offersKeyOf(template),
+  );
+  const rows = useMemo(() => rowsOf(fields, offersKey), [fields, offersKey]);
+  const deletion = useDeleteDraft(form);
+  const { submit, close } = useSubmit(form, template);
+  const isAssessment = template.kind === 'risk_assessment';
+
+  const firstProblem = () => selectFilling(store.getState(), form).problems[0];
+  const showProblem = () => {
+    setShowsProblems(true);
+    page.current.scrollToRow(fieldRowId(firstProblem().field));
+  };
+  const finish = () => {
+    Keyboard.dismiss();
+    if (firstProblem()) showProblem();
+    else if (isAssessment) navigation.navigate('FormReview', { form });
+    else submit();
+  };
+
+  const renderItem = useCallback(
+    ({ item }) => {
+      if (item.type === 'section') {
+        return <SectionProgress form={form} index={item.index} />;
+      }
+      return item.type === 'offers' ? (
+        <HazardOffers form={form} template={template} />
+      ) : (
+        // The key stops a recycled row from passing on its focus or half-typed text.
+        <FieldCard
+          key={item.id}
+          form={form}
+          template={template}
+          field={item.field}
+          showsProblem={showsProblems}
+        />
+      );
+    },
+    [form, template, showsProblems],
+  );
+
+  return (
+    <>
+      <FormPage
+        ref={page}
+        form={form}
+        template={template}
+        rows={rows}
+        renderItem={renderItem}
+        actions={deletion.actions}
+        toolbar={<FormProgress form={form} isAssessment={isAssessment} />}
+        footer={
+          <FormFooter
+            form={form}
+            isAssessment={isAssessment}
+            showsProblems={showsProblems}
+            onShowProblem={showProblem}
+            onFinish={finish}
+            onStopped={close}
+          />
+        }
+      >
+        <FormNotices form={form} isAssessment={isAssessment} />
+      </FormPage>
+      {deletion.sheet}
+    </>
+  );
+};

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ButtonRow, Icon, Text, Touchable } from '../../../controls';
+import { makeStyles } from '../../../theme';
+import { StopJobSheet } from '../../risk/StopJobSheet';
+import { useFilling } from './useFilling';
+
+const countProblems = ({ problems }) =>
+  new Set(problems.map(problem => problem.field)).size;
+
+export const FormFooter = ({
+  form,
+  isAssessment,
+  showsProblems,
+  onShowProblem,
+  onFinish,
+  onStopped,
+}) => {
+  const { t } = useTranslation('forms');
+  const styles = useStyles();
+  const [isStopping, setIsStopping] = useState(false);
+  const count = useFilling(form, filling =>
+    showsProblems ? countProblems(filling) : 0,
+  );
+
+  const leaveStopped = () => {
+    setIsStopping(false);
+    onStopped();
+  };
+
+  return (
+    <>
+      {count > 0 && (
+        <Touchable
+          aria-live="assertive"
+          style={styles.problems}
+          onPress={onShowProblem}
+        >
+          <Icon name="alert-circle" size={20} color="danger" />
+          <Text variant="label" color="danger" style={styles.count}>
+            {t('problems', { count })}
+          </Text>
+          <Text variant="label" color="accent">
+            {t('showProblem')}
+          </Text>
+        </Touchable>
+      )}
+      <ButtonRow>
+        {isAssessment && (
+          <Button
+            large
+            variant="dangerOutlined"
+            title={t('risk:stop.title')}
+            onPress={() => setIsStopping(true)}
+          />
+        )}
+        <Button
+          large
+          title={t(isAssessment ? 'review' : 'submit')}
+          onPress={onFinish}
+        />
+      </ButtonRow>
+      {isStopping && (
+        <StopJobSheet
+          form={form}
+          onStopped={leaveStopped}
+          onClose={() => setIsStopping(false)}
+        />
+      )}
+    </>
+  );
+};
+
+const useStyles = makeStyles(({ spacing, target }) => ({
+  problems: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: target.min,
+    marginTop: -spacing.md,
+    marginBottom: -spacing.sm,
+  },
+  count: { flex: 1 },
+}));

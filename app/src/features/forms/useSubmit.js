@@ -1,0 +1,52 @@
+import { FIX_MAX_AGE_MS } from '@fieldjob/domain/geo';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { showToast } from '../../controls';
+import { watchLocation } from '../../device/location';
+import { useNow } from '../../hooks/useNow';
+import { submitForm } from '../../store/forms/thunks';
+import { selectIsOnline } from '../../store/syncStatus';
+
+const FORM_ROUTES = ['Form', 'FormReview'];
+
+// A watch goes quiet while the phone stands still, and each new one brings a fix.
+const useFreshFix = enabled => {
+  const tick = useNow(FIX_MAX_AGE_MS / 2);
+
+  useEffect(() => (enabled ? watchLocation() : undefined), [enabled, tick]);
+};
+
+/** Closes the form, and shows its ticket whichever screen it was opened from. */
+const leave = (navigation, { ticketId }) => {
+  const state = navigation.getState();
+  const routes = state.routes.filter(({ name }) => !FORM_ROUTES.includes(name));
+  if (ticketId && routes.at(-1).name !== 'Ticket') {
+    routes.push({ name: 'Ticket', params: { ticketId } });
+  }
+  navigation.reset({ ...state, routes, index: routes.length - 1 });
+};
+
+/** Gives `submit` and `close`, and meanwhile keeps a position ready to submit with. */
+export const useSubmit = (form, template) => {
+  const { t } = useTranslation('forms');
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isOnline = useSelector(selectIsOnline);
+
+  const close = () => leave(navigation, form);
+  const submit = async () => {
+    const { saved } = await dispatch(submitForm(form));
+    if (saved) {
+      close();
+      showToast(t('submitted', { name: template.name }), {
+        message: isOnline ? undefined : t('sentLater'),
+      });
+    }
+  };
+
+  useFreshFix(useIsFocused());
+
+  return { submit, close };
+};

@@ -1,0 +1,125 @@
+import { bandOf, RISK_LEVELS } from '@fieldjob/domain/forms/risk';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text, Touchable } from '../../controls';
+import { makeStyles, useTheme } from '../../theme';
+import { BAND_TONES } from './bands';
+
+const LIKELIEST_FIRST = [...RISK_LEVELS].reverse();
+// Five cells must still fit across a phone.
+const MAX_TEXT_SCALE = 1.2;
+
+const Small = props => (
+  <Text variant="caption" maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />
+);
+
+const Cell = ({ score, band, word, checked, isFaded, ...touchable }) => {
+  const styles = useStyles();
+  const { fill, onFill, tint, text } = useTheme().tones[BAND_TONES[band]];
+  const ink = { color: isFaded ? text : onFill };
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={checked}
+      style={[
+        styles.cell,
+        { backgroundColor: isFaded ? tint : fill },
+        checked && styles.checked,
+      ]}
+      {...touchable}
+    >
+      <Small variant="title" style={ink}>
+        {score}
+      </Small>
+      <Small numberOfLines={1} style={ink}>
+        {word}
+      </Small>
+    </Touchable>
+  );
+};
+
+/** One tap gives `onChange(likelihood, severity)`. Scores above `maxScore` are off. */
+export const RiskMatrix = ({
+  label,
+  template,
+  likelihood,
+  severity,
+  maxScore,
+  onChange,
+}) => {
+  const { t } = useTranslation('risk');
+  const styles = useStyles();
+  const words = t('matrix', { returnObjects: true });
+
+  const cellAt = (row, column) => {
+    const score = row * column;
+    const band = bandOf(score, template);
+    const word = t(`band.${band}`);
+    const checked = row === likelihood && column === severity;
+    const disabled = score > maxScore;
+    return (
+      <Cell
+        key={column}
+        aria-label={t('cell', {
+          likelihood: words.likelihoods[row - 1],
+          severity: words.severities[column - 1],
+          score,
+          band: word,
+        })}
+        {...{ score, band, word, checked, disabled }}
+        isFaded={disabled || (Boolean(likelihood) && !checked)}
+        onPress={() => onChange(row, column)}
+      />
+    );
+  };
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.matrix}>
+      <View aria-hidden style={styles.row}>
+        <Small variant="badge" color="muted" style={styles.side}>
+          {words.likelihood}
+        </Small>
+      </View>
+      {LIKELIEST_FIRST.map(row => (
+        <View key={row} style={styles.row}>
+          <Small aria-hidden style={styles.side}>
+            {words.likelihoods[row - 1]}
+          </Small>
+          {RISK_LEVELS.map(column => cellAt(row, column))}
+        </View>
+      ))}
+      <View aria-hidden style={styles.row}>
+        <View style={styles.side} />
+        {words.severities.map(word => (
+          <Small key={word} numberOfLines={1} style={styles.foot}>
+            {word}
+          </Small>
+        ))}
+      </View>
+      <View aria-hidden style={styles.row}>
+        <View style={styles.side} />
+        <Small variant="badge" color="muted" style={styles.foot}>
+          {words.severity}
+        </Small>
+      </View>
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ colors, radius, spacing, target }) => ({
+  matrix: { gap: 2, marginHorizontal: -spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  side: { width: '17%', paddingRight: 2, textAlign: 'right' },
+  foot: { flex: 1, textAlign: 'center' },
+  cell: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: target.main,
+    borderRadius: radius.card - 2,
+  },
+  checked: {
+    boxShadow: `inset 0 0 0 3px ${colors.text}, inset 0 0 0 5px ${colors.card}`,
+  },
+}));

@@ -1,4 +1,4 @@
-export const formsRoutes = {
+export const formRoutes = {
   Form: () => require('../../features/forms/FormScreen').FormScreen,
   FormReview: () =>
     require('../../features/forms/FormReviewScreen').FormReviewScreen,

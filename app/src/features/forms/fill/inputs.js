@@ -143,7 +143,6 @@ const DateInput = ({ field, value, invalid, onChange }) => {
 
 const MediaInput = ({ form, template, field, value = NONE, onChange }) => (
   <MediaPicker
-    hideLabel
     kind={field.type}
     label={field.label}
     mediaIds={value}

@@ -32,7 +32,10 @@ export async function answer(phone, answers) {
 
 /** Opens a form from the ticket's list of forms. */
 export const openForm = (phone, name, state = 'Not started') =>
-  phone.page.getByRole('button', { name: `${name}, ${state}` }).last().tap();
+  phone.page
+    .getByRole('button', { name: `${name}, ${state}` })
+    .last()
+    .tap();
 
 export async function signAndSubmitAssessment(phone) {
   await sign(phone, 'Your signature');
@@ -51,7 +54,10 @@ export async function passAssessment(phone) {
 }
 
 /** Fills in the open hazard sheet. `before` and `after` name cells, as "Likely, Major". */
-export async function scoreHazard(phone, { before, controls = [], ownControl, after }) {
+export async function scoreHazard(
+  phone,
+  { before, controls = [], ownControl, after },
+) {
   const cell = name => phone.page.getByRole('radio', { name: `${name}:` });
   await cell(before).tap();
   for (const control of controls) await phone.role('checkbox', control).tap();
@@ -65,4 +71,18 @@ export async function submitSignOff(phone, customerName = 'Pat Lee') {
   await sign(phone, 'Customer signature');
   await phone.tap('Submit');
   await phone.button('Submit').waitFor({ state: 'detached' });
+}
+
+/** Draws on the signature pad of that name. */
+export async function sign({ page, role }, label) {
+  const pad = role('img', label);
+  await pad.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await pad.boundingBox();
+  const at = (across, down) => [x + width * across, y + height * down];
+  await page.mouse.move(...at(0.15, 0.7));
+  await page.mouse.down();
+  await page.mouse.move(...at(0.4, 0.3), { steps: 3 });
+  await page.mouse.move(...at(0.5, 0.7), { steps: 3 });
+  await page.mouse.move(...at(0.85, 0.4), { steps: 3 });
+  await page.mouse.up();
 }

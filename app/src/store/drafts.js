@@ -1,5 +1,5 @@
-import { dropWrite, isRefused, writesOf } from '../sync/outbox';
-import { draftTable, drop, localTable, put } from '../sync/tables';
+import { dropWrite, isReopenedAs, writesOf } from '../sync/outbox';
+import { draftTable, dropDraft, localTable, put } from '../sync/tables';
 import { removeMedia } from '../sync/tidy';
 import { listOf } from './memo';
 import { saving } from './save';
@@ -39,15 +39,14 @@ export const discardDraft = (kind, id) =>
     const { replica, engine } = account;
     const draft = replica.row(draftTable(kind), id);
     if (draft === undefined) return true;
-    const isBehindIt = write =>
-      isRefused(write) && write.draft?.kind === kind && write.draft.id === id;
+    const isBehindIt = write => isReopenedAs(write, { kind, id });
 
     await replica.commit((tables, points) =>
       // Submitted meanwhile, its points and media are no longer a draft's.
       replica.row(draftTable(kind), id) === undefined
         ? []
         : [
-            drop(draftTable(kind), id),
+            dropDraft({ kind, id }),
             ...points.replace(id, []),
             ...writesOf(tables).filter(isBehindIt).map(dropWrite),
           ],

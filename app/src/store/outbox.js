@@ -2,13 +2,12 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { keyOf } from '../sync/collections';
 import {
   dropWrite,
+  enqueue,
   inOrder,
   isRefused,
   isUnsent,
-  putWrite,
-  released,
 } from '../sync/outbox';
-import { draftTable, drop } from '../sync/tables';
+import { dropDraft } from '../sync/tables';
 import { isUploaded, mediaOf } from '../sync/uploads';
 import { stable } from './memo';
 import { saving } from './save';
@@ -103,27 +102,24 @@ export const selectPendingCounts = createSelector(
 
 const resolveRefused = changesFor => clientId =>
   saving(async ({ replica, engine, newId }) => {
-    await replica.commit(() => {
+    await replica.commit(tables => {
       const write = replica.row('outbox', clientId);
       if (!write || !isRefused(write)) return [];
-      const { kind, id, value } = write.draft ?? {};
-      const reopened = replica.row(draftTable(kind), id);
-      // A draft under that key may be a newer one, which is not this write's.
-      const isItsDraft = reopened !== undefined && reopened.id === value?.id;
-      return [
-        dropWrite(write),
-        ...(isItsDraft ? [drop(draftTable(kind), id)] : []),
-        ...changesFor(write, newId),
-      ];
+      const draft = write.draft?.isReopened ? write.draft : undefined;
+      return changesFor({ ...write, draft }, tables, newId);
     });
     engine.nudge();
     return true;
   });
 
 /** Gives up a refused write and its draft. What waited for it is then sent. */
-export const discardWrite = resolveRefused(() => []);
+export const discardWrite = resolveRefused(write => [
+  dropWrite(write),
+  ...(write.draft ? [dropDraft(write.draft)] : []),
+]);
 
 /** Sends a refused write again as it is, under a clientId not yet judged. */
-export const retryWrite = resolveRefused(({ problem, ...write }, newId) => [
-  putWrite(released({ ...write, clientId: newId() })),
-]);
+export const retryWrite = resolveRefused(
+  ({ problem, ...write }, tables, newId) =>
+    enqueue(tables, { ...write, clientId: newId() }),
+);

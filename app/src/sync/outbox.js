@@ -1,6 +1,6 @@
 import { visitOf } from '@fieldjob/domain/ticketStatus';
 import { isChangeable, keyOf } from './collections';
-import { draftTable, drop, put, rowsOf, valuesOf } from './tables';
+import { draftTable, drop, dropDraft, put, rowsOf, valuesOf } from './tables';
 
 /**
  * A write is `{clientId, order, collection, record, state, urgent?, draft?}`.
@@ -36,48 +36,68 @@ const isSameStep = (a, b) =>
 const isRepeat = (tables, write) => {
   if (rowsOf(tables, 'outbox').has(write.clientId)) return true;
   if (isChangeable(write.collection)) return false;
-  return (
-    rowsOf(tables, write.collection).has(write.record.id) ||
-    valuesOf(tables, 'outbox').some(
-      other => !isRefused(other) && isSameRecord(other, write),
-    )
+  const earlier = valuesOf(tables, 'outbox').find(other =>
+    isSameRecord(other, write),
   );
+  return earlier
+    ? !isRefused(earlier)
+    : rowsOf(tables, write.collection).has(write.record.id);
 };
 
-/** The changes that add a write, and take away the draft that it came from. */
-export const enqueue = (tables, { held, draft, ...write }) => {
-  const taken = draft ? [drop(draftTable(draft.kind), draft.id)] : [];
+/** Whether the draft under this key is the one that a refusal brought back. */
+export const isReopenedAs = ({ draft }, { kind, id } = {}) =>
+  Boolean(draft?.isReopened) && draft.kind === kind && draft.id === id;
+
+const isMendedBy = (refused, write) =>
+  isSameRecord(refused, write) ||
+  isSameStep(refused, write) ||
+  isReopenedAs(refused, write.draft);
+
+const waitsFor = (refused, write) =>
+  isEvent(write) &&
+  isGate(refused) &&
+  isSameVisit(refused, write) &&
+  write.order > refused.order;
+
+const withDraft = (tables, { draft, ...write }) => {
+  if (!draft) return write;
+  const { kind, id } = draft;
+  const value = rowsOf(tables, draftTable(kind)).get(id);
+  return { ...write, draft: { kind, id, value } };
+};
+
+/**
+ * The changes that add a write and take away its draft. It replaces a refused
+ * write that it mends, and the steps that waited for that one follow it.
+ */
+export const enqueue = (tables, { held, ...write }) => {
   if (isRepeat(tables, write)) return [];
 
   const queued = writesOf(tables);
-  const mended = queued.find(
-    other =>
-      isRefused(other) &&
-      (isSameRecord(other, write) || isSameStep(other, write)),
+  const unsent = queued.filter(isUnsent);
+  const nextOrder = (queued.at(-1)?.order ?? 0) + 1;
+  const mended = unsent.find(
+    other => isRefused(other) && isMendedBy(other, write),
   );
-  // A mended form or step goes back ahead of the steps that waited for it.
-  const order =
-    mended && isGate(mended) ? mended.order : (queued.at(-1)?.order ?? 0) + 1;
-  const hurried = queued.filter(
+  const followers = unsent.filter(other => mended && waitsFor(mended, other));
+  const hurried = unsent.filter(
     other =>
       write.urgent &&
       isHeld(other) &&
       other.record.ticketId === write.record.ticketId,
   );
+  const added = {
+    ...withDraft(tables, write),
+    state: held ? 'held' : 'pending',
+  };
 
   return [
-    ...taken,
+    ...(write.draft ? [dropDraft(write.draft)] : []),
     ...(mended ? [dropWrite(mended)] : []),
     ...hurried.map(released).map(putWrite),
-    putWrite({
-      ...write,
-      order,
-      state: held ? 'held' : 'pending',
-      draft: draft && {
-        ...draft,
-        value: rowsOf(tables, draftTable(draft.kind)).get(draft.id),
-      },
-    }),
+    ...[added, ...followers].map((each, index) =>
+      putWrite({ ...each, order: nextOrder + index }),
+    ),
   ];
 };
 
@@ -89,20 +109,17 @@ const chainsOf = ({ collection, record }) => [
 
 /** The writes that may go now, in order. If any are urgent, they go alone. */
 export const sendable = tables => {
-  const refusedGates = [];
+  const refused = [];
   const heldChains = new Set();
   const ready = [];
 
   for (const write of writesOf(tables).filter(isUnsent)) {
     const chains = chainsOf(write);
     if (isRefused(write)) {
-      if (isGate(write)) refusedGates.push(write);
+      refused.push(write);
     } else if (isHeld(write) || chains.some(chain => heldChains.has(chain))) {
       chains.forEach(chain => heldChains.add(chain));
-    } else if (
-      !isEvent(write) ||
-      !refusedGates.some(gate => isSameVisit(gate, write))
-    ) {
+    } else if (!refused.some(other => waitsFor(other, write))) {
       ready.push(write);
     }
   }

@@ -22,11 +22,14 @@ const acknowledge = (tables, { draft, ...write }, acknowledgedAt) => [
 ];
 
 const refuse = (tables, write, { code, message }) => {
+  const refused = { ...write, state: 'refused', problem: { code, message } };
   const { kind, id, value } = write.draft ?? {};
-  const reopens = value && !rowsOf(tables, draftTable(kind)).has(id);
+  // A newer draft under the same key, such as the next message, is left alone.
+  if (!value || rowsOf(tables, draftTable(kind)).has(id))
+    return [putWrite(refused)];
   return [
-    putWrite({ ...write, state: 'refused', problem: { code, message } }),
-    ...(reopens ? [put(draftTable(kind), id, value)] : []),
+    putWrite({ ...refused, draft: { kind, id, isReopened: true } }),
+    put(draftTable(kind), id, value),
   ];
 };
 

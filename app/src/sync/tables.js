@@ -13,6 +13,8 @@ export const valuesOf = (tables, table) => [...rowsOf(tables, table).values()];
 export const draftTable = kind => `draft:${kind}`;
 export const localTable = kind => `local:${kind}`;
 
+export const dropDraft = ({ kind, id }) => drop(draftTable(kind), id);
+
 export const allDrafts = tables =>
   Object.keys(tables)
     .filter(table => table.startsWith(draftTable('')))

@@ -140,6 +140,28 @@ describe('a refused form', () => {
   });
 });
 
+test('a refused step, taken again, goes after the form that mends it', async () => {
+  const steps = [startTravel, arrive, work.startWork, work.complete];
+  await submit(phone, ...steps.map(step => step(ticket)));
+  expect(phone.select(selectRefusedWrites)).toHaveLength(1);
+  await submit(phone, work.signOff(ticket, {}), work.complete(ticket));
+  expect(await officeStatus()).toBe('completed');
+  expect(phone.select(selectUnsentWrites)).toEqual([]);
+});
+
+test('a refusal never touches a newer draft under the same key', async () => {
+  const draft = { kind: 'note', id: ticket.id };
+  await phone.setOnline(false);
+  await phone.dispatch(putDraft('note', ticket.id, 'First'));
+  await submit(phone, { ...note(ticket), draft });
+  await phone.dispatch(putDraft('note', ticket.id, 'Second'));
+  server.fail('/sync/push', answerStatus(413));
+  await phone.setOnline(true);
+  const [{ clientId }] = phone.select(selectRefusedWrites);
+  await phone.dispatch(discardWrite(clientId));
+  expect(phone.select(selectDraft, 'note', ticket.id)).toBe('Second');
+});
+
 test('a refused write can be sent again as it is', async () => {
   server.fail('/sync/push', answerStatus(413));
   await submit(phone, startTravel(ticket));

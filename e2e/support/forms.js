@@ -15,13 +15,13 @@ const ROUTINE_ANSWERS = {
 export const questionOf = key =>
   STARTER_ASSESSMENT.fields.find(field => field.key === key).label;
 
-export const choice = (phone, question, answer) =>
+export const choice = (phone, question, word) =>
   phone
     .role('radiogroup', question)
-    .getByRole('radio', { name: answer, exact: true });
+    .getByRole('radio', { name: word, exact: true });
 
-export const choose = (phone, question, answer) =>
-  choice(phone, question, answer).tap();
+export const choose = (phone, question, word) =>
+  choice(phone, question, word).tap();
 
 /** Answers the starter assessment's questions, by key. */
 export async function answer(phone, answers) {

@@ -1,7 +1,9 @@
 import { recordJourneys } from './journeys/recorder';
+import { followDrive } from './status/followDrive';
+import { statusReducer } from './status/slice';
 
 /** The features' own slices, for state that is not saved. */
-export const reducers = {};
+export const reducers = { status: statusReducer };
 
 /** What runs while an engineer is signed in: each is `(store, deps) => stop`. */
-export const services = [recordJourneys];
+export const services = [recordJourneys, followDrive];

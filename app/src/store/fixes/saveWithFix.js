@@ -69,7 +69,7 @@ const awaitFix =
 
 /**
  * Like `save`, and as quick, but the plan's writes stay on the phone until they
- * have a fix or the wait is over. `decide(state, at)` gets the time of the tap.
+ * have a fix or the wait is over.
  * `toFields(fix, failure)` gives what to record; either may be undefined.
  * `onSaved(clientIds)` runs before anything can be released, and
  * `holdWhile(state)` keeps the writes for longer.
@@ -86,7 +86,7 @@ export const saveWithFix =
 
     const result = await dispatch(
       save(state => {
-        const plan = decide(state, new Date(tappedAt).toISOString());
+        const plan = decide(state);
         writes = plan?.writes?.map(write => ({
           ...write,
           clientId: newId(),

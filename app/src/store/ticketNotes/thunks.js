@@ -1,18 +1,23 @@
 import { checkTicketNote } from '@fieldjob/domain/ticketNotes';
-import { visitOf } from '@fieldjob/domain/ticketStatus';
+import { isUnderWay } from '@fieldjob/domain/ticketStatus';
 import { saveWithFix } from '../fixes/saveWithFix';
 import { selectRecord } from '../records';
 import { save } from '../save';
+import { focusPlan, noteWrite, tapOf, together } from '../status/plans';
+import { selectLastStep } from '../status/selectors';
+import { undoClosed } from '../status/slice';
+import { selectHold } from './selectors';
 
-export const noteWrite = (ticket, fields) => ({
-  collection: 'ticketNotes',
-  record: {
-    ...fields,
-    ticketId: ticket.id,
-    visit: visitOf(ticket),
-    ticketStatus: ticket.status,
-  },
-});
+const resumingPlan = (state, ticket, tap) => {
+  // Resuming on site must not end a journey, as arriving there would.
+  const to = ticket.status === 'travelling' ? ticket.status : undefined;
+  return focusPlan(
+    state,
+    ticket,
+    { to, pausesOthers: isUnderWay(ticket) },
+    tap,
+  );
+};
 
 /**
  * Resolves with `{saved, problems}`. With `withPosition` the note is saved at
@@ -20,21 +25,31 @@ export const noteWrite = (ticket, fields) => ({
  */
 export const addTicketNote =
   ({ id, ticketId, body, withPosition, draft, ...fields }) =>
-  (dispatch, getState, { clock, newId }) => {
+  async (dispatch, getState, deps) => {
+    const tap = tapOf(deps);
     const note = {
       ...fields,
-      id: id ?? newId(),
+      id: id ?? tap.newId(),
       body: body?.trim() || undefined,
-      at: new Date(clock.now()).toISOString(),
+      at: tap.at,
     };
+
     const decide = state => {
       const ticket = selectRecord(state, 'tickets', ticketId);
-      return (
-        ticket && {
-          problems: checkTicketNote(note),
-          writes: [{ ...noteWrite(ticket, note), draft }],
-        }
-      );
+      const resumes = note.kind === 'resumed';
+      if (!ticket || (resumes && !selectHold(state, ticket))) return null;
+      return together(resumes && resumingPlan(state, ticket, tap), {
+        problems: checkTicketNote(note),
+        writes: [{ ...noteWrite(ticket, note), draft }],
+      });
     };
-    return dispatch(withPosition ? saveWithFix(decide) : save(decide));
+
+    const result = await dispatch(
+      withPosition ? saveWithFix(decide) : save(decide),
+    );
+    // A note builds on the step before it, which must then stand.
+    if (result.saved && note.kind !== 'seen') {
+      dispatch(undoClosed(selectLastStep(getState())?.id));
+    }
+    return result;
   };

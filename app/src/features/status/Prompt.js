@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { Icon, Row, Text } from '../../controls';
+import { makeStyles, useTheme } from '../../theme';
+
+/** One line beside the main button, with its answers. It never blocks the screen. */
+export const Prompt = ({ tone = 'info', icon, text, children }) => {
+  const styles = useStyles();
+  const { tint } = useTheme().tones[tone];
+
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      style={[styles.prompt, { backgroundColor: tint }]}
+    >
+      <Row style={styles.words}>
+        <Icon name={icon} color={tone} />
+        <Text variant="strong" style={styles.text}>
+          {text}
+        </Text>
+      </Row>
+      <Row gap="none">{children}</Row>
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ radius, spacing, target }) => ({
+  prompt: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    borderRadius: radius.card,
+  },
+  words: {
+    flexGrow: 1,
+    flexBasis: '50%',
+    minHeight: target.min,
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useStore } from 'react-redux';
+import { showToast } from '../../controls';
+import { problemText } from '../../locales/problemText';
+import { selectTemplate } from '../../store/records';
+import { takeStep } from '../../store/status/thunks';
+import { ActionButton } from './ActionButton';
+import { STEP_ICONS } from './steps';
+
+/** Takes a ticket to `to`. A blocked step says why, and opens what is missing. */
+export const StepButton = ({ ticket, to, ...button }) => {
+  const dispatch = useDispatch();
+  const store = useStore();
+  const navigation = useNavigation();
+
+  const step = async () => {
+    const [problem] = (await dispatch(takeStep(ticket, to))).problems;
+    if (!problem) return;
+    showToast(problemText(problem), { tone: 'warning' });
+    const { templateId } = problem.params;
+    if (selectTemplate(store.getState(), templateId)) {
+      navigation.navigate('Form', { templateId, ticketId: ticket.id });
+    }
+  };
+
+  return (
+    <ActionButton
+      ticket={ticket}
+      pausesOthers={ticket.status === 'assigned'}
+      icon={STEP_ICONS[to]}
+      onPress={step}
+      {...button}
+    />
+  );
+};

@@ -7,6 +7,22 @@ export const JOURNEY_TYPES = ['work', 'private'];
 
 export const canLinkTicket = journey => journey.type === 'work';
 
+// Making a journey private takes its ticket away.
+export const changeJourney = (journey, changes) => {
+  const { ticketId, ...rest } = { ...journey, ...changes };
+  return ticketId && canLinkTicket(rest) ? { ...rest, ticketId } : rest;
+};
+
+export const journeyDurationMs = (journey, now) =>
+  Math.max(0, toMs(journey.endedAt ?? now) - toMs(journey.startedAt));
+
+export const metersByType = journeys => {
+  const totals = { work: 0, private: 0 };
+  for (const { type, distanceMeters } of journeys)
+    totals[type] += distanceMeters;
+  return totals;
+};
+
 export const checkJourney = journey =>
   found(
     journey.ticketId &&

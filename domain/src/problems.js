@@ -66,6 +66,7 @@ export const RULE_MESSAGES = {
   already_clocked_in: 'You are already clocked in',
   clock_out_before_clock_in: 'Clock out cannot be before clock in',
   entry_closed: 'This time entry is closed and cannot be reopened',
+  time_in_future: 'This time cannot be in the future',
 
   end_before_start: 'The end date cannot be before the start date',
   no_working_days: 'These dates have no working days',

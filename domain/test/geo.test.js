@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { fixForTap, isFarFromSite, toMiles } from '../src/geo.js';
 import { checkJourney, journeyForOffice } from '../src/journeys.js';
 import { pathMeters, routeMeters, routeOf, routePoints } from '../src/route.js';
+import { createSampler } from '../src/sampler.js';
 import { codesOf } from './support.js';
 
 const METERS_PER_DEGREE = 111319.49;
@@ -43,6 +44,33 @@ test("far from site allows for the fix's accuracy, and an unknown place is not f
   assert.equal(isFarFromSite(ticket, fixAt(340, 0, 50)), false);
   assert.equal(isFarFromSite(ticket, fixAt(360, 0, 50)), true);
   assert.equal(isFarFromSite(ticket, {}), false);
+});
+
+const sampled = fixes => {
+  const sampler = createSampler();
+  return fixes.flatMap(fix => sampler.take(fix, fix.t));
+};
+
+test('a sample is taken every 10 s or 50 m, and only when accurate', () => {
+  const fixes = [
+    fixAt(0, 0),
+    fixAt(5, 9),
+    fixAt(6, 10),
+    fixAt(57, 12),
+    fixAt(999, 99, 51),
+  ];
+  assert.deepEqual(sampled(fixes), [fixes[0], fixes[2], fixes[3]]);
+});
+
+test('the corner between two samples is kept', () => {
+  const corner = fixAt(40, 4);
+  const fixes = [
+    fixAt(0, 0),
+    fixAt(20, 2),
+    corner,
+    { ...corner, lng: -1.4995, t: 8000 },
+  ];
+  assert.deepEqual(sampled(fixes), [fixes[0], corner, fixes[3]]);
 });
 
 test('wrong fixes at the start or midway are skipped and the trip is joined across them', () => {

@@ -1,9 +1,18 @@
+import { localDate, toMs } from '@fieldjob/domain/dates';
+import { metersByType } from '@fieldjob/domain/journeys';
+import { createSelector } from '@reduxjs/toolkit';
 import { selectDraft, selectDrafts } from '../drafts';
+import { stable } from '../memo';
+import { selectRecord, selectRecords, selectTicketRecords } from '../records';
 
 /** A journey is a draft while it is recording or saved, and a record once submitted. */
 export const JOURNEY = 'journey';
 
 export const isRecording = journey => journey.state === 'recording';
+export const isSaved = journey => journey?.state === 'saved';
+
+const newestFirst = journeys =>
+  journeys.sort((a, b) => toMs(b.startedAt) - toMs(a.startedAt));
 
 /** The journey that is recording, with its live `distanceMeters`. */
 export const selectActiveJourney = state =>
@@ -11,3 +20,36 @@ export const selectActiveJourney = state =>
 
 export const selectJourneyDraft = (state, id) =>
   selectDraft(state, JOURNEY, id);
+
+export const selectJourney = (state, id) =>
+  selectJourneyDraft(state, id) ?? selectRecord(state, 'journeys', id);
+
+export const selectSavedJourneys = state =>
+  stable('saved', selectDrafts(state, JOURNEY).filter(isSaved));
+
+export const selectTicketJourneys = (state, ticketId) =>
+  stable(
+    'ticketJourneys',
+    newestFirst([
+      ...selectDrafts(state, JOURNEY).filter(own => own.ticketId === ticketId),
+      ...selectTicketRecords(state, 'journeys', ticketId),
+    ]),
+  );
+
+/** Finished journeys as `{month, journeys, meters: {work, private}}`, newest first. */
+export const selectJourneyMonths = createSelector(
+  [selectSavedJourneys, state => selectRecords(state, 'journeys')],
+  (saved, submitted) => {
+    const months = new Map();
+    for (const journey of newestFirst([...saved, ...submitted])) {
+      const month = localDate(journey.startedAt).slice(0, 7);
+      if (!months.has(month)) months.set(month, []);
+      months.get(month).push(journey);
+    }
+    return [...months].map(([month, journeys]) => ({
+      month,
+      journeys,
+      meters: metersByType(journeys),
+    }));
+  },
+);

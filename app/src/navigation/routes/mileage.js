@@ -1,1 +1,6 @@
-export const mileageRoutes = {};
+export const mileageRoutes = {
+  Mileage: () => require('../../features/mileage/MileageScreen').MileageScreen,
+  StartJourney: () =>
+    require('../../features/mileage/StartJourneyScreen').StartJourneyScreen,
+  Journey: () => require('../../features/mileage/JourneyScreen').JourneyScreen,
+};

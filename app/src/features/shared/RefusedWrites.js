@@ -1,0 +1,26 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { Banner } from '../../controls';
+import { discardWrite, selectRefusedWrites } from '../../store/outbox';
+import { useTranslation } from 'react-i18next';
+
+/** Why the server turned down a collection's writes, each under `titleOf(record)`. */
+export const RefusedWrites = ({ collection, titleOf }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const refused = useSelector(selectRefusedWrites);
+
+  return refused
+    .filter(write => write.collection === collection)
+    .map(({ clientId, record, problem }) => (
+      <Banner
+        key={clientId}
+        tone="danger"
+        title={titleOf(record)}
+        message={problem.message}
+        action={{
+          title: t('delete'),
+          onPress: () => dispatch(discardWrite(clientId)),
+        }}
+      />
+    ));
+};

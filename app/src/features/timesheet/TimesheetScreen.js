@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Screen } from '../../controls';
+import { useNow } from '../../hooks/useNow';
+import { formatDateTime } from '../../locales/format';
+import { syncNow } from '../../store/syncStatus';
+import {
+  selectOpenEntry,
+  selectTimeEntries,
+} from '../../store/timesheet/selectors';
+import { RefusedWrites } from '../shared/RefusedWrites';
+import { ClockBanner } from './ClockBanner';
+import { EntryNote } from './EntryNote';
+import { TodayEntries } from './TodayEntries';
+import { WeekCard } from './WeekCard';
+
+export const TimesheetScreen = () => {
+  const { t } = useTranslation('timesheet');
+  const dispatch = useDispatch();
+  const entries = useSelector(selectTimeEntries);
+  const openEntry = useSelector(selectOpenEntry);
+  const now = useNow();
+
+  return (
+    <Screen title={t('title')} onRefresh={() => dispatch(syncNow())}>
+      <RefusedWrites
+        collection="timeEntries"
+        titleOf={entry => t('refused', { when: formatDateTime(entry.clockIn) })}
+      />
+      <ClockBanner>{openEntry && <EntryNote entry={openEntry} />}</ClockBanner>
+      <TodayEntries entries={entries} now={now} />
+      <WeekCard entries={entries} now={now} />
+    </Screen>
+  );
+};

@@ -1,0 +1,69 @@
+import { timesheetWeek } from '@fieldjob/domain/timeEntries';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  Column,
+  IconButton,
+  ListRow,
+  Row,
+  Rows,
+  Text,
+} from '../../controls';
+import { formatDay, formatDuration } from '../../locales/format';
+import { entryTimes } from './entryTimes';
+
+export const WeekCard = ({ entries, now }) => {
+  const { t } = useTranslation('timesheet');
+  const [weeksAgo, setWeeksAgo] = useState(0);
+  const { days, totalMs } = useMemo(
+    () => timesheetWeek(entries, now, weeksAgo),
+    [entries, now, weeksAgo],
+  );
+  const workedDays = days.filter(day => day.entries.length > 0);
+
+  return (
+    <Card>
+      <Row gap="none">
+        <Column grow gap="none">
+          <Text role="heading" aria-level={2} variant="title">
+            {weeksAgo === 0
+              ? t('week.this')
+              : t('week.from', { day: formatDay(days[0].date, now) })}
+          </Text>
+          <Text variant="hero" color="accent" testID="weekly-total">
+            {formatDuration(totalMs)}
+          </Text>
+        </Column>
+        <IconButton
+          icon="chevron-left"
+          color="accent"
+          label={t('week.previous')}
+          onPress={() => setWeeksAgo(weeksAgo + 1)}
+        />
+        <IconButton
+          icon="chevron-right"
+          color={weeksAgo === 0 ? 'border' : 'accent'}
+          label={t('week.next')}
+          disabled={weeksAgo === 0}
+          onPress={() => setWeeksAgo(weeksAgo - 1)}
+        />
+      </Row>
+      {workedDays.length === 0 && <Text color="muted">{t('week.empty')}</Text>}
+      <Rows>
+        {workedDays.map(day => (
+          <ListRow
+            key={day.date}
+            title={formatDay(day.date, now)}
+            subtitle={day.entries
+              .map(entry => entryTimes(entry, entry.clockIn))
+              .join('\n')}
+            trailing={
+              <Text variant="strong">{formatDuration(day.totalMs)}</Text>
+            }
+          />
+        ))}
+      </Rows>
+    </Card>
+  );
+};

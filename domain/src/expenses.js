@@ -43,7 +43,7 @@ const checkDate = ({ date }, today) => {
 export const checkExpense = (expense, { today }) =>
   found(
     !EXPENSE_CATEGORIES.includes(expense.category) &&
-      problem('not_an_option', 'category'),
+      problem('category_required', 'category'),
     checkAmount(expense),
     checkVat(expense),
     checkDate(expense, today),

@@ -53,6 +53,7 @@ export const RULE_MESSAGES = {
   video_too_large:
     'This video is {{megabytes}} MB. Choose one of {{max}} MB or less',
 
+  category_required: 'Choose a category',
   not_money: 'Enter an amount in pounds, such as 12.50',
   amount_out_of_range: 'The amount must be between £0.01 and £5,000.00',
   vat_above_amount: 'VAT cannot be more than the amount',

@@ -14,7 +14,7 @@ import {
 } from '../../controls';
 import { formatRelativeDay } from '../../locales/format';
 import { problemText } from '../../locales/problemText';
-import { selectUploadState } from '../../store/media';
+import { selectMedia } from '../../store/media';
 import { selectUnsentWrite } from '../../store/outbox';
 import { makeStyles } from '../../theme';
 import { SyncBadge } from '../shared/SyncBadge';
@@ -27,7 +27,7 @@ export const ExpenseRow = ({ expense, style }) => {
   const { id, category, merchant, date, amountPence, receiptMediaId } = expense;
   const unsent = useSelector(state => selectUnsentWrite(state, 'expenses', id));
   const hasReceiptFailed = useSelector(
-    state => selectUploadState(state, receiptMediaId) === 'failed',
+    state => selectMedia(state, receiptMediaId)?.uploadState === 'failed',
   );
   const kind = category ? t(`category.${category}`) : t('one');
   const details = [merchant && kind, date && formatRelativeDay(date)];

@@ -15,8 +15,8 @@ export const FormReviewScreen = ({ route, navigation }) => {
   const template = useSelector(state => selectTemplateOf(state, form));
   const { draft, causes } = useSelector(state => selectFilling(state, form));
   const lock = useSelector(state => selectFormLock(state, form));
-  const { submit } = useSubmit(form, template);
   const isStop = causes.length > 0;
+  const { submit } = useSubmit(form, template, isStop);
 
   // The form beneath says why it can no longer be submitted.
   useEffect(() => {

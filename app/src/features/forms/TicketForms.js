@@ -16,7 +16,11 @@ export const TicketForms = ({ ticket }) => {
   const { groups, others, canStart } = useSelector(state =>
     selectTicketForms(state, ticket),
   );
-  const reassessable = groups.filter(group => group.canReassess);
+  // After a stop, the stop's own banner offers this.
+  const reassessable = groups.filter(
+    ({ canReassess, attempts }) =>
+      canReassess && attempts.at(-1).outcome === 'go',
+  );
   const lock = lockOf(ticket);
 
   const start = ({ id }) =>
@@ -54,7 +58,7 @@ export const TicketForms = ({ ticket }) => {
         </Text>
       )}
       <Rows>{groups.flatMap(rowsOf)}</Rows>
-      {canStart && (
+      {reassessable.length + others.length > 0 && (
         <ButtonRow>
           {reassessable.map(({ template }) => (
             <Button

@@ -29,7 +29,7 @@ const leave = (navigation, { ticketId }) => {
 };
 
 /** Gives `submit` and `close`, and meanwhile keeps a position ready to submit with. */
-export const useSubmit = (form, template) => {
+export const useSubmit = (form, template, isStop) => {
   const { t } = useTranslation('forms');
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -38,8 +38,9 @@ export const useSubmit = (form, template) => {
   const close = () => leave(navigation, form);
   const submit = async () => {
     const { saved } = await dispatch(submitForm(form));
-    if (saved) {
-      close();
+    if (saved) close();
+    // A toast would cover the ticket's own word that the job is stopped.
+    if (saved && !isStop) {
       showToast(t('submitted', { name: template.name }), {
         message: isOnline ? undefined : t('sentLater'),
       });

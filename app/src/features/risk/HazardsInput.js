@@ -11,20 +11,32 @@ import { HazardSheet } from './HazardSheet';
 import { HazardSummary } from './HazardSummary';
 import { NameHazardSheet } from './NameHazardSheet';
 
-const AddChip = ({ label, icon = 'plus', ...touchable }) => {
+const Chip = ({ label, icon, isChosen, onPress }) => {
   const styles = useStyles();
 
   return (
-    <Touchable aria-label={label} style={styles.chip} {...touchable}>
-      <Icon name={icon} size={18} />
-      <Text variant="secondary" style={styles.chipLabel}>
+    <Touchable
+      aria-label={label}
+      style={[styles.chip, isChosen && styles.chosen]}
+      onPress={onPress}
+    >
+      <Icon
+        name={isChosen ? 'check' : icon}
+        size={18}
+        color={isChosen ? 'onPrimary' : 'accent'}
+      />
+      <Text
+        variant="secondary"
+        color={isChosen ? 'onPrimary' : 'text'}
+        style={styles.chipLabel}
+      >
         {label}
       </Text>
     </Touchable>
   );
 };
 
-/** The hazards found so far, then a chip for each one that could be added. */
+/** A chip for each listed hazard, then those found so far with their scores. */
 export const HazardsInput = ({ form, template, field }) => {
   const { t } = useTranslation('risk');
   const styles = useStyles();
@@ -37,12 +49,9 @@ export const HazardsInput = ({ form, template, field }) => {
   }));
   const hazards = hazardsOf(field, answers);
   const opened = hazards.find(({ name }) => name === openName);
-  const unchosen = field.options.filter(
-    option => !hazards.some(({ name }) => name === option),
-  );
 
   const put = hazard => dispatch(putHazard(form, hazard));
-  const add = name => {
+  const open = name => {
     const hazard = hazardNamed(field, answers, name);
     put(hazard);
     setIsNaming(false);
@@ -51,6 +60,22 @@ export const HazardsInput = ({ form, template, field }) => {
 
   return (
     <>
+      <Row wrap role="group" aria-label={field.label}>
+        {field.options.map(name => (
+          <Chip
+            key={name}
+            icon="plus"
+            label={name}
+            isChosen={hazards.some(hazard => hazard.name === name)}
+            onPress={() => open(name)}
+          />
+        ))}
+        <Chip
+          icon="pencil-plus"
+          label={t('hazard.other')}
+          onPress={() => setIsNaming(true)}
+        />
+      </Row>
       {hazards.map(hazard => (
         <Touchable
           key={hazard.name}
@@ -62,23 +87,8 @@ export const HazardsInput = ({ form, template, field }) => {
           <Icon name="pencil" size={20} />
         </Touchable>
       ))}
-      {hazards.length > 0 && (
-        <Text variant="label" color="muted">
-          {t('hazard.addAnother')}
-        </Text>
-      )}
-      <Row wrap role="group" aria-label={t('hazard.add')}>
-        {unchosen.map(name => (
-          <AddChip key={name} label={name} onPress={() => add(name)} />
-        ))}
-        <AddChip
-          icon="pencil-plus"
-          label={t('hazard.other')}
-          onPress={() => setIsNaming(true)}
-        />
-      </Row>
       {isNaming && (
-        <NameHazardSheet onName={add} onClose={() => setIsNaming(false)} />
+        <NameHazardSheet onName={open} onClose={() => setIsNaming(false)} />
       )}
       {opened && (
         <HazardSheet
@@ -115,5 +125,6 @@ const useStyles = makeStyles(({ colors, radius, spacing, target }) => ({
     borderRadius: radius.hero,
     backgroundColor: colors.input,
   },
+  chosen: { backgroundColor: colors.primary },
   chipLabel: { flexShrink: 1 },
 }));

@@ -17,6 +17,9 @@ import { makeStyles } from '../../../theme';
 import { inputFor } from './inputs';
 import { useFilling } from './useFilling';
 
+// Beneath a longer list than this, an error would be off the screen.
+const MOST_OPTIONS_IN_VIEW = 6;
+
 const stateOf = ({ draft, problems, causes }, { key }, showsProblem) => {
   const problem = showsProblem && problems.find(({ field }) => field === key);
   return {
@@ -37,6 +40,7 @@ export const FieldCard = memo(({ form, template, field, showsProblem }) => {
   const { Input, icon } = inputFor(field);
   const isAtFault = Boolean(error || stop);
   const hasValue = isAnswered(value);
+  const isTall = field.options?.length > MOST_OPTIONS_IN_VIEW;
 
   const answer = next => dispatch(answerField(form, field.key, next));
 
@@ -65,6 +69,7 @@ export const FieldCard = memo(({ form, template, field, showsProblem }) => {
           ) : null}
         </Column>
       </Row>
+      {isTall && <FieldError message={error} />}
       <Input
         form={form}
         template={template}
@@ -73,7 +78,7 @@ export const FieldCard = memo(({ form, template, field, showsProblem }) => {
         invalid={Boolean(error)}
         onChange={answer}
       />
-      <FieldError message={error} />
+      {!isTall && <FieldError message={error} />}
       {stop && (
         <Banner
           tone="danger"

@@ -40,7 +40,8 @@ export const FormFiller = ({ form, template }) => {
   const store = useStore();
   const navigation = useNavigation();
   const page = useRef(null);
-  const [showsProblems, setShowsProblems] = useState(false);
+  // Only what was wrong at the last try is marked, never a question that has just appeared.
+  const [marked, setMarked] = useState(() => new Set());
   const fields = useFilling(form, filling => filling.fields);
   const offersKey = useSelector(
     state =>
@@ -51,14 +52,16 @@ export const FormFiller = ({ form, template }) => {
   const { submit, close } = useSubmit(form, template);
   const isAssessment = template.kind === 'risk_assessment';
 
-  const firstProblem = () => selectFilling(store.getState(), form).problems[0];
+  const problemKeys = () =>
+    selectFilling(store.getState(), form).problems.map(({ field }) => field);
   const showProblem = () => {
-    setShowsProblems(true);
-    page.current.scrollToRow(fieldRowId(firstProblem().field));
+    const keys = problemKeys();
+    setMarked(new Set(keys));
+    page.current.scrollToRow(fieldRowId(keys[0]));
   };
   const finish = () => {
     Keyboard.dismiss();
-    if (firstProblem()) showProblem();
+    if (problemKeys().length > 0) showProblem();
     else if (isAssessment) navigation.navigate('FormReview', { form });
     else submit();
   };
@@ -77,11 +80,11 @@ export const FormFiller = ({ form, template }) => {
           form={form}
           template={template}
           field={item.field}
-          showsProblem={showsProblems}
+          showsProblem={marked.has(item.field.key)}
         />
       );
     },
-    [form, template, showsProblems],
+    [form, template, marked],
   );
 
   return (
@@ -98,7 +101,7 @@ export const FormFiller = ({ form, template }) => {
           <FormFooter
             form={form}
             isAssessment={isAssessment}
-            showsProblems={showsProblems}
+            marked={marked}
             onShowProblem={showProblem}
             onFinish={finish}
             onStopped={close}

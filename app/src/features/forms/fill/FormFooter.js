@@ -5,13 +5,14 @@ import { makeStyles } from '../../../theme';
 import { StopJobSheet } from '../../risk/StopJobSheet';
 import { useFilling } from './useFilling';
 
-const countProblems = ({ problems }) =>
-  new Set(problems.map(problem => problem.field)).size;
+const countMarked = ({ problems }, marked) =>
+  new Set(problems.map(({ field }) => field).filter(key => marked.has(key)))
+    .size;
 
 export const FormFooter = ({
   form,
   isAssessment,
-  showsProblems,
+  marked,
   onShowProblem,
   onFinish,
   onStopped,
@@ -19,9 +20,7 @@ export const FormFooter = ({
   const { t } = useTranslation('forms');
   const styles = useStyles();
   const [isStopping, setIsStopping] = useState(false);
-  const count = useFilling(form, filling =>
-    showsProblems ? countProblems(filling) : 0,
-  );
+  const count = useFilling(form, filling => countMarked(filling, marked));
 
   const leaveStopped = () => {
     setIsStopping(false);

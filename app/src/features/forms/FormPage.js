@@ -1,8 +1,8 @@
 import { useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSelector } from 'react-redux';
 import { Column, List, Screen } from '../../controls';
+import { KeyboardAwareScrollView } from '../../controls/keyboard';
 import { selectRecord } from '../../store/records';
 
 // A template with more fields than this draws only those near the screen.
@@ -13,6 +13,8 @@ const KEYBOARD_ROOM = 180;
 const KeyboardScroller = props => (
   <KeyboardAwareScrollView bottomOffset={KEYBOARD_ROOM} {...props} />
 );
+// Rows above are measured only as they are drawn, which must not move the page.
+const HOLD_POSITION = { disabled: false };
 const typeOf = row => row.type;
 
 const selectSubject = (state, { ticketId, vehicleId }) => {
@@ -71,6 +73,7 @@ export const FormPage = ({
           header={children}
           renderItem={renderItem}
           getItemType={typeOf}
+          maintainVisibleContentPosition={HOLD_POSITION}
           renderScrollComponent={KeyboardScroller}
         />
       ) : (

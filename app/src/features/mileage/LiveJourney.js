@@ -1,9 +1,11 @@
+import { isGoodFix } from '@fieldjob/domain/geo';
 import { journeyDurationMs } from '@fieldjob/domain/journeys';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Column, Row, Text } from '../../controls';
 import { useNow } from '../../hooks/useNow';
 import { formatStopwatch } from '../../locales/format';
 import { LocationNotice } from '../location/LocationNotice';
+import { useLivePosition } from '../location/useLivePosition';
 import { BackgroundNotice } from './BackgroundNotice';
 import { milesText } from './journeyText';
 import { useJourneyTitle } from './useJourneyTitle';
@@ -21,6 +23,8 @@ export const LiveJourney = ({ journey }) => {
   const { t } = useTranslation('mileage');
   const title = useJourneyTitle(journey);
   const now = useNow(1000);
+  const position = useLivePosition();
+  const hasSignal = position && isGoodFix(position);
 
   return (
     <>
@@ -39,6 +43,11 @@ export const LiveJourney = ({ journey }) => {
             value={formatStopwatch(journeyDurationMs(journey, now))}
           />
         </Row>
+        {!hasSignal && (
+          <Text variant="secondary" color="warning">
+            {t('noSignal')}
+          </Text>
+        )}
       </Card>
       <LocationNotice />
       <BackgroundNotice />

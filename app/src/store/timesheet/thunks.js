@@ -40,15 +40,14 @@ const changeOpenEntry = changes =>
 
 export const clockIn =
   () =>
-  (dispatch, getState, { newId }) =>
-    dispatch(
-      saveWithFix(
-        (state, at) => entryPlan(state, { id: newId(), clockIn: at }),
-        {
-          toFields: fix => ({ clockInLat: fix?.lat, clockInLng: fix?.lng }),
-        },
-      ),
+  (dispatch, getState, { clock, newId }) => {
+    const entry = { id: newId(), clockIn: instant(clock) };
+    return dispatch(
+      saveWithFix(state => entryPlan(state, entry), {
+        toFields: fix => ({ clockInLat: fix?.lat, clockInLng: fix?.lng }),
+      }),
     );
+  };
 
 export const clockOut =
   () =>

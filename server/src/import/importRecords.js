@@ -1,5 +1,5 @@
 import { LIMITS } from '#domain/limits';
-import { findRepeats } from './identity.js';
+import { findRepeats, naturalField } from './identity.js';
 
 /** Splits entries into parts that each fit one PUT. */
 function intoParts(entries) {
@@ -20,8 +20,6 @@ function intoParts(entries) {
   return parts;
 }
 
-const withoutPrefix = (message, field) => message.replace(`${field}: `, '');
-
 async function putPart(office, collection, part, dryRun) {
   try {
     const records = part.map(entry => entry.record);
@@ -35,11 +33,19 @@ async function putPart(office, collection, part, dryRun) {
     };
   } catch (error) {
     if (!error.fields?.every(({ index }) => part[index])) throw error;
-    const problems = error.fields.map(({ index, field, message }) => ({
-      entry: part[index],
-      field,
-      message: withoutPrefix(message, field),
-    }));
+    // A missing id only echoes the missing reference, e-mail or registration that would have given one.
+    const problems = error.fields
+      .filter(
+        ({ index, field }) =>
+          field !== 'id' ||
+          part[index].record.id !== undefined ||
+          !naturalField(collection),
+      )
+      .map(({ index, field, message }) => ({
+        entry: part[index],
+        field,
+        message: message.replace(`${field}: `, ''),
+      }));
     return { results: [], problems };
   }
 }

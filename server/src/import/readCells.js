@@ -6,8 +6,12 @@ const YES_OR_NO = new Map([
   ...['no', 'n', 'false', '0'].map(word => [word, false]),
 ]);
 
-/** Takes off the apostrophe that an export puts before what could run as a formula. */
-export const readText = text => text.replace(/^'(?=[=+\-@＝＋－＠])/, '');
+/** Plain spaces and accents, without the apostrophe that an export puts before a would-be formula. */
+export const readText = text =>
+  text
+    .replace(/^'(?=[=+\-@＝＋－＠])/, '')
+    .replaceAll('\u00a0', ' ')
+    .normalize();
 
 export const readList = text =>
   readText(text)

@@ -1,8 +1,23 @@
+import { OFFICE_SCHEMAS } from '#domain/schemas/office';
+import { squash } from '#domain/text';
 import { EXPORTS } from '../export/layouts.js';
 import { CSV_LAYOUTS, fieldFinder } from './csvLayouts.js';
 import { readTable } from './readTable.js';
 
 const MAX_QUOTED_CHARACTERS = 60;
+const TOTAL = /^(sub|grand )?totals?:?$/i;
+
+/** The field that each column gives. A field's own name wins over another name for it. */
+function fieldsOf({ cells }, fieldOf) {
+  const ownNames = new Set(cells.map(squash));
+  return cells.map(title => {
+    const field = fieldOf(title);
+    return field &&
+      (squash(title) === squash(field) || !ownNames.has(squash(field)))
+      ? field
+      : undefined;
+  });
+}
 
 function titlesByField({ line, cells }, fields) {
   const titles = new Map();
@@ -17,13 +32,30 @@ function titlesByField({ line, cells }, fields) {
   return titles;
 }
 
+function assertColumns(collection, { line }, fields) {
+  const missing = OFFICE_SCHEMAS[collection].required.filter(
+    field => field !== 'id' && !fields.includes(field),
+  );
+  if (missing.length > 0) {
+    throw new Error(
+      `Line ${line}: the header has no column for ${missing.join(', ')}.`,
+    );
+  }
+}
+
+function faultInRow(cells, columnCount) {
+  if (cells.slice(columnCount).some(Boolean)) {
+    return `it has ${cells.length} cells, and the header has ${columnCount}. Put quotes round a cell that holds the separator.`;
+  }
+  return TOTAL.test(cells[0]) && 'it is a row of totals. Remove it.';
+}
+
 function readRow({ line, cells }, fields, readers) {
   const entry = { place: `line ${line}`, order: line, record: {} };
+  const rowFault = faultInRow(cells, fields.length);
+  if (rowFault) return { entry, problems: [{ entry, message: rowFault }] };
+
   const problems = [];
-  if (cells.slice(fields.length).some(Boolean)) {
-    const message = `it has ${cells.length} cells, and the header has ${fields.length}. Put quotes round a cell that holds the separator.`;
-    return { entry, problems: [{ entry, message }] };
-  }
   cells.forEach((text, index) => {
     const field = fields[index];
     if (!field || !text) return;
@@ -47,7 +79,8 @@ export function readCsv(collection, text) {
       `No header row was found. The columns for ${collection} are ${Object.keys(layout.readers).join(', ')}.`,
     );
   }
-  const fields = table.header.cells.map(fieldOf);
+  const fields = fieldsOf(table.header, fieldOf);
+  assertColumns(collection, table.header, fields);
   const rows = table.rows.map(row => readRow(row, fields, layout.readers));
   const isExported = title => Object.hasOwn(EXPORTS[collection].columns, title);
   return {

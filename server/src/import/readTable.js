@@ -1,11 +1,11 @@
-import { parse } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse/sync';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROWS = 30;
-const LENIENT = {
+const OPTIONS = {
   relax_column_count: true,
-  relax_quotes: true,
   record_delimiter: '\n',
+  trim: true,
 };
 
 const isBlank = cells => cells.every(cell => cell === '');
@@ -16,8 +16,9 @@ function findHeader(text, isKnownColumn) {
   let best = { score: 0 };
   for (const delimiter of DELIMITERS) {
     const rows = parse(start, {
-      ...LENIENT,
+      ...OPTIONS,
       delimiter,
+      relax_quotes: true,
       skip_records_with_error: true,
     });
     rows.forEach((cells, index) => {
@@ -31,6 +32,24 @@ function findHeader(text, isKnownColumn) {
 const countLineBreaks = cells =>
   cells.reduce((sum, cell) => sum + (cell.match(/\n/g)?.length ?? 0), 0);
 
+// Quotes must be right: forgiving one that is never closed would swallow the rows after it.
+function readRows(text, delimiter) {
+  let nextLine = 1;
+  function numbered(cells) {
+    const line = nextLine;
+    nextLine += 1 + countLineBreaks(cells);
+    return { line, cells: cells.map(cell => cell.trim()) };
+  }
+  try {
+    return parse(text, { ...OPTIONS, delimiter, on_record: numbered });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new Error(
+      `Line ${nextLine}, column ${error.column + 1}: a quotation mark is out of place. Put the whole cell in quotes, and double each one inside it.`,
+    );
+  }
+}
+
 /**
  * Reads CSV as offices save it. Gives the header and the rows under it, each as
  * `{line, cells}`, or null when no row looks like a header.
@@ -40,14 +59,7 @@ export function readTable(csv, isKnownColumn) {
   const found = findHeader(text, isKnownColumn);
   if (!found) return null;
 
-  let nextLine = 1;
-  const rows = parse(text, { ...LENIENT, delimiter: found.delimiter }).map(
-    cells => {
-      const line = nextLine;
-      nextLine += 1 + countLineBreaks(cells);
-      return { line, cells: cells.map(cell => cell.trim()) };
-    },
-  );
+  const rows = readRows(text, found.delimiter);
   const header = rows[found.index];
   const repeatsHeader = cells =>
     header.cells.every((name, index) => name === cells[index]);

@@ -17,7 +17,7 @@ async function withServer(terminal, command, check) {
 /** Checks an installed `fieldjob`, which is on the terminal's PATH and whose packages are under `folder`. */
 export async function checkInstalled(terminal, folder) {
   assert.equal(
-    await terminal.run(`find "${folder}" -type d -name 'react*'`),
+    await terminal.run(`find "${folder}" -path '*/node_modules/react*' -prune`),
     '',
   );
 

@@ -1,0 +1,189 @@
+import assert from 'node:assert/strict';
+import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { describe, test } from 'node:test';
+import { backUp } from '../../src/backup/backUp.js';
+import { restore } from '../../src/backup/restore.js';
+import { TABLE_KEYS } from '../../src/store/tables.js';
+import { aWrite, engineerClient, officeClient } from '../support/clients.js';
+import { runCommand } from '../support/command.js';
+import { onEachDatabase, onPostgres, SQLITE } from '../support/databases.js';
+import { setDesk } from '../support/desk.js';
+import { anExpense, aVehicle } from '../support/records.js';
+import { outcomesOf, stepsTo } from '../support/scene.js';
+import { startTestServer } from '../support/server.js';
+
+async function serverFor(t, database) {
+  const server = await startTestServer({ database });
+  t.after(server.close);
+  return server;
+}
+
+/** A server with a company, an upload and more rows than are copied at once. */
+async function busyServer(t, database) {
+  const server = await serverFor(t, database);
+  const desk = await setDesk(t, server);
+  await desk.office.put(
+    'vehicles',
+    Array.from({ length: 600 }, () => aVehicle()),
+  );
+  await desk.ann.upload({ id: 'photo', bytes: 'the boiler' });
+  return { ...desk, server, file: join(desk.folder, 'backup.tar.gz') };
+}
+
+async function rowsOf({ store }) {
+  const tables = Object.keys(TABLE_KEYS).map(table =>
+    store.db.selectFrom(table).selectAll().execute(),
+  );
+  return (await Promise.all(tables)).map(rows =>
+    rows.map(row => JSON.stringify(row)).sort(),
+  );
+}
+
+const fieldjobOn = (server, ...args) =>
+  runCommand(args, {
+    FIELDJOB_DATA: server.dataDir,
+    FIELDJOB_DATABASE_URL: server.databaseUrl,
+  });
+
+const photoOn = async (server, officeKey) =>
+  String(
+    (
+      await officeClient(server.url, officeKey).request(
+        'GET',
+        '/office/media/photo/file',
+      )
+    ).body,
+  );
+
+onEachDatabase('backup and restore', database => {
+  test('a backup made during writes holds each of them whole or not at all', async t => {
+    const { server, file, ann, officeKey } = await busyServer(t, database);
+    let backup;
+    fieldjobOn(server, 'backup', file).then(result => (backup = result));
+    while (!backup)
+      await ann.push([
+        aWrite('expenses', anExpense()),
+        aWrite('expenses', anExpense()),
+      ]);
+    assert.equal(backup.code, 0, backup.stderr);
+
+    const copy = await serverFor(t, database);
+    await restore(copy.store, file, {});
+    const { length } = await officeClient(copy.url, officeKey).list('expenses');
+    const receipts = await copy.store.db
+      .selectFrom('receipts')
+      .selectAll()
+      .execute();
+    const { expenses } = await engineerClient(copy.url, ann.token).pull();
+    assert.ok(length > 0);
+    assert.deepEqual(
+      [length % 2, receipts.length, expenses.length],
+      [0, length, length],
+    );
+  });
+
+  test('after a restore the phone sees a new epoch, and its writes fill the gap once', async t => {
+    const { server, file, office, ann, ticketId } = await busyServer(
+      t,
+      database,
+    );
+    const writes = [
+      ...stepsTo(ticketId, 'completed'),
+      aWrite('expenses', anExpense()),
+    ];
+    await ann.push(writes.slice(0, 2));
+    await backUp(server.store, file);
+    await ann.push(writes.slice(2));
+    await ann.upload({ id: 'later' });
+    const { epoch } = await ann.pull();
+
+    await assert.rejects(
+      restore(server.store, file, {}),
+      /already holds a company/,
+    );
+    assert.equal((await office.get('tickets', ticketId)).status, 'completed');
+    assert.equal(
+      (await fieldjobOn(server, 'restore', file, '--replace')).code,
+      0,
+    );
+    assert.equal((await office.get('tickets', ticketId)).status, 'on_site');
+    assert.notEqual((await ann.pull()).epoch, epoch);
+
+    assert.deepEqual(
+      outcomesOf(await ann.push(writes)),
+      writes.map(() => 'applied'),
+    );
+    await ann.upload({ id: 'later' });
+    assert.equal((await office.get('tickets', ticketId)).status, 'completed');
+    const lists = await Promise.all(
+      ['statusEvents', 'submissions', 'expenses', 'media'].map(name =>
+        office.list(name),
+      ),
+    );
+    assert.deepEqual(
+      lists.map(list => list.length),
+      [4, 1, 1, 2],
+    );
+  });
+});
+
+onPostgres('moving a server', postgres => {
+  test('every row and file goes from SQLite to PostgreSQL and back', async t => {
+    const { server, file, officeKey } = await busyServer(t, SQLITE);
+    let from = server;
+    for (const database of [postgres, SQLITE]) {
+      const to = await serverFor(t, database);
+      await backUp(from.store, file);
+      await restore(to.store, file, {});
+      assert.deepEqual(await rowsOf(to), await rowsOf(server));
+      assert.equal(await photoOn(to, officeKey), 'the boiler');
+      from = to;
+    }
+  });
+});
+
+describe('a backup file', () => {
+  test('changes nothing when it is cut short, damaged or something else', async t => {
+    const { server, file } = await busyServer(t);
+    await backUp(server.store, file);
+    const [whole, rows] = [await readFile(file), await rowsOf(server)];
+    const middle = Math.floor(whole.length / 2);
+    const damaged = Buffer.from(whole).fill(0, middle, middle + 4);
+    for (const bytes of [
+      whole.subarray(0, middle),
+      whole.subarray(0, -4),
+      damaged,
+      'a,b\n',
+      '',
+    ]) {
+      await writeFile(file, bytes);
+      await assert.rejects(
+        restore(server.store, file, { replace: true }),
+        /is not a whole Fieldjob backup/,
+      );
+    }
+    assert.deepEqual(await rowsOf(server), rows);
+  });
+
+  test('is private, and is never replaced by a backup of nothing', async t => {
+    const { server, file, folder } = await busyServer(t);
+    await backUp(server.store, file);
+    const whole = await readFile(file);
+    await assert.rejects(
+      backUp((await serverFor(t)).store, file),
+      /no company here/,
+    );
+    assert.deepEqual(await readFile(file), whole);
+    assert.equal(((await stat(file)).mode % 0o1000).toString(8), '600');
+    assert.deepEqual(await readdir(folder), ['backup.tar.gz']);
+  });
+
+  test('that lacks an upload is reported as a failure', async t => {
+    const { server, file } = await busyServer(t);
+    await rm(server.store.files.root, { recursive: true });
+    const { code, stderr } = await fieldjobOn(server, 'backup', file);
+    assert.equal(code, 1);
+    assert.match(stderr, /lacks 1 of the uploaded files/);
+  });
+});

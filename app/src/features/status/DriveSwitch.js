@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { SwitchRow } from '../../controls';
 import { selectActiveJourney } from '../../store/journeys/selectors';
-import { selectRemembered } from '../../store/status/selectors';
+import { RECORDS_DRIVES, selectRemembered } from '../../store/status/memory';
 import { chooseToRecordDrives } from '../../store/status/thunks';
 
 export const DriveSwitch = ({ ticket }) => {
@@ -11,7 +11,7 @@ export const DriveSwitch = ({ ticket }) => {
   const dispatch = useDispatch();
   const journey = useSelector(selectActiveJourney);
   const hasChosen = useSelector(
-    state => selectRemembered(state, 'recordsDrives') !== undefined,
+    state => selectRemembered(state, RECORDS_DRIVES) !== undefined,
   );
 
   const choose = isWanted => dispatch(chooseToRecordDrives(ticket, isWanted));

@@ -2,17 +2,17 @@ import { useIsFocused } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { usePermission } from '../../hooks/usePermission';
 import {
-  selectIsResting,
+  KNOWS_ABOUT_LOCATION,
   selectRemembered,
-  selectLastStep,
-} from '../../store/status/selectors';
+} from '../../store/status/memory';
+import { selectIsResting, selectLastStep } from '../../store/status/selectors';
 import { noteLocationExplained } from '../../store/status/thunks';
 import { LocationSheet } from '../location/LocationSheet';
 
 const selectIsDue = state =>
   Boolean(selectLastStep(state)) &&
   !selectIsResting(state) &&
-  !selectRemembered(state, 'knowsAboutLocation');
+  !selectRemembered(state, KNOWS_ABOUT_LOCATION);
 
 /** Asks once, just after the first step is saved, in time for it to get a fix. */
 export const FirstLocationAsk = () => {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectActiveJourney } from '../../store/journeys/selectors';
-import { selectRemembered } from '../../store/status/selectors';
+import { RECORDS_DRIVES, selectRemembered } from '../../store/status/memory';
 import { chooseToRecordDrives } from '../../store/status/thunks';
 import { ActionButton } from './ActionButton';
 import { Prompt } from './Prompt';
 
 const selectIsUnasked = state =>
-  selectRemembered(state, 'recordsDrives') === undefined &&
+  selectRemembered(state, RECORDS_DRIVES) === undefined &&
   !selectActiveJourney(state);
 
 /** Asked until it is answered. After that, the switch on the ticket changes it. */

@@ -1,14 +1,13 @@
 import { isNearSite } from '@fieldjob/domain/arrival';
 import { i18n } from '../../locales/i18n';
-import { putLocal } from '../drafts';
 import { stopPlan } from '../journeys/plans';
 import { selectActiveJourney } from '../journeys/selectors';
 import { selectRecord } from '../records';
 import { save } from '../save';
-import { MEMORY, selectRemembered, selectIsDrivingTo } from './selectors';
+import { LAST_DRIVE, rememberPlan, selectRemembered } from './memory';
+import { selectIsDrivingTo } from './selectors';
 
 const ARRIVAL_NOTIFICATION = 'arrival';
-const LAST_DRIVE = 'lastDriveId';
 
 const selectDrive = state => {
   const journey = selectActiveJourney(state);
@@ -70,7 +69,7 @@ export const followDrive = ({ dispatch, getState, subscribe }, device) => {
       followedId = drive?.id;
       stopOffering?.();
       stopOffering = drive && offerArrival(drive.ticketId, getState, device);
-      if (drive) dispatch(putLocal(MEMORY, LAST_DRIVE, drive.id));
+      if (drive) dispatch(save(rememberPlan(LAST_DRIVE, drive.id)));
     }
     const overrunId = selectOverrunDrive(getState())?.id;
     if (overrunId !== endedId) {

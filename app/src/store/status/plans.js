@@ -2,7 +2,8 @@
 import { visitOf } from '@fieldjob/domain/ticketStatus';
 import { startPlan, stopPlan } from '../journeys/plans';
 import { selectActiveJourney } from '../journeys/selectors';
-import { selectRemembered, selectOthersInHand } from './selectors';
+import { RECORDS_DRIVES, selectRemembered } from './memory';
+import { selectOthersInHand } from './selectors';
 
 /** Joins plans into one, leaving out any that are falsy. */
 export const together = (...plans) => {
@@ -36,7 +37,7 @@ export const focusPlan = (state, ticket, { to, pausesOthers }, tap) => {
   const starts =
     to === 'travelling' &&
     (stops || !journey) &&
-    selectRemembered(state, 'recordsDrives');
+    selectRemembered(state, RECORDS_DRIVES);
   const pause = other =>
     noteWrite(other, { id: tap.newId(), kind: 'paused', at: tap.at });
 

@@ -1,15 +1,8 @@
 import { unexplainedArrival } from '@fieldjob/domain/arrival';
 import { isUnderWay, onCurrentVisit } from '@fieldjob/domain/ticketStatus';
-import { selectLocal } from '../drafts';
 import { selectIsHeld } from '../outbox';
 import { selectRecord, selectRecords, selectTicketRecords } from '../records';
 import { selectHold, selectVisitNotes } from '../ticketNotes/selectors';
-
-export const MEMORY = 'statusMemory';
-
-/** A saved value of this area's, such as a choice that is asked for only once. */
-export const selectRemembered = (state, name) =>
-  selectLocal(state, MEMORY, name);
 
 export const selectLastStep = state => state.status.lastStep;
 export const selectIsUndoOpen = state => state.status.isUndoOpen;

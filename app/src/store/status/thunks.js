@@ -1,15 +1,21 @@
 import { SECOND_MS } from '@fieldjob/domain/dates';
 import { STEPS, visitOf } from '@fieldjob/domain/ticketStatus';
-import { putLocal } from '../drafts';
+
 import { positionFields, saveWithFix } from '../fixes/saveWithFix';
 import { selectStepProblems } from '../forms/selectors';
 import { discardPlan, resumePlan, stopPlan } from '../journeys/plans';
 import { selectActiveJourney, selectJourneyDraft } from '../journeys/selectors';
 import { selectRecord } from '../records';
 import { save } from '../save';
+import {
+  KNOWS_ABOUT_LOCATION,
+  LAST_DRIVE,
+  RECORDS_DRIVES,
+  rememberPlan,
+  selectRemembered,
+} from './memory';
 import { drivePlan, focusPlan, tapOf, together, visitWrite } from './plans';
 import {
-  MEMORY,
   selectIsDrivingTo,
   selectIsUndoOpen,
   selectLastStep,
@@ -44,6 +50,26 @@ const stepsPlan = (state, ticket, to, { at, newId }) => {
   };
 };
 
+const journeysAround = (before, after) => ({
+  idBefore: selectActiveJourney(before)?.id,
+  idAfter: selectActiveJourney(after)?.id,
+  lastDriveId: selectRemembered(before, LAST_DRIVE),
+});
+
+const undoJourneysPlan = (state, { ticketId, journeys }) => {
+  const { idBefore, idAfter, lastDriveId } = journeys;
+  const active = selectActiveJourney(state);
+  // Accepting the offer that followed the tap counts as part of it.
+  const isTheTaps = active?.ticketId === ticketId && active.id !== idBefore;
+  if (active && !isTheTaps) return null;
+  const stopped = idBefore !== idAfter && selectJourneyDraft(state, idBefore);
+  return together(
+    active && discardPlan(active.id),
+    stopped && resumePlan(stopped),
+    rememberPlan(LAST_DRIVE, lastDriveId),
+  );
+};
+
 /**
  * Moves a ticket, as the engineer saw it, on to `to`: the next status, or
  * `on_site` for "Already here". Nothing happens if it has moved meanwhile, so a
@@ -52,12 +78,12 @@ const stepsPlan = (state, ticket, to, { at, newId }) => {
 export const takeStep = (seen, to) => (dispatch, getState, deps) => {
   const tap = tapOf(deps);
   const stepId = tap.newId();
-  let journeyBefore;
+  let before;
 
   const decide = state => {
     const ticket = selectRecord(state, 'tickets', seen.id);
     if (!isUnchanged(seen, ticket)) return null;
-    journeyBefore = selectActiveJourney(state);
+    before = state;
     const pausesOthers = ticket.status === 'assigned';
     return together(
       { release: selectLastStep(state)?.clientIds ?? [] },
@@ -74,7 +100,7 @@ export const takeStep = (seen, to) => (dispatch, getState, deps) => {
         reference: seen.reference,
         to,
         clientIds,
-        journeyIdBefore: journeyBefore?.id,
+        journeys: journeysAround(before, getState()),
       }),
     );
     deps.clock.after(REST_MS, () => dispatch(restEnded()));
@@ -87,18 +113,6 @@ export const takeStep = (seen, to) => (dispatch, getState, deps) => {
       onSaved,
       holdWhile: selectIsUndoOpen,
     }),
-  );
-};
-
-const undoJourneysPlan = (state, { ticketId, journeyIdBefore }) => {
-  const active = selectActiveJourney(state);
-  if (active?.id === journeyIdBefore) return null;
-  // One that was begun from Mileage since the tap is not the tap's to undo.
-  if (active && active.ticketId !== ticketId) return null;
-  const stopped = selectJourneyDraft(state, journeyIdBefore);
-  return together(
-    active && discardPlan(active.id),
-    stopped && resumePlan(stopped),
   );
 };
 
@@ -128,7 +142,7 @@ export const chooseToRecordDrives =
         const journey = selectActiveJourney(state);
         const canStart = !journey && selectIsDrivingTo(state, ticket.id);
         return together(
-          { locals: [{ kind: MEMORY, id: 'recordsDrives', value: isWanted }] },
+          rememberPlan(RECORDS_DRIVES, isWanted),
           isWanted
             ? canStart && drivePlan(ticket, tap)
             : journey?.ticketId === ticket.id && stopPlan(journey, tap.now),
@@ -138,4 +152,4 @@ export const chooseToRecordDrives =
   };
 
 export const noteLocationExplained = () =>
-  putLocal(MEMORY, 'knowsAboutLocation', true);
+  save(rememberPlan(KNOWS_ABOUT_LOCATION, true));

@@ -23,9 +23,9 @@ const eventsOn = (phone, ticket) =>
 const doubleTap = async (scene, ticket, choose) => {
   const { phone, tapped } = scene;
   const before = shown(phone, ticket);
-  if (before.status === 'in_progress') await submit(phone, signOff(before));
+  if (before?.status === 'in_progress') await submit(phone, signOff(before));
   const seen = shown(phone, ticket);
-  const to = isOpen(seen) && choose(seen);
+  const to = seen && isOpen(seen) && choose(seen);
   if (!to) return;
 
   const at = new Date(phone.clock.now()).toISOString();

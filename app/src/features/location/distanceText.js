@@ -7,4 +7,4 @@ const MOST_METERS_SHOWN = 1000;
 export const distanceText = meters =>
   meters < MOST_METERS_SHOWN
     ? i18n.t('location:meters', { meters: Math.round(meters) })
-    : i18n.t('location:miles', { miles: toMiles(meters) });
+    : i18n.t('location:miles', { count: Number(toMiles(meters)) });

@@ -5,6 +5,7 @@ import { SwitchRow } from '../../controls';
 import { selectActiveJourney } from '../../store/journeys/selectors';
 import { RECORDS_DRIVES, selectRemembered } from '../../store/status/memory';
 import { chooseToRecordDrives } from '../../store/status/thunks';
+import { BackgroundNotice } from '../mileage/BackgroundNotice';
 
 export const DriveSwitch = ({ ticket }) => {
   const { t } = useTranslation('status');
@@ -18,15 +19,18 @@ export const DriveSwitch = ({ ticket }) => {
 
   if (journey ? journey.ticketId !== ticket.id : !hasChosen) return null;
   return (
-    <SwitchRow
-      label={t('journey.switch')}
-      hint={
-        journey
-          ? t('journey.on', { miles: toMiles(journey.distanceMeters) })
-          : t('journey.off')
-      }
-      value={Boolean(journey)}
-      onChange={choose}
-    />
+    <>
+      <SwitchRow
+        label={t('journey.switch')}
+        hint={
+          journey
+            ? t('journey.on', { miles: toMiles(journey.distanceMeters) })
+            : t('journey.off')
+        }
+        value={Boolean(journey)}
+        onChange={choose}
+      />
+      {journey && <BackgroundNotice />}
+    </>
   );
 };

@@ -1,5 +1,6 @@
 import { isUnderWay, nextStatus } from '@fieldjob/domain/ticketStatus';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Column } from '../../controls';
 import { selectHold } from '../../store/ticketNotes/selectors';
@@ -25,8 +26,8 @@ export const NextStepButton = ({ ticket, inCard }) => {
   const resume = () =>
     dispatch(addTicketNote({ ticketId: ticket.id, kind: 'resumed' }));
 
-  const prompts = (
-    <>
+  return (
+    <Column style={inCard && styles.buttonFirst}>
       {to === 'on_site' && !isHeld && (
         <>
           <JourneyOffer ticket={ticket} />
@@ -35,12 +36,6 @@ export const NextStepButton = ({ ticket, inCard }) => {
       )}
       <FarArrivalPrompt ticket={ticket} />
       <UndoBar ticket={ticket} />
-    </>
-  );
-
-  return (
-    <Column>
-      {!inCard && prompts}
       {to && isHeld && (
         <ActionButton
           large
@@ -54,8 +49,12 @@ export const NextStepButton = ({ ticket, inCard }) => {
       {to && !isHeld && (
         <StepButton large ticket={ticket} to={to} title={t(`action.${to}`)} />
       )}
-      {inCard && prompts}
+
       <FirstLocationAsk />
     </Column>
   );
 };
+
+const styles = StyleSheet.create({
+  buttonFirst: { flexDirection: 'column-reverse' },
+});

@@ -35,7 +35,7 @@ export const ProgressPanel = ({ ticket }) => {
       <Card>
         <StepTrack ticket={ticket} />
         {ticket.status === 'travelling' && <OnTheWay {...way} />}
-        {isDriving && <DriveSwitch ticket={ticket} />}
+
         {(isWaiting || isDriving) && (
           <ButtonRow>
             <EtaButton ticket={ticket} />
@@ -49,6 +49,7 @@ export const ProgressPanel = ({ ticket }) => {
             )}
           </ButtonRow>
         )}
+        {isDriving && <DriveSwitch ticket={ticket} />}
       </Card>
       {isLive && <LocationNotice />}
     </>

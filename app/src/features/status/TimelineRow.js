@@ -7,6 +7,7 @@ import { formatTime } from '../../locales/format';
 import { problemText } from '../../locales/problemText';
 import { selectUnsentWrite } from '../../store/outbox';
 import { makeStyles } from '../../theme';
+import { MediaGrid } from '../media/MediaGrid';
 import { headingOf, placeOf, warningsOf } from './timelineText';
 
 const SYNC_LOOKS = {
@@ -60,6 +61,11 @@ export const TimelineRow = memo(
             </Text>
           </Row>
           {record.body ? <Text>{record.body}</Text> : null}
+          {record.mediaIds?.length > 0 && (
+            <View style={styles.photos}>
+              <MediaGrid mediaIds={record.mediaIds} />
+            </View>
+          )}
           {place ? (
             <Text variant="secondary" color="muted">
               {place}
@@ -91,4 +97,5 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   last: { paddingBottom: 0 },
   heading: { alignItems: 'baseline' },
   title: { flexShrink: 1 },
+  photos: { marginVertical: spacing.xs },
 }));

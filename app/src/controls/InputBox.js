@@ -1,12 +1,15 @@
 import { Input } from '@rneui/themed';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
 
-/** The box that TextField and SearchBar type in. */
+/** The box that TextField and SearchBar type in. With `grows` it starts as one line. */
 export const InputBox = ({
   leading,
   trailing,
   boxStyle,
+  grows,
+  multiline = grows,
   onFocus,
   onBlur,
   ...props
@@ -33,7 +36,12 @@ export const InputBox = ({
       rightIcon={trailing}
       containerStyle={styles.container}
       inputContainerStyle={[styles.box, focused && styles.focused, boxStyle]}
-      inputStyle={[styles.input, props.multiline && styles.multiline]}
+      inputStyle={[
+        styles.input,
+        multiline && styles.multiline,
+        multiline && !grows && styles.tall,
+      ]}
+      multiline={multiline}
       leftIconContainerStyle={[styles.side, styles.leading]}
       rightIconContainerStyle={styles.side}
       onFocus={focus}
@@ -65,7 +73,11 @@ const useStyles = makeStyles(({ colors, radius, spacing, target, type }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  multiline: {
+    textAlignVertical: 'top',
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
+  tall: { minHeight: 96 },
   side: { height: 'auto', marginVertical: 0, paddingRight: 0 },
   leading: { paddingLeft: spacing.md },
 }));

@@ -51,7 +51,7 @@ const TextInput = ({ field, value = '', invalid, onChange }) => {
       field={field}
       invalid={invalid}
       value={value}
-      multiline={!isName}
+      grows={!isName}
       autoCapitalize={isName ? 'words' : 'sentences'}
       autoCorrect={!isName}
       onChangeText={onChange}

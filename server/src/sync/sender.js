@@ -57,7 +57,7 @@ export function senderOf(
     return { ticket: named, visit: number, isLate };
   }
 
-  /** A vehicle that is theirs, or undefined for one that only was. */
+  /** A vehicle that is or was theirs, unless it has been withdrawn. */
   function vehicle(vehicleId) {
     if (!vehiclesEverHeld.has(vehicleId)) {
       reject(
@@ -66,9 +66,8 @@ export function senderOf(
         'not_found',
       );
     }
-    return engineer.vehicleIds.includes(vehicleId)
-      ? changes.get('vehicles', vehicleId)
-      : undefined;
+    const isLate = !engineer.vehicleIds.includes(vehicleId);
+    return { vehicle: changes.get('vehicles', vehicleId), isLate };
   }
 
   // A file that has not arrived yet may be named.

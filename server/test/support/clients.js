@@ -99,17 +99,18 @@ export function anUpload({
 /** An open socket. `next(type)` waits for a message; `closed` gives the close code. */
 export async function openSocket(url, options) {
   const socket = new WebSocket(`${url.replace('http', 'ws')}/push`, options);
-  const heard = [];
-  socket.on('message', data => heard.push(JSON.parse(data).type));
+  const all = [];
+  let seen = 0;
+  socket.on('message', data => all.push(JSON.parse(data).type));
   const closed = new Promise(resolve => socket.on('close', resolve));
   await once(socket, 'open');
   const next = type =>
     eventually(() => {
-      assert.ok(heard.includes(type), `no "${type}" message came`);
-      heard.splice(0, heard.indexOf(type) + 1);
+      assert.ok(all.includes(type, seen), `no "${type}" message came`);
+      seen = all.indexOf(type, seen) + 1;
     });
   const send = message => socket.send(JSON.stringify(message));
-  return { heard, next, send, closed, close: () => socket.close() };
+  return { all, next, send, closed, close: () => socket.close() };
 }
 
 export function engineerClient(url, token) {

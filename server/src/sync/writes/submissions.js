@@ -43,11 +43,11 @@ function assertComplete(template, submission) {
   );
 }
 
-/** Raises the odometer, and says whether the check came too late to do so. */
-function readOdometer(changes, vehicle, values) {
+/** Raises the odometer, and says whether the van has moved on since the check. */
+function readOdometer(changes, { vehicle, isLate }, values) {
   if (!vehicle || isOdometerBehind(values, vehicle)) return { isLate: true };
   changes.update('vehicles', { ...vehicle, lastOdometer: values.odometer });
-  return { isLate: false };
+  return { isLate };
 }
 
 export function submissions(sender, sent, stored) {
@@ -59,16 +59,14 @@ export function submissions(sender, sent, stored) {
     reject('vehicleId', 'A vehicle check needs a vehicleId');
   }
   const onTicket = sent.ticketId && sender.visit(sent);
-  const vehicle = sent.vehicleId && sender.vehicle(sent.vehicleId);
+  const van = sent.vehicleId && sender.vehicle(sent.vehicleId);
   assertComplete(template, sent);
   const form = finaliseSubmission(template, sent);
   const mediaIds = [...new Set([...form.mediaIds, ...(sent.mediaIds ?? [])])];
   sender.assertOwnsMedia('mediaIds', mediaIds);
 
   const onVehicle =
-    isVehicleCheck &&
-    sent.vehicleId &&
-    readOdometer(changes, vehicle, form.values);
+    isVehicleCheck && van && readOdometer(changes, van, form.values);
   const saved = sender.save(
     'submissions',
     {

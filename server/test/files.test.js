@@ -139,7 +139,7 @@ onEachServer('files', server => {
       [/file is required/, fieldsOnly],
       [/file is empty/, anUpload({ bytes: '' })],
       [/ownerType must be one of/, anUpload({ ownerType: 'ticket' })],
-      [/file/, cutShort, multipart],
+      [/ended before/, cutShort, multipart],
     ]) {
       const reply = await ann.request('POST', '/media', body, headers);
       assert.equal(reply.status, 422, String(cause));

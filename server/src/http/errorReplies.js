@@ -5,6 +5,11 @@ const OUTAGE_CODE =
   /^(SQLITE_(FULL|IOERR|BUSY|CANTOPEN|READONLY)|E(NOSPC|DQUOT|FBIG|IO|ROFS|CONN|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH)|(08|53|57|58)\w{3}$|55000|25006)/;
 const OUTAGE_MESSAGE = /Connection terminated|not queryable|timeout exceeded/;
 
+const isOutage = ({ code, message, syscall }) =>
+  syscall === 'connect' ||
+  OUTAGE_CODE.test(code) ||
+  OUTAGE_MESSAGE.test(message);
+
 function toApiError(error, request) {
   if (error instanceof ApiError) return error;
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
@@ -20,7 +25,7 @@ function toApiError(error, request) {
     return new ApiError(status, 'invalid', error.message);
   }
   request.log.error({ err: error }, 'request failed');
-  return OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message)
+  return isOutage(error)
     ? new ApiError(
         503,
         'unavailable',

@@ -73,7 +73,7 @@ async function saveAccounts({ db, companyId }, rows) {
     await upsertRows(
       db,
       'accounts',
-      ['companyId', 'engineerId'],
+
       rows.map(row => ({ companyId, ...row })),
     );
   } catch (error) {

@@ -1,3 +1,5 @@
+import { TABLE_KEYS } from './tables.js';
+
 // Keeps a statement under both databases' limits on parameters.
 const BATCH_SIZE = 1000;
 
@@ -12,8 +14,9 @@ export async function inBatches(items, queryFor) {
   return results.flat();
 }
 
-/** Inserts rows, replacing those that have the same `key` columns. */
-export function upsertRows(db, table, key, rows) {
+/** Inserts rows, replacing those that have the same primary key. */
+export function upsertRows(db, table, rows) {
+  const key = TABLE_KEYS[table];
   const replace = Object.keys(rows[0] ?? {})
     .filter(column => !key.includes(column))
     .map(column => [column, eb => eb.ref(`excluded.${column}`)]);

@@ -3,8 +3,6 @@ import { columnsOf, keyOf, viewersOf } from './collections.js';
 import { toInstant } from './paging.js';
 import { findRecords, isSame } from './records.js';
 
-const KEY = ['companyId', 'collection', 'id'];
-
 function mapIn(maps, name) {
   if (!maps.has(name)) maps.set(name, new Map());
   return maps.get(name);
@@ -126,11 +124,11 @@ export class Changes {
         changed.filter(({ before }) => before || collection === 'vehicles'),
       );
     }
-    await upsertRows(this.db, 'records', KEY, rows);
+    await upsertRows(this.db, 'records', rows);
     await upsertRows(
       this.db,
       'feed',
-      [...KEY, 'viewer'],
+
       [...this.#feed.values()],
     );
   }

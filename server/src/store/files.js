@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { sha256 } from '../auth/secrets.js';
-import { fault, invalid, tooLarge } from '../errors.js';
+import { reject, tooLarge } from '../errors.js';
 
 const ABANDONED_AFTER_MS = 24 * 60 * 60 * 1000;
 
@@ -30,17 +30,25 @@ async function clearAbandoned(folder) {
   }
 }
 
+async function* chunksOf(source) {
+  try {
+    // The request must outlive a refusal, to carry the reply.
+    yield* source.iterator({ destroyOnReturn: false });
+  } catch {
+    reject('file', 'file ended before it was complete');
+  }
+}
+
 async function copyWithin(source, handle, { what, maxBytes }) {
   const hash = createHash('sha256');
   let bytes = 0;
-  // The request must outlive a failure here, to carry the error's reply.
-  for await (const chunk of source.iterator({ destroyOnReturn: false })) {
+  for await (const chunk of chunksOf(source)) {
     bytes += chunk.length;
     if (bytes > maxBytes) throw tooLarge(what, maxBytes);
     hash.update(chunk);
     await handle.appendFile(chunk);
   }
-  if (!bytes) throw invalid([fault('file', 'file is empty')]);
+  if (!bytes) reject('file', 'file is empty');
   await handle.sync();
   return { bytes, sha256: hash.digest('hex') };
 }

@@ -5,6 +5,8 @@ import { migrate } from './migrations.js';
 
 const BUSY_TIMEOUT_MS = 10_000;
 const OUTSIDE_WRITE_POLL_MS = 250;
+// One large push fills the default of 1,000, and would pay for a checkpoint too.
+const CHECKPOINT_PAGES = 10_000;
 
 // Kysely migrates SQLite outside a transaction, which a crash or a second
 // process would leave half done.
@@ -19,6 +21,7 @@ export async function openSqlite(file) {
   const database = new Database(file, { timeout: BUSY_TIMEOUT_MS });
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
+  database.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   const db = new Kysely({ dialect: new SqliteDialect({ database }) });
   await migrateAtomically(db);
 

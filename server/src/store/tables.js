@@ -5,9 +5,9 @@ export const TABLE_KEYS = {
   companies: ['id'],
   accounts: ['companyId', 'engineerId'],
   sessions: ['tokenHash'],
-  records: ['companyId', 'collection', 'id'],
-  feed: ['companyId', 'collection', 'id', 'viewer'],
-  receipts: ['companyId', 'engineerId', 'clientId'],
+  records: ['id', 'collection', 'companyId'],
+  feed: ['id', 'collection', 'companyId', 'viewer'],
+  receipts: ['clientId', 'engineerId', 'companyId'],
 };
 
 /** Tells every phone to send again what a restored backup may have missed. */

@@ -12,6 +12,7 @@ const lastChangeFor = (eb, viewer) =>
     .select('changedAt')
     .whereRef('feed.companyId', '=', 'sessions.companyId')
     .where('viewer', '=', viewer)
+    .where('changedAt', '>', 0) // The index is partial on this column.
     .orderBy('changedAt', 'desc')
     .limit(1);
 

@@ -2,6 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 // Times are milliseconds since 1970. The SQL suits both databases.
+//
+// Each index of `records` and `feed` leads with what its queries look up, or is
+// partial on it. Were they all to begin with the company, PostgreSQL would take
+// the wrong one whenever its statistics are stale, as after an import.
 const STATEMENTS = [
   `create table server (epoch text not null)`,
 
@@ -46,12 +50,13 @@ const STATEMENTS = [
     flagged integer,
     "closedAt" bigint,
     body text not null,
-    primary key ("companyId", collection, id))`,
+    primary key (id, collection, "companyId"))`,
   `create index records_by_change
-    on records ("companyId", collection, "updatedAt")`,
+    on records ("companyId", collection, "updatedAt")
+    where "updatedAt" is not null`,
   ...['engineerId', 'ticketId', 'siteId', 'flagged'].map(
     column => `create index "records_by_${column}"
-      on records ("companyId", collection, "${column}", "updatedAt")
+      on records ("${column}", collection, "companyId", "updatedAt")
       where "${column}" is not null`,
   ),
 
@@ -63,8 +68,9 @@ const STATEMENTS = [
     viewer text not null,
     "changedAt" bigint not null,
     removed integer not null,
-    primary key ("companyId", collection, id, viewer))`,
-  `create index feed_by_viewer on feed ("companyId", viewer, "changedAt")`,
+    primary key (id, collection, "companyId", viewer))`,
+  `create index feed_by_viewer on feed (viewer, "companyId", "changedAt")
+    where "changedAt" is not null`,
 
   // The first outcome of each pushed write.
   `create table receipts (
@@ -72,7 +78,7 @@ const STATEMENTS = [
     "engineerId" text not null,
     "clientId" text not null,
     result text not null,
-    primary key ("companyId", "engineerId", "clientId"))`,
+    primary key ("clientId", "engineerId", "companyId"))`,
 ];
 
 export async function up(db) {

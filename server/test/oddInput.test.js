@@ -1,0 +1,308 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { aWrite, requester } from './support/clients.js';
+import { onEachServer } from './support/databases.js';
+import {
+  aJourney,
+  aLeaveRequest,
+  anAssessment,
+  anEngineer,
+  anExpense,
+  aNote,
+  aSignOff,
+  aStep,
+  aTicket,
+  aTimeEntry,
+  aVehicle,
+  QUICK_RISK,
+} from './support/records.js';
+import { setScene } from './support/scene.js';
+
+const RUNS = {
+  seed: 2027,
+  numRuns: Number(process.env.FIELDJOB_FUZZ_RUNS ?? 250),
+};
+
+const ODD_TEXT = [
+  '',
+  ' ',
+  '\0',
+  'a\0b',
+  '\ud800',
+  '__proto__',
+  'constructor',
+  '../x',
+  '💥'.repeat(200),
+  "'; --",
+  't',
+  'ann',
+  'van',
+  'ticket:\0',
+  '0000-01-01',
+  '9999-12-31',
+  '9999-12-31T23:59:59-23:59',
+  '2027-06-30T23:59:60Z',
+];
+
+const odd = fc.oneof(
+  fc.constantFrom(
+    ...ODD_TEXT,
+    null,
+    0,
+    -1,
+    1.5,
+    1e308,
+    2 ** 53,
+    true,
+    [],
+    {},
+    [null],
+    ['\0'],
+    [[]],
+  ),
+  fc.jsonValue({ maxDepth: 2 }),
+);
+
+function pathsIn(value) {
+  const children = Object.entries(
+    typeof value === 'object' ? (value ?? {}) : {},
+  );
+  return [
+    [],
+    ...children.flatMap(([key, child]) =>
+      pathsIn(child).map(path => [key, ...path]),
+    ),
+  ];
+}
+
+function replaceAt(value, [key, ...rest], replacement) {
+  if (key === undefined) return replacement;
+  const copy = Array.isArray(value) ? [...value] : { ...value };
+  copy[key] = replaceAt(value[key], rest, replacement);
+  return copy;
+}
+
+/** A valid value with one part, at any depth, made odd: this gets past the first check. */
+const spoilt = make =>
+  fc
+    .tuple(fc.constantFrom(...pathsIn(make())), odd)
+    .map(([path, replacement]) => replaceAt(make(), path, replacement));
+
+const onTicket = { ticketId: 't', visit: 1 };
+const hazard = {
+  key: 'hazards',
+  name: 'Height',
+  likelihood: 5,
+  severity: 5,
+  controls: ['Rope'],
+  residualLikelihood: 5,
+  residualSeverity: 4,
+};
+
+const WRITES = [
+  ['statusEvents', () => aStep('t', 'travelling', { visit: 1, accuracy: 5 })],
+  ['submissions', () => aSignOff({ ...onTicket, mediaIds: ['p'] })],
+  [
+    'submissions',
+    () =>
+      anAssessment({
+        ...onTicket,
+        values: { safe: true, hazards: ['Height'], photos: ['p'] },
+        hazards: [hazard],
+      }),
+  ],
+  [
+    'submissions',
+    () =>
+      aSignOff({
+        templateId: 'vehicle-check',
+        vehicleId: 'van',
+        values: { odometer: 1, tyres: 'fail' },
+      }),
+  ],
+  ['ticketNotes', () => aNote({ ...onTicket, mediaIds: ['p'] })],
+  ['expenses', () => anExpense({ ticketId: 't', receiptMediaId: 'p' })],
+  ['journeys', aJourney],
+  ['timeEntries', () => aTimeEntry({ clockOut: '2099-01-01T00:00:00Z' })],
+  ['leave', () => aLeaveRequest({ status: 'cancelled' })],
+  ['messages', () => aNote({ threadId: 'ticket:t' })],
+  ['messageReads', () => ({ messageId: 'm' })],
+];
+
+const RECORDS = [
+  ['engineers', () => anEngineer({ vehicleIds: ['van'] })],
+  [
+    'tickets',
+    () =>
+      aTicket({
+        id: 't',
+        assignedEngineerId: 'ann',
+        status: 'assigned',
+        requiredTemplateIds: ['sign-off'],
+      }),
+  ],
+  [
+    'templates',
+    () => ({ ...QUICK_RISK, riskBands: [{ band: 'low', min: 1, max: 25 }] }),
+  ],
+  ['vehicles', () => aVehicle({ id: 'van' })],
+  ['documents', () => ({ id: 'd', title: 'Handbook', mime: 'text/plain' })],
+  ['articles', () => ({ id: 'a', title: 'Tips', bodyMarkdown: '' })],
+  ['messages', () => ({ id: 'm', threadId: 'ticket:t', body: 'Hello' })],
+];
+
+function assertHandled({ status, body }) {
+  assert.ok(status < 500, JSON.stringify(body));
+  if (status >= 400 && status !== 409)
+    assert.ok(body.error.code && body.error.message);
+}
+
+onEachServer('odd input never gets a 500', server => {
+  async function fullScene() {
+    const scene = await setScene(server, { id: 't' });
+    for (const [collection, make] of RECORDS)
+      await scene.office.put(collection, [make()]);
+    await scene.office.patch('engineers', 'ann', { vehicleIds: ['van'] });
+    return scene;
+  }
+
+  test('in a push, where it never holds back another write', async () => {
+    const { office, ann } = await fullScene();
+    const write = fc.oneof(
+      ...WRITES.map(([collection, make]) =>
+        spoilt(make).map(record => aWrite(collection, record)),
+      ),
+    );
+    await fc.assert(
+      fc.asyncProperty(fc.array(write, { minLength: 4 }), async writes => {
+        const results = await ann.push([
+          ...writes,
+          aWrite('expenses', anExpense()),
+        ]);
+        assert.equal(results.at(-1).outcome, 'applied');
+      }),
+      RUNS,
+    );
+    await office.patch('tickets', 't', { assignedEngineerId: 'bob' });
+    assertHandled(await ann.request('GET', '/sync'));
+    assertHandled(await office.request('GET', '/office/media?ticketId=t'));
+  });
+
+  test('in what the office puts and patches', async () => {
+    const { office } = await fullScene();
+    const call = fc.oneof(
+      ...RECORDS.flatMap(([collection, make]) => [
+        spoilt(make).map(record => ['PUT', `/office/${collection}`, [record]]),
+        spoilt(make).map(record => [
+          'PATCH',
+          `/office/${collection}/${make().id}`,
+          record,
+        ]),
+      ]),
+    );
+    await fc.assert(
+      fc.asyncProperty(call, async args =>
+        assertHandled(await office.request(...args)),
+      ),
+      RUNS,
+    );
+  });
+
+  test('in the path, query or body of any route', async () => {
+    const { officeKey, ann } = await fullScene();
+    const { paths } = (await ann.request('GET', '/openapi.json')).body;
+    const routes = Object.entries(paths)
+      .filter(
+        ([path]) => path !== '/auth/logout' && !path.endsWith('/sessions'),
+      )
+      .flatMap(([path, methods]) =>
+        Object.keys(methods).map(method => [method.toUpperCase(), path]),
+      );
+    const text = fc
+      .constantFrom(...ODD_TEXT)
+      .map(each => encodeURIComponent(each.toWellFormed()));
+    const body = fc.oneof(
+      odd,
+      spoilt(() => ({
+        email: 'a@b',
+        password: 'p',
+        token: 't',
+        sentAt: '',
+        writes: [aWrite('leave', {})],
+      })),
+    );
+    const query = fc.constantFrom(
+      'none',
+      'since',
+      'ticketId',
+      'engineerId',
+      'flagged',
+      'dryRun',
+    );
+    const collection = fc.oneof(
+      text,
+      fc.constantFrom('tickets', 'media', 'leave'),
+    );
+    await fc.assert(
+      fc.asyncProperty(
+        fc.record({
+          route: fc.constantFrom(...routes),
+          collection,
+          id: text,
+          query,
+          value: text,
+          body,
+        }),
+        async ({ route: [method, path], ...parts }) => {
+          const url = `${path.replace(/{(\w+)}/g, (_, name) => parts[name])}?${parts.query}=${parts.value}`;
+          const request = requester(
+            server.url,
+            path.startsWith('/office') ? officeKey : ann.token,
+          );
+          assertHandled(
+            await request(
+              method,
+              url,
+              method === 'GET' ? undefined : parts.body,
+            ),
+          );
+        },
+      ),
+      RUNS,
+    );
+  });
+
+  test('in JSON that is broken or nested without end', async () => {
+    const { office, ann } = await fullScene();
+    const deep = '['.repeat(200_000) + ']'.repeat(200_000);
+    const { status, body } = await ann.request(
+      'POST',
+      '/sync/push',
+      '{"writes": [',
+    );
+    assert.deepEqual(
+      [status, body.error.message],
+      [422, 'The body is not valid JSON'],
+    );
+    const form = JSON.stringify({
+      writes: [aWrite('submissions', aSignOff())],
+    });
+    for (const key of ['width', 'customerName', 'id']) {
+      assertHandled(
+        await ann.request(
+          'POST',
+          '/sync/push',
+          form.replace(`"${key}":`, `"${key}":${deep},"x":`),
+        ),
+      );
+    }
+    assertHandled(
+      await office.request(
+        'PATCH',
+        '/office/tickets/t',
+        `{"officeChanges":${deep}}`,
+      ),
+    );
+  });
+});

@@ -13,41 +13,45 @@ const tableOf = journeyId => `${PREFIX}${encodeURIComponent(journeyId)}`;
  * tables in memory. `append` and `replace` give changes for a commit.
  */
 export const openPoints = shelf => {
-  const chunkKeys = journeyId => {
-    const table = tableOf(journeyId);
-    const keys = [];
-    while (shelf.has(`${table}/${keys.length}`)) {
-      keys.push(`${table}/${keys.length}`);
-    }
-    return keys;
+  const keyOf = (journeyId, index) => `${tableOf(journeyId)}/${index}`;
+
+  // Counting starts from the last answer, so a long journey costs no more.
+  const counts = new Map();
+  const countChunks = journeyId => {
+    let count = counts.get(journeyId) ?? 0;
+    while (count > 0 && !shelf.has(keyOf(journeyId, count - 1))) count -= 1;
+    while (shelf.has(keyOf(journeyId, count))) count += 1;
+    counts.set(journeyId, count);
+    return count;
   };
+
+  const indexesOf = journeyId => [...Array(countChunks(journeyId)).keys()];
 
   const chunksFrom = (journeyId, first, points) =>
     inGroups(points, POINTS_PER_CHUNK).map((chunk, index) =>
       put(tableOf(journeyId), first + index, chunk),
     );
 
-  const readChunks = async keys =>
-    [...(await shelf.read(keys)).values()].flat();
+  const readChunks = async (journeyId, indexes) => {
+    const chunks = await shelf.read(indexes.map(i => keyOf(journeyId, i)));
+    return [...chunks.values()].flat();
+  };
+
+  const append = async (journeyId, points) => {
+    const last = countChunks(journeyId) - 1;
+    if (last < 0) return chunksFrom(journeyId, 0, points);
+    const tail = await readChunks(journeyId, [last]);
+    // An empty chunk was a tombstone, which reading has now swept away.
+    return tail.length > 0
+      ? chunksFrom(journeyId, last, [...tail, ...points])
+      : append(journeyId, points);
+  };
 
   return {
-    read: journeyId => readChunks(chunkKeys(journeyId)),
-
-    async append(journeyId, points) {
-      const keys = chunkKeys(journeyId);
-      const tail = await readChunks(keys.slice(-1));
-      if (keys.length > 0 && tail.length === 0) {
-        // That chunk was a tombstone, which reading has now swept away.
-        return this.append(journeyId, points);
-      }
-      const last = Math.max(keys.length - 1, 0);
-      return chunksFrom(journeyId, last, [...tail, ...points]);
-    },
-
+    append,
+    read: journeyId => readChunks(journeyId, indexesOf(journeyId)),
     replace: (journeyId, points) => [
-      ...chunkKeys(journeyId).map((_, index) =>
-        drop(tableOf(journeyId), index),
-      ),
+      ...indexesOf(journeyId).map(index => drop(tableOf(journeyId), index)),
       ...chunksFrom(journeyId, 0, points),
     ],
   };

@@ -2,10 +2,11 @@ import { hasFailedItem } from '@fieldjob/domain/forms/vehicleCheck';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Badge, ListRow } from '../../controls';
+import { Badge, Column, IconDisc, Row, Text, Touchable } from '../../controls';
 import { formatDateTime } from '../../locales/format';
 import { selectRefusal, selectTemplateOf } from '../../store/forms/selectors';
 import { selectSyncState } from '../../store/outbox';
+import { makeStyles } from '../../theme';
 
 const LOOKS = {
   due: { tone: 'neutral', icon: 'file-document-outline' },
@@ -20,21 +21,33 @@ const LOOKS = {
 /** A form in a list, with its state as a badge. */
 export const FormRow = ({ name, state, details = [], onPress }) => {
   const { t } = useTranslation('forms');
+  const styles = useStyles();
   const { tone, icon } = LOOKS[state];
   const word = t(`state.${state}`);
   const subtitle = details.filter(Boolean).join(' · ');
 
   return (
-    <ListRow
+    <Touchable
       aria-label={[name, word, subtitle].filter(Boolean).join(', ')}
-      title={name}
-      subtitle={subtitle}
-      icon={icon}
-      tone={tone}
-      trailing={<Badge label={word} tone={tone} soft={state === 'due'} />}
-      chevron={false}
+      disabled={!onPress}
+      style={styles.row}
       onPress={onPress}
-    />
+    >
+      <IconDisc name={icon} tone={tone} size={40} />
+      <Column grow gap="none">
+        <Row spread wrap gap="xs">
+          <Text variant="strong" style={styles.name}>
+            {name}
+          </Text>
+          <Badge label={word} tone={tone} soft={state === 'due'} />
+        </Row>
+        {subtitle ? (
+          <Text variant="secondary" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+    </Touchable>
   );
 };
 
@@ -72,3 +85,14 @@ export const SubmissionRow = ({ submission, detail }) => {
     />
   );
 };
+
+const useStyles = makeStyles(({ spacing, target }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: target.main,
+    paddingVertical: spacing.sm,
+  },
+  name: { maxWidth: '100%' },
+}));

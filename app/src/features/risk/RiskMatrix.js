@@ -9,8 +9,12 @@ const LIKELIEST_FIRST = [...RISK_LEVELS].reverse();
 // Five cells must still fit across a phone.
 const MAX_TEXT_SCALE = 1.2;
 
-const Small = props => (
-  <Text variant="caption" maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />
+const Small = ({ style, ...props }) => (
+  <Text
+    maxFontSizeMultiplier={MAX_TEXT_SCALE}
+    style={[useStyles().small, style]}
+    {...props}
+  />
 );
 
 const Cell = ({ score, band, word, checked, isFaded, ...touchable }) => {
@@ -29,7 +33,7 @@ const Cell = ({ score, band, word, checked, isFaded, ...touchable }) => {
       ]}
       {...touchable}
     >
-      <Small variant="title" style={ink}>
+      <Small variant="title" style={[styles.score, ink]}>
         {score}
       </Small>
       <Small numberOfLines={1} style={ink}>
@@ -76,11 +80,9 @@ export const RiskMatrix = ({
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.matrix}>
-      <View aria-hidden style={styles.row}>
-        <Small variant="badge" color="muted" style={styles.side}>
-          {words.likelihood}
-        </Small>
-      </View>
+      <Small aria-hidden variant="badge" color="muted" style={styles.head}>
+        {words.likelihood}
+      </Small>
       {LIKELIEST_FIRST.map(row => (
         <View key={row} style={styles.row}>
           <Small aria-hidden style={styles.side}>
@@ -110,13 +112,16 @@ export const RiskMatrix = ({
 const useStyles = makeStyles(({ colors, radius, spacing, target }) => ({
   matrix: { gap: 2, marginHorizontal: -spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  small: { fontSize: 12, lineHeight: 16 },
+  score: { fontSize: 17, lineHeight: 22 },
   side: { width: '17%', paddingRight: 2, textAlign: 'right' },
+  head: { paddingLeft: spacing.sm },
   foot: { flex: 1, textAlign: 'center' },
   cell: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: target.main,
+    minHeight: target.min + spacing.xs,
     borderRadius: radius.card - 2,
   },
   checked: {

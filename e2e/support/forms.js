@@ -1,6 +1,5 @@
 // Steps for filling in forms, on a phone that has the form open.
 import { STARTER_ASSESSMENT } from '#domain/forms/starterAssessment';
-import { sign } from './media.js';
 
 const ROUTINE_ANSWERS = {
   rightPlace: 'Yes',
@@ -72,4 +71,26 @@ export async function submitSignOff(phone, customerName = 'Pat Lee') {
   await sign(phone, 'Customer signature');
   await phone.tap('Submit');
   await phone.button('Submit').waitFor({ state: 'detached' });
+}
+  phone.page
+    .getByRole('button', { name: `${name}, ${state}` })
+    .last()
+    .tap();
+export async function scoreHazard(
+  phone,
+  { before, controls = [], ownControl, after },
+) {
+
+/** Draws on the signature pad of that name. */
+export async function sign({ page, role }, label) {
+  const pad = role('img', label);
+  await pad.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await pad.boundingBox();
+  const at = (across, down) => [x + width * across, y + height * down];
+  await page.mouse.move(...at(0.15, 0.7));
+  await page.mouse.down();
+  await page.mouse.move(...at(0.4, 0.3), { steps: 3 });
+  await page.mouse.move(...at(0.5, 0.7), { steps: 3 });
+  await page.mouse.move(...at(0.85, 0.4), { steps: 3 });
+  await page.mouse.up();
 }

@@ -72,14 +72,6 @@ export async function submitSignOff(phone, customerName = 'Pat Lee') {
   await phone.tap('Submit');
   await phone.button('Submit').waitFor({ state: 'detached' });
 }
-  phone.page
-    .getByRole('button', { name: `${name}, ${state}` })
-    .last()
-    .tap();
-export async function scoreHazard(
-  phone,
-  { before, controls = [], ownControl, after },
-) {
 
 /** Draws on the signature pad of that name. */
 export async function sign({ page, role }, label) {

@@ -56,3 +56,21 @@ export const holdOf = (ticket, notes) => {
     isOpen(ticket);
   return isHeld ? last : undefined;
 };
+
+// The notes that an engineer can add to manage a ticket. `visitNotes` are this visit's, in push order.
+export const notesOnOffer = (ticket, visitNotes) => {
+  if (!isOpen(ticket)) return ticket.status === 'completed' ? ['note'] : [];
+  const hold = holdOf(ticket, visitNotes);
+  const isWaiting = ticket.status === 'assigned';
+  const answer = visitNotes
+    .filter(note => note.kind === 'accepted' || note.kind === 'declined')
+    .pop();
+  return found(
+    isWaiting && !hold && answer?.kind !== 'accepted' && 'accepted',
+    'note',
+    !isWaiting && !hold && 'paused',
+    hold?.kind !== 'no_access' && 'no_access',
+    hold?.kind !== 'parts_needed' && 'parts_needed',
+    isWaiting && hold?.kind !== 'declined' && 'declined',
+  );
+};

@@ -16,6 +16,7 @@ export { Header } from './Header';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconDisc } from './IconDisc';
+export { Later } from './Later';
 export { Column, Row } from './Layout';
 export { List } from './List';
 export { ListRow } from './ListRow';

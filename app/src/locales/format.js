@@ -66,6 +66,10 @@ export const formatTimeRange = (start, end, now) =>
     ? `${formatTime(start)}–${formatTime(end)}`
     : `${formatTime(start)} – ${formatDateTime(end, now)}`;
 
+/** Today, 09:00–11:00 */
+export const formatWindow = ({ scheduledStart, scheduledEnd }, now) =>
+  `${formatRelativeDay(scheduledStart, now)}, ${formatTimeRange(scheduledStart, scheduledEnd, now)}`;
+
 const splitDuration = milliseconds => {
   const seconds = Math.max(0, Math.floor(milliseconds / 1000));
   return {

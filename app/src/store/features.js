@@ -1,9 +1,10 @@
 import { recordJourneys } from './journeys/recorder';
 import { followDrive } from './status/followDrive';
 import { statusReducer } from './status/slice';
+import { followOffice } from './tickets/followOffice';
 
 /** The features' own slices, for state that is not saved. */
 export const reducers = { status: statusReducer };
 
 /** What runs while an engineer is signed in: each is `(store, deps) => stop`. */
-export const services = [recordJourneys, followDrive];
+export const services = [recordJourneys, followDrive, followOffice];

@@ -8,7 +8,7 @@ import { STEP_ICONS } from './steps';
 
 const t = i18n.getFixedT(null, 'status');
 
-const NOTE_LOOKS = {
+export const NOTE_LOOKS = {
   seen: { icon: 'eye-outline' },
   accepted: { icon: 'thumb-up-outline' },
   declined: { icon: 'thumb-down-outline', tone: 'warning' },

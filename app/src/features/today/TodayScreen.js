@@ -1,12 +1,38 @@
-import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen } from '../../controls';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen } from '../../controls';
+import { useNow } from '../../hooks/useNow';
+import { makeStyles } from '../../theme';
+import { JourneyChip } from '../mileage/JourneyChip';
+import { TicketNotices } from '../tickets/TicketNotices';
+import { useRefresh } from '../tickets/useRefresh';
+import { ClockBanner } from '../timesheet/ClockBanner';
+import { DayPlan } from './DayPlan';
+import { Hero } from './Hero';
+import { Shortcuts } from './Shortcuts';
 
 export const TodayScreen = () => {
-  const { t } = useTranslation('today');
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const now = useNow();
+  const refresh = useRefresh();
 
+  // The hero scrolls away, which leaves the room to large text.
   return (
-    <Screen title={t('title')}>
-      <EmptyState icon="clipboard-check-outline" title={t('empty')} />
+    <Screen
+      header={<View style={[styles.statusBar, { height: top }]} />}
+      onRefresh={refresh}
+    >
+      <Hero now={now} />
+      <ClockBanner />
+      <TicketNotices />
+      <JourneyChip />
+      <DayPlan now={now} />
+      <Shortcuts />
     </Screen>
   );
 };
+
+const useStyles = makeStyles(({ colors }) => ({
+  statusBar: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,113 @@
+import { TICKET_SORTS } from '@fieldjob/domain/schedule';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import {
+  FilterChips,
+  Loading,
+  MenuSheet,
+  Screen,
+  SearchBar,
+  Text,
+} from '../../controls';
+import { byFilter } from '../../store/tickets/listing';
+import { selectTickets } from '../../store/tickets/selectors';
+import { LocationNotice } from '../location/LocationNotice';
+import { NoTickets } from './list/NoTickets';
+import { TicketList } from './list/TicketList';
+import { useSteadyPosition } from './useSteadyPosition';
+import { useTicketSearch } from './list/useTicketSearch';
+import { TicketNotices } from './TicketNotices';
+
+export const TicketsScreen = () => {
+  const { t } = useTranslation('tickets');
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState('assigned');
+  const [sort, setSort] = useState('time');
+  const [isChoosingSort, setIsChoosingSort] = useState(false);
+  const tickets = useSelector(selectTickets);
+  const { found, isNear, isLooking } = useTicketSearch(tickets, query);
+  const here = useSteadyPosition(sort === 'distance');
+
+  const isLocating = sort === 'distance' && !here;
+  const filters = Object.entries(byFilter(found)).map(([value, list]) => ({
+    value,
+    label: t(`filter.${value}`),
+    count: list.length,
+  }));
+  const sorts = TICKET_SORTS.map(value => ({
+    label: t(`sort.${value}`),
+    selected: value === sort,
+    onPress: () => setSort(value),
+  }));
+
+  const toolbar = (
+    <>
+      <SearchBar
+        label={t('search')}
+        placeholder={t('searchHint')}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <FilterChips
+        label={t('filters')}
+        options={filters}
+        value={filter}
+        onChange={setFilter}
+      />
+    </>
+  );
+  const header = (
+    <>
+      <TicketNotices />
+      {isLocating && <LocationNotice />}
+      {(isNear || isLocating) && (
+        <Text role="status" variant="secondary" color="muted">
+          {t(isNear ? 'near' : 'locating')}
+        </Text>
+      )}
+    </>
+  );
+  const empty = isLooking ? (
+    <Loading />
+  ) : (
+    <NoTickets
+      filter={filter}
+      isSearch={found !== tickets}
+      elsewhere={found.length}
+      onShowAll={() => setFilter('all')}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={sort !== 'time' && t(`sorted.${sort}`)}
+      actions={[
+        {
+          icon: 'sort',
+          label: t('sortBy'),
+          onPress: () => setIsChoosingSort(true),
+        },
+      ]}
+      toolbar={toolbar}
+      scroll={false}
+    >
+      <TicketList
+        tickets={found}
+        query={query}
+        filter={filter}
+        sort={sort}
+        here={here}
+        header={header}
+        empty={empty}
+      />
+      <MenuSheet
+        visible={isChoosingSort}
+        title={t('sortBy')}
+        items={sorts}
+        onClose={() => setIsChoosingSort(false)}
+      />
+    </Screen>
+  );
+};

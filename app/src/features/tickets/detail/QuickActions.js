@@ -1,0 +1,91 @@
+import { isPosition, siteOf } from '@fieldjob/domain/geo';
+import { ticketThreadId } from '@fieldjob/domain/messages';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Text, Touchable } from '../../../controls';
+import { CountBubble } from '../../../controls/CountBubble';
+import { makeStyles } from '../../../theme';
+import { ManageSheet } from '../manage/ManageSheet';
+import { callSite, navigateToSite } from '../siteActions';
+
+const Action = ({ icon, label, count, onPress }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      aria-label={count ? t('withCount', { label, count }) : label}
+      style={styles.action}
+      onPress={onPress}
+    >
+      <Icon name={icon} size={24} />
+      <Text variant="label" color="accent">
+        {label}
+      </Text>
+      <CountBubble count={count} />
+    </Touchable>
+  );
+};
+
+export const QuickActions = ({ ticket }) => {
+  const { t } = useTranslation('tickets', { keyPrefix: 'action' });
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const [isManaging, setIsManaging] = useState(false);
+  const threadId = ticketThreadId(ticket.id);
+
+  if (ticket.removed) return null;
+  return (
+    <View style={styles.actions}>
+      {isPosition(siteOf(ticket)) && (
+        <Action
+          icon="navigation-variant"
+          label={t('navigate')}
+          onPress={() => navigateToSite(ticket)}
+        />
+      )}
+      {ticket.contactPhone ? (
+        <Action
+          icon="phone"
+          label={t('call')}
+          onPress={() => callSite(ticket)}
+        />
+      ) : null}
+      <Action
+        icon="message-text"
+        label={t('message')}
+        onPress={() => navigation.navigate('Thread', { threadId })}
+      />
+      {ticket.status !== 'cancelled' && (
+        <Action
+          icon="dots-horizontal-circle"
+          label={t('manage')}
+          onPress={() => setIsManaging(true)}
+        />
+      )}
+      {isManaging && (
+        <ManageSheet ticket={ticket} onClose={() => setIsManaging(false)} />
+      )}
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ tones, radius, spacing, textRoom }) => ({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    marginTop: spacing.xs,
+  },
+  action: {
+    flexGrow: 1,
+    flexBasis: textRoom(62),
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.card,
+    backgroundColor: tones.info.tint,
+  },
+}));

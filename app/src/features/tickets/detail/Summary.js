@@ -1,0 +1,37 @@
+import { visitOf } from '@fieldjob/domain/ticketStatus';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, Row, Text } from '../../../controls';
+import { useNow } from '../../../hooks/useNow';
+import { formatWindow } from '../../../locales/format';
+import { StatusBadge, TicketMarks } from '../TicketBadges';
+import { QuickActions } from './QuickActions';
+
+/** Who, where and when, with the things that an engineer does most. */
+export const Summary = ({ ticket }) => {
+  const { t } = useTranslation('tickets');
+  const now = useNow();
+  const visit = visitOf(ticket);
+
+  return (
+    <Card>
+      <Row wrap spread gap="xs">
+        <Text variant="title" color="accent">
+          {formatWindow(ticket, now)}
+        </Text>
+        <StatusBadge ticket={ticket} />
+      </Row>
+      <Column gap="xs">
+        <Text selectable role="heading" aria-level={2} variant="heading">
+          {ticket.customerName}
+        </Text>
+        <Text selectable>{ticket.siteAddress}</Text>
+      </Column>
+      <TicketMarks
+        ticket={ticket}
+        now={now}
+        caption={visit > 1 && t('visit', { visit })}
+      />
+      <QuickActions ticket={ticket} />
+    </Card>
+  );
+};

@@ -1,0 +1,54 @@
+import { isOpen } from '@fieldjob/domain/ticketStatus';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { Card, Later, Text } from '../../../controls';
+import { markSeen } from '../../../store/tickets/thunks';
+import { TicketExpenses } from '../../expenses/TicketExpenses';
+import { TicketForms } from '../../forms/TicketForms';
+import { TicketJourneys } from '../../mileage/TicketJourneys';
+import { StopJobButton } from '../../risk/StopJobButton';
+import { ProgressPanel } from '../../status/ProgressPanel';
+import { Timeline } from '../../status/Timeline';
+import { LongText } from './LongText';
+import { SiteCard } from './SiteCard';
+import { SiteHistory } from './SiteHistory';
+
+/** All that lies beneath a ticket's summary. The site leads until it is reached, then the forms. */
+export const TicketSections = ({ ticket }) => {
+  const { t } = useTranslation('tickets');
+  const dispatch = useDispatch();
+  const isHere = ticket.status === 'on_site' || ticket.status === 'in_progress';
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(markSeen(ticket.id));
+    }, [dispatch, ticket]),
+  );
+
+  const site = <SiteCard ticket={ticket} />;
+
+  return (
+    <>
+      <ProgressPanel ticket={ticket} />
+      <Card title={t('detail.description')}>
+        {ticket.description ? (
+          <LongText text={ticket.description} />
+        ) : (
+          <Text color="muted">{t('noDescription')}</Text>
+        )}
+      </Card>
+      <Later>
+        {!isHere && site}
+        <TicketForms ticket={ticket} />
+        <StopJobButton ticket={ticket} />
+        {isHere && site}
+        {isOpen(ticket) && <SiteHistory visits={ticket.siteHistory} />}
+        <Timeline ticket={ticket} />
+        <TicketJourneys ticketId={ticket.id} />
+        <TicketExpenses ticketId={ticket.id} />
+      </Later>
+    </>
+  );
+};

@@ -1,0 +1,64 @@
+import { localDate } from '@fieldjob/domain/dates';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { List } from '../../../controls';
+import { useNow } from '../../../hooks/useNow';
+import { formatRelativeDay } from '../../../locales/format';
+import { listDays } from '../../../store/tickets/listing';
+import { TicketCard } from '../TicketCard';
+import { useRefresh } from '../useRefresh';
+
+const FIRST_ROWS = 40;
+
+/**
+ * Tickets under their days. The list is given more rows as its end nears, so a
+ * keystroke costs the same with 20,000 tickets as with 40.
+ */
+export const TicketList = ({ tickets, query, filter, sort, here, ...list }) => {
+  const { t } = useTranslation('tickets');
+  const now = useNow();
+  const refresh = useRefresh();
+  const listRef = useRef(null);
+  const view = `${filter}/${sort}/${query}`;
+  const [reach, setReach] = useState({ view, limit: FIRST_ROWS });
+  const limit = reach.view === view ? reach.limit : FIRST_ROWS;
+  const today = localDate(now);
+
+  const sections = useMemo(
+    () =>
+      listDays(tickets, { filter, sort, here, today, limit }).map(
+        ({ day, total, data }) => ({
+          key: day,
+          title: formatRelativeDay(day, today),
+          detail: t('count', { count: total }),
+          data,
+        }),
+      ),
+    [tickets, filter, sort, here, today, limit, t],
+  );
+
+  const reachFurther = () => {
+    if (limit < tickets.length) setReach({ view, limit: limit * 2 });
+  };
+  const renderItem = useCallback(
+    ({ item }) => <TicketCard ticket={item} now={now} here={here} />,
+    [now, here],
+  );
+
+  useLayoutEffect(() => {
+    listRef.current.scrollToTop();
+  }, [view]);
+
+  return (
+    <List
+      ref={listRef}
+      sections={sections}
+      renderItem={renderItem}
+      keyboardDismissMode="on-drag"
+      onEndReachedThreshold={3}
+      onEndReached={reachFurther}
+      onRefresh={refresh}
+      {...list}
+    />
+  );
+};

@@ -1,0 +1,67 @@
+import { notesOnOffer } from '@fieldjob/domain/ticketNotes';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { ListRow, Rows, Sheet, showToast } from '../../../controls';
+import { selectDraft } from '../../../store/drafts';
+import { selectVisitNotes } from '../../../store/ticketNotes/selectors';
+import { addTicketNote } from '../../../store/ticketNotes/thunks';
+import { NOTE_LOOKS } from '../../status/timelineText';
+import { NoteSheet } from './NoteSheet';
+import { draftKeyOf } from './useNoteDraft';
+
+const ONE_TAP = ['accepted', 'paused'];
+
+const Choice = ({ ticket, kind, onPress }) => {
+  const { t } = useTranslation('tickets', { keyPrefix: 'manage' });
+  const key = draftKeyOf(ticket, kind);
+  const draft = useSelector(state => selectDraft(state, key.kind, key.id));
+
+  return (
+    <ListRow
+      {...NOTE_LOOKS[kind]}
+      title={t(`${kind}.action`)}
+      subtitle={t(draft ? 'hasDraft' : `${kind}.hint`)}
+      chevron={!ONE_TAP.includes(kind)}
+      onPress={onPress}
+    />
+  );
+};
+
+/** What an engineer can tell the office about a ticket without changing its status. */
+export const ManageSheet = ({ ticket, onClose }) => {
+  const { t } = useTranslation('tickets', { keyPrefix: 'manage' });
+  const dispatch = useDispatch();
+  const notes = useSelector(state => selectVisitNotes(state, ticket));
+  const [writing, setWriting] = useState(null);
+
+  const choose = async kind => {
+    if (!ONE_TAP.includes(kind)) return setWriting(kind);
+    onClose();
+    const { saved } = await dispatch(
+      addTicketNote({ ticketId: ticket.id, kind }),
+    );
+    return saved && showToast(t(`${kind}.done`));
+  };
+
+  if (writing) {
+    return <NoteSheet ticket={ticket} kind={writing} onClose={onClose} />;
+  }
+  return (
+    <Sheet
+      title={t('title', { reference: ticket.reference })}
+      onClose={onClose}
+    >
+      <Rows>
+        {notesOnOffer(ticket, notes).map(kind => (
+          <Choice
+            key={kind}
+            ticket={ticket}
+            kind={kind}
+            onPress={() => choose(kind)}
+          />
+        ))}
+      </Rows>
+    </Sheet>
+  );
+};

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import {
+  ChoiceGroup,
+  ConfirmSheet,
+  Field,
+  showToast,
+  TextField,
+} from '../../../controls';
+import { MediaPicker } from '../../media/MediaPicker';
+import { useNoteDraft } from './useNoteDraft';
+
+/** A work note, or the reason for declining or for not finishing. Closing it keeps a draft. */
+export const NoteSheet = ({ ticket, kind, onClose }) => {
+  const { t } = useTranslation('tickets', { keyPrefix: 'manage' });
+  const { note, errors, change, send } = useNoteDraft(ticket, kind);
+  const isCannotFinish = kind === 'no_access' || kind === 'parts_needed';
+  const reasons = t(`${kind}.reasons`, {
+    returnObjects: true,
+    defaultValue: [],
+  });
+
+  const confirm = async () => {
+    if (!(await send({ withPosition: isCannotFinish }))) return;
+    onClose();
+    showToast(t(`${kind}.done`));
+  };
+
+  return (
+    <ConfirmSheet
+      keepOpen
+      title={t(`${kind}.title`)}
+      message={isCannotFinish && t('withPosition')}
+      confirmLabel={t(`${kind}.confirm`)}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      {reasons.length > 0 && (
+        <ChoiceGroup
+          stacked
+          hideLabel
+          label={t('commonReasons')}
+          options={reasons.map(reason => ({ value: reason, label: reason }))}
+          value={note.body}
+          onChange={body => change({ body: body ?? '' })}
+        />
+      )}
+      <TextField
+        multiline
+        label={t(`${kind}.label`)}
+        value={note.body}
+        error={errors.body}
+        onChangeText={body => change({ body })}
+      />
+      {kind !== 'declined' && (
+        <Field label={t('photos')} error={errors.mediaIds}>
+          <MediaPicker
+            label={t('photos')}
+            owner={{ ownerType: 'form', ownerId: note.id }}
+            mediaIds={note.mediaIds}
+            onChange={mediaIds => change({ mediaIds })}
+          />
+        </Field>
+      )}
+    </ConfirmSheet>
+  );
+};

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Column, IconButton, Row, Text } from '../../controls';
+import { formatLongDay } from '../../locales/format';
+import { selectEngineer } from '../../store/session/selectors';
+import { makeStyles } from '../../theme';
+import { SyncPill } from './SyncPill';
+
+// The card beneath rises this far into the hero.
+const OVERLAP = 32;
+
+const partOfDay = now => {
+  const hour = new Date(now).getHours();
+  if (hour < 12) return 'morning';
+  return hour < 18 ? 'afternoon' : 'evening';
+};
+
+export const Hero = ({ now }) => {
+  const { t } = useTranslation('today');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const name = useSelector(state => selectEngineer(state)?.displayName ?? '');
+
+  return (
+    <View style={styles.hero}>
+      <Row gap="none" style={styles.top}>
+        <Column grow gap="none">
+          <Text role="heading" variant="hero" color="onPrimary">
+            {t('title')}
+          </Text>
+        </Column>
+        <IconButton
+          icon="bell-outline"
+          label={t('inbox')}
+          color="onPrimary"
+          onPress={() => navigation.navigate('Messages')}
+        />
+        <IconButton
+          icon="cog-outline"
+          label={t('settings')}
+          color="onPrimary"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </Row>
+      <Text variant="header" color="onPrimary">
+        {t(`greeting.${partOfDay(now)}`, { name: name.split(' ')[0] })}
+      </Text>
+      <Text variant="secondary" color="onPrimaryMuted">
+        {formatLongDay(now)}
+      </Text>
+      <SyncPill />
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  hero: {
+    margin: -spacing.md,
+    marginBottom: -spacing.md - OVERLAP,
+    padding: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xs + OVERLAP,
+    borderBottomLeftRadius: radius.hero,
+    borderBottomRightRadius: radius.hero,
+    backgroundColor: colors.primary,
+  },
+  top: { marginRight: -spacing.md },
+}));

@@ -1,0 +1,43 @@
+import { localDate } from '@fieldjob/domain/dates';
+import {
+  orderDays,
+  sortTickets,
+  TICKET_FILTERS,
+} from '@fieldjob/domain/schedule';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+const dayOf = weakMapMemoize(ticket => localDate(ticket.scheduledStart));
+
+/** The tickets that pass each filter, by the filter's name. */
+export const byFilter = weakMapMemoize(tickets =>
+  Object.fromEntries(
+    Object.entries(TICKET_FILTERS).map(([name, passes]) => [
+      name,
+      tickets.filter(passes),
+    ]),
+  ),
+);
+
+const byDay = weakMapMemoize(tickets => {
+  const days = new Map();
+  for (const ticket of tickets) {
+    const day = dayOf(ticket);
+    if (!days.has(day)) days.set(day, []);
+    days.get(day).push(ticket);
+  }
+  return days;
+});
+
+/** The first `limit` tickets of a list as `{day, total, data}`. Only those days are sorted. */
+export const listDays = (tickets, { filter, sort, here, today, limit }) => {
+  const days = byDay(byFilter(tickets)[filter]);
+  const listed = [];
+  let room = limit;
+  for (const day of orderDays(days.keys(), filter, today)) {
+    if (room <= 0) break;
+    const sorted = sortTickets(days.get(day), sort, here);
+    listed.push({ day, total: sorted.length, data: sorted.slice(0, room) });
+    room -= sorted.length;
+  }
+  return listed;
+};

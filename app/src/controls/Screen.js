@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../theme';
 import { BottomClearance } from './BottomClearance';
+import { FooterGuard } from './FooterGuard';
 import { Header } from './Header';
 import { PullToRefresh } from './PullToRefresh';
 
@@ -41,12 +42,12 @@ export const Screen = ({
     setFooterHeight(event.nativeEvent.layout.height);
 
   const footerBar = footer && (
-    <View
+    <FooterGuard
       style={[styles.footer, { paddingBottom: bottom + spacing.md }]}
       onLayout={scroll ? measureFooter : undefined}
     >
       {footer}
-    </View>
+    </FooterGuard>
   );
 
   return (

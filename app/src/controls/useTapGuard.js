@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 
 /** Lets the first tap through at once, and swallows the second of a pair. */
 export const useTapGuard = onPress => {

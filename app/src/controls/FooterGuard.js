@@ -1,0 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DOUBLE_TAP_MS } from './useTapGuard';
+
+/**
+ * Main actions share one place, so the second tap of a pair would land on the
+ * next screen's. This takes no taps until its screen has been on top a moment.
+ */
+export const FooterGuard = ({ style, ...props }) => {
+  const isFocused = useIsFocused();
+  const [isReady, setReady] = useState(false);
+
+  useEffect(() => {
+    if (!isFocused) return setReady(false);
+    const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [isFocused]);
+
+  return <View style={[style, !isReady && styles.resting]} {...props} />;
+};
+
+const styles = StyleSheet.create({ resting: { pointerEvents: 'box-only' } });

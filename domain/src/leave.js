@@ -30,7 +30,9 @@ export const checkLeave = (request, { requests }) => {
     field => !isCalendarDate(request[field]),
   );
   if (badDates.length > 0)
-    return badDates.map(field => problem('not_date', field));
+    return badDates.map(field =>
+      problem(request[field] ? 'not_date' : 'required', field),
+    );
   if (request.endDate < request.startDate)
     return [problem('end_before_start', 'endDate')];
   if (leaveDays(request) === 0) return [problem('no_working_days', 'endDate')];

@@ -1,5 +1,5 @@
 import { checkLeave, leaveDays } from '@fieldjob/domain/leave';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import {
@@ -24,6 +24,7 @@ export const LeaveRequestScreen = ({ navigation }) => {
   const draft = useSelector(selectLeaveDraft) ?? {};
   const requests = useSelector(selectLeaveRequests);
   const [wasRefused, setRefused] = useState(false);
+  const scroller = useRef(null);
   const { startDate, endDate } = draft;
   const days = leaveDays(draft);
   const showsErrors = wasRefused || (startDate && endDate);
@@ -34,13 +35,15 @@ export const LeaveRequestScreen = ({ navigation }) => {
   const edit = changes => dispatch(editLeaveDraft(changes));
 
   // The end follows the start, so a single day takes one choice.
-  const setStart = date =>
-    edit({ startDate: date, endDate: endDate > startDate ? endDate : date });
+  const setStart = date => {
+    const keepsEnd = endDate !== startDate && endDate >= date;
+    edit({ startDate: date, endDate: keepsEnd ? endDate : date });
+  };
 
   const submit = async () => {
     const { saved, problems } = await dispatch(submitLeave());
     setRefused(problems.length > 0);
-    if (!saved) return;
+    if (!saved) return scroller.current?.scrollTo({ y: 0 });
     showToast(t('requested'));
     navigation.goBack();
   };
@@ -48,6 +51,7 @@ export const LeaveRequestScreen = ({ navigation }) => {
   return (
     <Screen
       title={t('request')}
+      scrollRef={scroller}
       footer={<Button large title={t('submit')} onPress={submit} />}
     >
       <Card>

@@ -3,13 +3,17 @@ import { Banner } from '../../controls';
 import { openSettings } from '../../device/permissions';
 import { usePermission } from '../../hooks/usePermission';
 
-/** Warns that a journey records only on screen. LocationNotice covers having no location at all. */
+/** Warns when the permissions let a journey record only on screen, or not at all. */
 export const BackgroundNotice = () => {
   const { t } = useTranslation('mileage');
-  const { allowed } = usePermission('location');
+  const { status: foreground } = usePermission('location');
   const { status, request } = usePermission('backgroundLocation');
 
-  if (!allowed || !status || status === 'granted') return null;
+  if (!foreground || !status) return null;
+  if (foreground !== 'granted') {
+    return <Banner tone="warning" message={t('needsLocation')} />;
+  }
+  if (status === 'granted') return null;
   const action =
     status === 'blocked'
       ? { title: t('openSettings'), onPress: () => openSettings('location') }

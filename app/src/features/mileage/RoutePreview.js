@@ -27,5 +27,5 @@ export const RoutePreview = ({ journey: { id, distanceMeters } }) => {
       />
     );
   }
-  return <PlaceMap route={points} height={200} />;
+  return <PlaceMap route={points} height={260} />;
 };

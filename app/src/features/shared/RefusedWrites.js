@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../controls';
 import { discardWrite, selectRefusedWrites } from '../../store/outbox';
-import { useTranslation } from 'react-i18next';
 
 /** Why the server turned down a collection's writes, each under `titleOf(record)`. */
 export const RefusedWrites = ({ collection, titleOf }) => {
@@ -18,7 +18,7 @@ export const RefusedWrites = ({ collection, titleOf }) => {
         title={titleOf(record)}
         message={problem.message}
         action={{
-          title: t('delete'),
+          title: t('discard'),
           onPress: () => dispatch(discardWrite(clientId)),
         }}
       />

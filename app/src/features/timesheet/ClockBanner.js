@@ -1,10 +1,11 @@
 import { entryDurationMs } from '@fieldjob/domain/timeEntries';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, IconDisc, Row, Text } from '../../controls';
-import { formatDateTime, formatDuration } from '../../locales/format';
+import { formatDuration } from '../../locales/format';
 import { makeStyles } from '../../theme';
 import { ClockPrompt } from './ClockPrompt';
 import { CorrectTimesSheet } from './CorrectTimesSheet';
+import { timeSeenFrom } from './entryTimes';
 import { useClock } from './useClock';
 
 /** Clock in, or Clock out with the time so far. Children go at the card's foot. */
@@ -28,7 +29,7 @@ export const ClockBanner = ({ children }) => {
             </Text>
             {entry && (
               <Text variant="secondary" color="muted">
-                {t('since', { when: formatDateTime(entry.clockIn, now) })}
+                {t('since', { when: timeSeenFrom(now, entry.clockIn) })}
               </Text>
             )}
           </Column>

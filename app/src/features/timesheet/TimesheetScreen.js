@@ -8,6 +8,7 @@ import {
   selectOpenEntry,
   selectTimeEntries,
 } from '../../store/timesheet/selectors';
+import { LocationNotice } from '../location/LocationNotice';
 import { RefusedWrites } from '../shared/RefusedWrites';
 import { ClockBanner } from './ClockBanner';
 import { EntryNote } from './EntryNote';
@@ -28,6 +29,7 @@ export const TimesheetScreen = () => {
         titleOf={entry => t('refused', { when: formatDateTime(entry.clockIn) })}
       />
       <ClockBanner>{openEntry && <EntryNote entry={openEntry} />}</ClockBanner>
+      <LocationNotice />
       <TodayEntries entries={entries} now={now} />
       <WeekCard entries={entries} now={now} />
     </Screen>

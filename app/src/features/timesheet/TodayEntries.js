@@ -1,5 +1,6 @@
 import { entryDurationMs, touchesDay } from '@fieldjob/domain/timeEntries';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card, Column, ListRow, Rows, Text } from '../../controls';
 import { formatDuration } from '../../locales/format';
 import { SyncBadge } from '../shared/SyncBadge';
@@ -20,7 +21,7 @@ export const TodayEntries = ({ entries, now }) => {
             subtitle={entry.note}
             trailing={
               <Column gap="xs">
-                <Text variant="strong">
+                <Text variant="strong" style={styles.duration}>
                   {formatDuration(entryDurationMs(entry, now))}
                 </Text>
                 <SyncBadge collection="timeEntries" id={entry.id} />
@@ -32,3 +33,5 @@ export const TodayEntries = ({ entries, now }) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({ duration: { textAlign: 'right' } });

@@ -1,15 +1,15 @@
 import { localDate } from '@fieldjob/domain/dates';
-import { formatDateTime, formatTime } from '../../locales/format';
+import { formatDay, formatTime } from '../../locales/format';
 import { i18n } from '../../locales/i18n';
 
-/** 08:00 – 16:30, naming the day of any time that is not on `day`. */
-export const entryTimes = ({ clockIn, clockOut }, day) => {
-  const timeOf = when =>
-    localDate(when) === localDate(day)
-      ? formatTime(when)
-      : formatDateTime(when);
-  return i18n.t('timesheet:range', {
-    from: timeOf(clockIn),
-    to: clockOut ? timeOf(clockOut) : i18n.t('timesheet:now'),
+/** 08:00, or Tue 5 Jan, 22:00 for a time that is not on `day`. */
+export const timeSeenFrom = (day, when) =>
+  localDate(when) === localDate(day)
+    ? formatTime(when)
+    : `${formatDay(when)}, ${formatTime(when)}`;
+
+export const entryTimes = ({ clockIn, clockOut }, day) =>
+  i18n.t('timesheet:range', {
+    from: timeSeenFrom(day, clockIn),
+    to: clockOut ? timeSeenFrom(day, clockOut) : i18n.t('timesheet:now'),
   });
-};

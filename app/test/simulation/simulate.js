@@ -33,7 +33,12 @@ const createWorld = async server => {
       const { record } = write;
       const author = phone.select(selectEngineerId);
       if (author) world.authors.set(record.id, author);
-      const result = await phone.dispatch(save({ writes: [write] }));
+      // A write may replace one that was refused, which the engineer has seen.
+      const plan = () => {
+        readRefusals(world, phone);
+        return { writes: [write] };
+      };
+      const result = await phone.dispatch(save(plan));
       if (result?.saved) world.promises.set(record.id, record);
     },
 
@@ -105,7 +110,6 @@ export const simulate = async (server, script) => {
   try {
     for (const action of script) {
       const phone = world.phones[action.phone];
-      readRefusals(world, phone);
       await perform(world, action);
       await revive(world, phone);
       checkPrivacy(world, phone);

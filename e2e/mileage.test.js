@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '#domain/dates';
+import { METERS_PER_DEGREE } from '../domain/test/support.js';
 import { setUp, SITE } from './support/index.js';
-
-const METERS_PER_DEGREE = 111319.49;
 
 async function startJourney(phone, type) {
   await phone.tap('Start journey');

@@ -4,9 +4,8 @@ import { fixForTap, isFarFromSite, toMiles } from '../src/geo.js';
 import { checkJourney, journeyForOffice } from '../src/journeys.js';
 import { pathMeters, routeMeters, routeOf, routePoints } from '../src/route.js';
 import { createSampler } from '../src/sampler.js';
-import { codesOf } from './support.js';
+import { codesOf, METERS_PER_DEGREE } from './support.js';
 
-const METERS_PER_DEGREE = 111319.49;
 const fixAt = (metersNorth, seconds, accuracy = 10) => ({
   lat: 53 + metersNorth / METERS_PER_DEGREE,
   lng: -1.5,

@@ -1,3 +1,6 @@
 export const codesOf = problems => problems.map(({ code }) => code);
 
 export const SEEDED = { seed: 20270106, numRuns: 200 };
+
+// Of latitude, on the sphere that geolib measures.
+export const METERS_PER_DEGREE = 111319.49;

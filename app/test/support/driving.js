@@ -1,7 +1,6 @@
+import { METERS_PER_DEGREE } from '../../../domain/test/support';
 import { selectActiveJourney } from '../../src/store/journeys/selectors';
 import { startJourney } from '../../src/store/journeys/thunks';
-
-const METERS_PER_DEGREE = 111319.49;
 
 /** Resolves with the journey's id once the recorder is listening. */
 export const setOff = async (phone, details = { type: 'work' }) => {

@@ -2,6 +2,7 @@ import { localDate, toMs } from '@fieldjob/domain/dates';
 import { metersByType } from '@fieldjob/domain/journeys';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectDraft, selectDrafts } from '../drafts';
+import { groupBy } from '../groupBy';
 import { stable } from '../memo';
 import { selectRecord, selectRecords, selectTicketRecords } from '../records';
 
@@ -40,12 +41,9 @@ export const selectTicketJourneys = (state, ticketId) =>
 export const selectJourneyMonths = createSelector(
   [selectSavedJourneys, state => selectRecords(state, 'journeys')],
   (saved, submitted) => {
-    const months = new Map();
-    for (const journey of newestFirst([...saved, ...submitted])) {
-      const month = localDate(journey.startedAt).slice(0, 7);
-      if (!months.has(month)) months.set(month, []);
-      months.get(month).push(journey);
-    }
+    const months = groupBy(newestFirst([...saved, ...submitted]), journey =>
+      localDate(journey.startedAt).slice(0, 'YYYY-MM'.length),
+    );
     return [...months].map(([month, journeys]) => ({
       month,
       journeys,

@@ -8,6 +8,9 @@ import { selectLastStep } from '../status/selectors';
 import { undoClosed } from '../status/slice';
 import { selectHold } from './selectors';
 
+const canResume = (state, ticket) =>
+  !ticket.removed && selectHold(state, ticket);
+
 const resumingPlan = (state, ticket, tap) => {
   // Resuming on site must not end a journey, as arriving there would.
   const to = ticket.status === 'travelling' ? ticket.status : undefined;
@@ -37,7 +40,7 @@ export const addTicketNote =
     const decide = state => {
       const ticket = selectRecord(state, 'tickets', ticketId);
       const resumes = note.kind === 'resumed';
-      if (!ticket || (resumes && !selectHold(state, ticket))) return null;
+      if (!ticket || (resumes && !canResume(state, ticket))) return null;
       return together(resumes && resumingPlan(state, ticket, tap), {
         problems: checkTicketNote(note),
         writes: [{ ...noteWrite(ticket, note), draft }],

@@ -1,4 +1,5 @@
 import { DAY_MS } from '#domain/dates';
+import { OFFICE_SCHEMAS, REVIEW_SCHEMAS } from '#domain/schemas/office';
 import { EVERYONE } from '../store/collections.js';
 import {
   bodyBytes,
@@ -13,21 +14,11 @@ const YEAR_MS = 365 * DAY_MS;
 
 const SENT_AS = { templateVersions: 'templates' };
 
-const COLLECTIONS = [
-  'tickets',
-  'templates',
-  'vehicles',
-  'documents',
-  'articles',
-  'messages',
-  'leave',
-  'statusEvents',
-  'submissions',
-  'ticketNotes',
-  'expenses',
-  'journeys',
-  'timeEntries',
-];
+// What the office puts, and what engineers send. The engineer comes on every page.
+const COLLECTIONS = Object.keys({
+  ...OFFICE_SCHEMAS,
+  ...REVIEW_SCHEMAS,
+}).filter(name => name !== 'engineers');
 
 const feedBetween = (db, companyId, after, upTo) =>
   db

@@ -11,7 +11,6 @@ const FAILURE_SHOWN_MS = 7000;
 
 export const showToast = (title, { message, tone = 'success' } = {}) => {
   ToastMessage.show({
-    type: 'notice',
     props: { title, message, tone },
     visibilityTime: tone === 'danger' ? FAILURE_SHOWN_MS : SHOWN_MS,
   });
@@ -53,6 +52,7 @@ export const ToastHost = () => {
 
   return (
     <ToastMessage
+      type="notice"
       config={config}
       swipeable={false}
       topOffset={top + target.main + spacing.sm}

@@ -20,12 +20,13 @@ const useFreshFix = enabled => {
 
 /** Closes the form, and shows its ticket whichever screen it was opened from. */
 const leave = (navigation, { ticketId }) => {
-  const state = navigation.getState();
-  const routes = state.routes.filter(({ name }) => !FORM_ROUTES.includes(name));
+  const routes = navigation
+    .getState()
+    .routes.filter(({ name }) => !FORM_ROUTES.includes(name));
   if (ticketId && routes.at(-1).name !== 'Ticket') {
     routes.push({ name: 'Ticket', params: { ticketId } });
   }
-  navigation.reset({ ...state, routes, index: routes.length - 1 });
+  navigation.reset({ routes, index: routes.length - 1 });
 };
 
 /** Gives `submit` and `close`, and meanwhile keeps a position ready to submit with. */

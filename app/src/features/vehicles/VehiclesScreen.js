@@ -1,20 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { EmptyState, Screen } from '../../controls';
+import { Card, EmptyState, Screen } from '../../controls';
+import { selectStrandedChecks } from '../../store/forms/vehicles';
 import { selectRecords } from '../../store/records';
 import { syncNow } from '../../store/syncStatus';
+import { DraftRow } from '../forms/FormRow';
 import { VehicleCard } from './VehicleCard';
 
 export const VehiclesScreen = () => {
   const { t } = useTranslation('vehicles');
   const dispatch = useDispatch();
   const vehicles = useSelector(state => selectRecords(state, 'vehicles'));
+  const stranded = useSelector(selectStrandedChecks);
 
   return (
     <Screen title={t('title')} onRefresh={() => dispatch(syncNow())}>
       {vehicles.map(vehicle => (
         <VehicleCard key={vehicle.id} vehicle={vehicle} />
       ))}
+      {stranded.length > 0 && (
+        <Card title={t('stranded')}>
+          {stranded.map(draft => (
+            <DraftRow key={draft.id} draft={draft} />
+          ))}
+        </Card>
+      )}
       {vehicles.length === 0 && (
         <EmptyState
           icon="van-utility"

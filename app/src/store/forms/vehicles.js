@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { selectDrafts } from '../drafts';
 import { stable } from '../memo';
 import { selectLatestTemplates, selectRecord, selectRecords } from '../records';
+import { FORM_DRAFT } from './selectors';
 
 export const selectCheckTemplates = createSelector(
   [selectLatestTemplates],
@@ -24,4 +26,14 @@ export const selectLastOdometer = (state, vehicleId) =>
     ...selectVehicleChecks(state, vehicleId)
       .filter(check => check.state !== 'synced')
       .map(check => check.values.odometer),
+  );
+
+/** Checks that were begun on a vehicle which has since been taken away. */
+export const selectStrandedChecks = state =>
+  stable(
+    'strandedChecks',
+    selectDrafts(state, FORM_DRAFT).filter(
+      ({ vehicleId }) =>
+        vehicleId && !selectRecord(state, 'vehicles', vehicleId),
+    ),
   );

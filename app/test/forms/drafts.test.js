@@ -4,12 +4,17 @@ import {
   SITE,
 } from '../../../server/test/support/records';
 import { selectDrafts } from '../../src/store/drafts';
-import { selectFormLock, selectRefusal } from '../../src/store/forms/selectors';
+import {
+  selectDelivery,
+  selectFormLock,
+  selectRefusal,
+} from '../../src/store/forms/selectors';
 import {
   answerField,
   deleteFormDraft,
   submitForm,
 } from '../../src/store/forms/thunks';
+import { retryUpload } from '../../src/store/media';
 import { selectPendingCounts } from '../../src/store/outbox';
 import { selectRecord } from '../../src/store/records';
 import { selectSessionStatus } from '../../src/store/session/selectors';
@@ -104,6 +109,24 @@ test('a form has a position only when a fresh fix is at hand', async () => {
   location.watchLocation();
   expect((await submitAfterFix(40 * 60_000)).lat).toBeUndefined();
   expect(await submitAfterFix(5000)).toMatchObject(SITE);
+});
+
+test('a form is not shown as received until its photos are', async () => {
+  const form = await begin(phone, signOff, SIGNED);
+  const photo = await keepPhoto(phone, form.id);
+  const delivery = () =>
+    phone.select(selectDelivery, { ...form, mediaIds: [photo] });
+  await fill(phone, form, { photos: [photo] });
+  await phone.setOnline(false);
+  await submit(form);
+  expect(delivery()).toBe('waiting');
+
+  server.fail('/media', answerStatus(500));
+  await phone.setOnline(true);
+  expect(delivery()).toBe('uploadFailed');
+  await phone.dispatch(retryUpload(photo));
+  await phone.settle();
+  expect(delivery()).toBe('received');
 });
 
 test('a draft is deleted with its photos, but a submitted form is not', async () => {

@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Badge, Column, IconDisc, Row, Text, Touchable } from '../../controls';
 import { formatDateTime } from '../../locales/format';
-import { selectRefusal, selectTemplateOf } from '../../store/forms/selectors';
-import { selectSyncState } from '../../store/outbox';
+import {
+  selectDelivery,
+  selectRefusal,
+  selectTemplateOf,
+} from '../../store/forms/selectors';
 import { makeStyles } from '../../theme';
 
 const LOOKS = {
@@ -71,16 +74,18 @@ export const SubmissionRow = ({ submission, detail }) => {
   const navigation = useNavigation();
   const { id, outcome, templateId, values, submittedAt } = submission;
   const template = useSelector(state => selectTemplateOf(state, submission));
-  const isSent = useSelector(
-    state => selectSyncState(state, 'submissions', id) === 'synced',
-  );
+  const delivery = useSelector(state => selectDelivery(state, submission));
   const hasFailed = template && hasFailedItem(template, values);
 
   return (
     <FormRow
       name={template?.name ?? templateId}
       state={outcome ?? (hasFailed ? 'failed' : 'submitted')}
-      details={[detail, formatDateTime(submittedAt), !isSent && t('unsent')]}
+      details={[
+        detail,
+        formatDateTime(submittedAt),
+        delivery !== 'received' && t(`delivery.${delivery}`),
+      ]}
       onPress={() => navigation.navigate('SubmittedForm', { submissionId: id })}
     />
   );

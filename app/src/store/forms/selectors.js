@@ -7,8 +7,9 @@ import {
 } from '@fieldjob/domain/ticketStatus';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectDraft, selectDrafts } from '../drafts';
+import { selectUploadState } from '../media';
 import { stable } from '../memo';
-import { selectUnsentWrite } from '../outbox';
+import { selectSyncState, selectUnsentWrite } from '../outbox';
 import {
   selectLatestTemplates,
   selectRecord,
@@ -76,3 +77,11 @@ export const selectStopTemplate = (state, ticket) =>
 
 export const selectHasDraft = (state, form) =>
   selectDraft(state, FORM_DRAFT, form.id) !== undefined;
+
+/** How far a submission has got: waiting, uploading, uploadFailed or received. */
+export const selectDelivery = (state, { id, mediaIds }) => {
+  if (selectSyncState(state, 'submissions', id) !== 'synced') return 'waiting';
+  const uploads = mediaIds.map(mediaId => selectUploadState(state, mediaId));
+  if (uploads.includes('failed')) return 'uploadFailed';
+  return uploads.every(upload => upload === 'done') ? 'received' : 'uploading';
+};

@@ -3,19 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Card, DetailRow, Rows } from '../../../controls';
 import { formatDate, formatNumber, formatTime } from '../../../locales/format';
-import { selectSyncState } from '../../../store/outbox';
+import { selectDelivery } from '../../../store/forms/selectors';
 import { selectRecord } from '../../../store/records';
 import { selectEngineer } from '../../../store/session/selectors';
 
 /** Who submitted a form, when, where, and on which version. */
 export const RecordDetails = ({ submission, template }) => {
   const { t } = useTranslation('forms');
-  const { id, ticketId, engineerName, submittedAt, lat, lng } = submission;
+  const { ticketId, engineerName, submittedAt, lat, lng } = submission;
   const engineer = useSelector(selectEngineer);
   const ticket = useSelector(state => selectRecord(state, 'tickets', ticketId));
-  const isSent = useSelector(
-    state => selectSyncState(state, 'submissions', id) === 'synced',
-  );
+  const delivery = useSelector(state => selectDelivery(state, submission));
 
   const where = () => {
     if (!isPosition(submission)) return t('record.noPosition');
@@ -47,7 +45,7 @@ export const RecordDetails = ({ submission, template }) => {
         />
         <DetailRow
           label={t('record.office')}
-          value={t(isSent ? 'record.received' : 'unsent')}
+          value={t(`delivery.${delivery}`)}
         />
       </Rows>
     </Card>

@@ -58,7 +58,8 @@ export async function scoreHazard(
   phone,
   { before, controls = [], ownControl, after },
 ) {
-  const cell = name => phone.page.getByRole('radio', { name: `${name}:` });
+  const cell = name =>
+    phone.page.getByRole('radio', { name: new RegExp(`^${name}:`) });
   await cell(before).tap();
   for (const control of controls) await phone.role('checkbox', control).tap();
   if (ownControl) await phone.field('Your own control').fill(ownControl);

@@ -1,0 +1,2 @@
+export const openTicket = (phone, ticket) =>
+  phone.text(ticket.reference).first().tap();

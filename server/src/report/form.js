@@ -20,6 +20,7 @@ import { cautionsOf } from './timeline.js';
 
 const QUESTION_SHARES = [0.62, 0.38];
 const SHORT_LABEL = 40;
+const LONG_ANSWER = 200;
 const HAZARD_SHARES = [0.24, 0.19, 0.38, 0.19];
 const LABEL_ROOM = 32;
 
@@ -142,7 +143,11 @@ export async function drawForm(sheet, form, readPhoto) {
       drawSignature(sheet, label, answer, shares);
     } else {
       const stopsTheJob = causes.some(cause => cause.field === field);
-      sheet.row([label, answerCell(field, answer, stopsTheJob)], shares);
+      const cell = answerCell(field, answer, stopsTheJob);
+      sheet.row(
+        [label, cell],
+        cell.text.length > LONG_ANSWER ? FACT_SHARES : shares,
+      );
       if (field.type === 'photo' && answer)
         await drawPhotos(sheet, answer, readPhoto);
     }

@@ -27,11 +27,17 @@ const fontFile = weight =>
     new URL(`../../../app/assets/fonts/Roboto-${weight}.ttf`, import.meta.url),
   );
 
+export const FONTS = { regular: fontFile('Regular'), bold: fontFile('Bold') };
+
+// pdfkit takes minutes to wrap one very long word, so such a run is given places to break.
+const UNBROKEN_RUN = /(?:(?![\p{L}\p{N}.,;] [\p{L}\p{N}]).){60}/gu;
+
 const printable = text =>
   String(text)
     .normalize('NFC')
     .replace(/\r\n?/g, '\n')
-    .replace(/[^\P{Cc}\n]/gu, ' ');
+    .replace(/[^\P{Cc}\n]/gu, ' ')
+    .replace(UNBROKEN_RUN, '$&\u200b');
 
 /** A4 pages of headings and rows that flow from one page to the next. */
 export class Sheet {
@@ -44,20 +50,18 @@ export class Sheet {
         right: MARGIN,
         bottom: MARGIN + FOOTER_HEIGHT,
       },
-      font: fontFile('Regular'),
+      font: FONTS.regular,
       lang: 'en-GB',
       bufferPages: true,
       displayTitle: true,
       info,
     });
-    this.pdf.registerFont('regular', fontFile('Regular'));
-    this.pdf.registerFont('bold', fontFile('Bold'));
     this.width = this.pdf.page.width - 2 * MARGIN;
   }
 
   #styled({ bold = false, size = 9.5, colour = COLOURS.ink }) {
     return this.pdf
-      .font(bold ? 'bold' : 'regular')
+      .font(bold ? FONTS.bold : FONTS.regular)
       .fontSize(size)
       .fillColor(colour);
   }

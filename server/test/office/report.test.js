@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import PDFDocument from 'pdfkit';
-import { Sheet } from '../../src/report/sheet.js';
+import { FONTS } from '../../src/report/sheet.js';
 import { aWrite } from '../support/clients.js';
 import { onEachServer } from '../support/databases.js';
 import {
@@ -139,9 +139,8 @@ onEachServer('the visit report', server => {
     const { text } = await reportOf(t, scene);
     assert.ok(text.includes(NAMES) && text.includes(NAMES.toUpperCase()));
 
-    const { pdf } = new Sheet({});
-    for (const weight of ['regular', 'bold']) {
-      const { font } = pdf.font(weight)._font;
+    for (const file of Object.values(FONTS)) {
+      const { font } = new PDFDocument({ font: file })._font;
       assert.deepEqual(
         [...text].filter(
           letter =>
@@ -174,6 +173,15 @@ onEachServer('the visit report', server => {
     assert.equal(pdf.match(/DCTDecode/g).length, 1);
     assert.equal(text.match(/cannot be printed/g).length, 3);
     assert.match(text, /has not been received.*Page 3 of/s);
+  });
+
+  test('wraps a word as long as a note may be', async t => {
+    const scene = await setScene(server);
+    await scene.ann.send(
+      'ticketNotes',
+      aNote({ ticketId: scene.ticketId, body: 'z'.repeat(50_000) }),
+    );
+    assert.equal((await reportOf(t, scene)).text.match(/z/g).length, 50_000);
   });
 
   test("is not given for another company's ticket", async () => {

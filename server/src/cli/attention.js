@@ -1,5 +1,5 @@
 import { Argument } from 'commander';
-import { REVIEW_SCHEMAS } from '#domain/schemas/office';
+import { FROM_ENGINEERS } from './collections.js';
 import { asOfficeCommand } from './officeCommand.js';
 import { option } from './options.js';
 
@@ -55,7 +55,7 @@ export function addAttentionCommands(program) {
       program,
       'handled',
       'take a flagged record off the attention list',
-      Object.keys(REVIEW_SCHEMAS),
+      FROM_ENGINEERS,
     ),
     async (office, collection, id) => {
       await office.patch(collection, id, { handled: true });

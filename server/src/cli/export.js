@@ -1,15 +1,10 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { Argument } from 'commander';
-import { OFFICE_SCHEMAS, REVIEW_SCHEMAS } from '#domain/schemas/office';
+import { lookUp } from '../officeClient/lookUp.js';
+import { EXPORTABLE } from './collections.js';
 import { asOfficeCommand } from './officeCommand.js';
 import { option } from './options.js';
-import { lookUp } from '../officeClient/lookUp.js';
-
-const COLLECTIONS = [
-  ...Object.keys({ ...OFFICE_SCHEMAS, ...REVIEW_SCHEMAS }),
-  'media',
-];
 
 const HELP = `
 CSV is in pounds, miles, hours and UK time. JSON gives each record whole.
@@ -73,7 +68,7 @@ export function addExportCommands(program) {
       .command('export')
       .description('write out a collection as CSV or JSON')
       .addArgument(
-        new Argument('<collection>', 'what to export').choices(COLLECTIONS),
+        new Argument('<collection>', 'what to export').choices(EXPORTABLE),
       )
       .addOption(
         option('--from <date>', 'the first day, as 06/01/2027 or 2027-01-06'),

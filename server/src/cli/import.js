@@ -1,16 +1,7 @@
 import { Argument } from 'commander';
+import { FROM_OFFICE } from './collections.js';
 import { asOfficeCommand } from './officeCommand.js';
 import { option } from './options.js';
-
-const COLLECTIONS = [
-  'tickets',
-  'engineers',
-  'vehicles',
-  'templates',
-  'articles',
-  'documents',
-  'messages',
-];
 
 const HELP = `
 Tickets, engineers and vehicles come from CSV, any collection from JSON, an
@@ -33,7 +24,7 @@ export function addImportCommand(program) {
     .command('import')
     .description('add or replace records from a file')
     .addArgument(
-      new Argument('<collection>', 'what the file holds').choices(COLLECTIONS),
+      new Argument('<collection>', 'what the file holds').choices(FROM_OFFICE),
     )
     .argument('<file>', 'the file to read')
     .addOption(option('--dry-run', 'show what would change, and save nothing'))

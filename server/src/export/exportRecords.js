@@ -31,6 +31,7 @@ async function loadNames(office, columns) {
 async function collectInRange(office, collection, { from, to }, convert) {
   const { dateField, daysOf } = EXPORTS[collection];
   const isInRange = record => {
+    if (!from && !to) return true;
     const [first, last = first] = daysOf(record);
     return !(last < from || first > to);
   };

@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { isLoopback } from '../cli/serve.js';
 
 const UNTRUSTED_CERTIFICATE = /SELF_SIGNED|UNABLE_TO_(VERIFY|GET_ISSUER)/;
@@ -86,7 +88,12 @@ export function createOfficeClient({ url, officeKey }) {
     { filters, keep = record => record } = {},
   ) {
     const kept = new Map();
-    for await (const records of pages(collection, filters)) {
+    const readAhead = Readable.from(pages(collection, filters), {
+      highWaterMark: 2,
+    });
+    for await (const records of readAhead) {
+      // Lets the request for the next page leave, so that the server works while we do.
+      await setImmediate();
       for (const record of records) {
         const value = keep(record);
         if (value) kept.set(record.id, value);

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
+import { OFFICE_SCHEMAS, REVIEW_SCHEMAS } from '#domain/schemas/office';
+import { FROM_ENGINEERS, FROM_OFFICE } from '../../src/cli/collections.js';
 import { vehicleCheck } from '../../src/demo/forms.js';
 import { createOfficeClient } from '../../src/officeClient/officeClient.js';
 import { signIn } from '../support/clients.js';
@@ -183,6 +185,12 @@ describe("the office's commands", { concurrency: 2 }, () => {
       /Cannot reach http:\/\/127.0.0.1.*ECONNREFUSED/,
     );
   });
+
+  test('offer every collection that the API has', () =>
+    assert.deepEqual(
+      [FROM_OFFICE, FROM_ENGINEERS],
+      [OFFICE_SCHEMAS, REVIEW_SCHEMAS].map(Object.keys),
+    ));
 
   test('the key never travels in the clear', () =>
     assert.throws(

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { EXPORTS } from '../../src/export/layouts.js';
+import { EXPORTABLE } from '../../src/cli/collections.js';
 import { onEachServer } from '../support/databases.js';
 import { setDesk } from '../support/desk.js';
 import {
@@ -128,7 +128,7 @@ onEachServer('export', server => {
 
   test('every collection has a header, even when it is empty', async t => {
     const { exported } = await setDesk(t, server);
-    for (const collection of Object.keys(EXPORTS))
+    for (const collection of EXPORTABLE)
       assert.match(await exported(collection), /^id,/, collection);
   });
 });

@@ -66,16 +66,17 @@ export const workOfDay = (tickets, day) => {
 };
 
 /**
- * The job in hand, else one that was paused, else the first still to do. A job that waits on the
- * office is never next. `holdOf(ticket)` gives the note that has a ticket on hold.
+ * The job in hand, else the first by time of today's and the paused ones, else one left over. A job
+ * that waits on the office is never next. `holdOf(ticket)` gives the note that has a ticket on hold.
  */
 export const nextJob = ({ today, earlier }, holdOf) => {
-  const open = [...today.filter(isOpen), ...earlier];
-  const begun = open.filter(isUnderWay);
+  const open = today.filter(isOpen);
   const isFree = ticket => !holdOf(ticket);
+  const isPaused = ticket => holdOf(ticket)?.kind === 'paused';
   return (
-    begun.find(isFree) ??
-    begun.find(ticket => holdOf(ticket).kind === 'paused') ??
-    open.find(isFree)
+    [...open, ...earlier].filter(isUnderWay).find(isFree) ??
+    earlier.filter(isUnderWay).find(isPaused) ??
+    open.find(ticket => isFree(ticket) || isPaused(ticket)) ??
+    earlier.find(isFree)
   );
 };

@@ -70,6 +70,10 @@ export const formatTimeRange = (start, end, now) =>
 export const formatWindow = ({ scheduledStart, scheduledEnd }, now) =>
   `${formatRelativeDay(scheduledStart, now)}, ${formatTimeRange(scheduledStart, scheduledEnd, now)}`;
 
+/** An address whose postcode will not break over two lines. */
+export const formatAddress = address =>
+  address.replace(/\b([A-Z]{1,2}\d[A-Z\d]?) (\d[A-Z]{2})\b/, '$1\u00a0$2');
+
 const splitDuration = milliseconds => {
   const seconds = Math.max(0, Math.floor(milliseconds / 1000));
   return {

@@ -3,7 +3,11 @@ import { isOpen } from '@fieldjob/domain/ticketStatus';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Card, Row, Text } from '../../controls';
-import { formatTimeRange, formatWindow } from '../../locales/format';
+import {
+  formatAddress,
+  formatTimeRange,
+  formatWindow,
+} from '../../locales/format';
 import { makeStyles } from '../../theme';
 import { distanceText } from '../location/distanceText';
 import { PRIORITY_LOOKS } from './looks';
@@ -41,7 +45,7 @@ export const TicketCard = memo(
           {ticket.customerName}
         </Text>
         <Text variant="secondary" numberOfLines={2}>
-          {ticket.siteAddress}
+          {formatAddress(ticket.siteAddress)}
         </Text>
         {large && ticket.description ? (
           <Text variant="secondary" color="muted" numberOfLines={2}>

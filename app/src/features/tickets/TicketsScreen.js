@@ -10,6 +10,7 @@ import {
   SearchBar,
   Text,
 } from '../../controls';
+import { selectTicketNotices } from '../../store/notices';
 import { byFilter } from '../../store/tickets/listing';
 import { selectTickets } from '../../store/tickets/selectors';
 import { LocationNotice } from '../location/LocationNotice';
@@ -26,6 +27,7 @@ export const TicketsScreen = () => {
   const [sort, setSort] = useState('time');
   const [isChoosingSort, setIsChoosingSort] = useState(false);
   const tickets = useSelector(selectTickets);
+  const hasNotices = useSelector(selectTicketNotices).length > 0;
   const { found, isNear, isLooking } = useTicketSearch(tickets, query);
   const here = useSteadyPosition(sort === 'distance');
 
@@ -57,7 +59,7 @@ export const TicketsScreen = () => {
       />
     </>
   );
-  const header = (
+  const header = (hasNotices || isNear || isLocating) && (
     <>
       <TicketNotices />
       {isLocating && <LocationNotice />}

@@ -1,19 +1,16 @@
 import { localDate } from '@fieldjob/domain/dates';
-import { isUnderWay } from '@fieldjob/domain/ticketStatus';
+import { isPosition, siteOf } from '@fieldjob/domain/geo';
+import { isOpen, isUnderWay } from '@fieldjob/domain/ticketStatus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import {
-  Button,
-  Card,
-  Column,
-  EmptyState,
-  SectionHeading,
-} from '../../controls';
+import { Button, Column, SectionHeading } from '../../controls';
 import { selectNextJob, selectWorkOfDay } from '../../store/tickets/selectors';
 import { NextStepButton } from '../status/NextStepButton';
 import { UndoBar } from '../status/UndoBar';
+import { navigateToSite } from '../tickets/siteActions';
 import { TicketCard } from '../tickets/TicketCard';
+import { NothingToDo } from './NothingToDo';
 
 const MORE_AT_A_TIME = 12;
 
@@ -37,6 +34,24 @@ const Section = ({ title, detail, tickets, first, ...card }) => {
         />
       )}
     </Column>
+  );
+};
+
+const NextActions = ({ ticket }) => {
+  const { t } = useTranslation('tickets');
+
+  return (
+    <>
+      <NextStepButton inCard ticket={ticket} />
+      {ticket.status === 'travelling' && isPosition(siteOf(ticket)) && (
+        <Button
+          variant="outlined"
+          icon="navigation-variant"
+          title={t('action.navigate')}
+          onPress={() => navigateToSite(ticket)}
+        />
+      )}
+    </>
   );
 };
 
@@ -64,19 +79,13 @@ export const DayPlan = ({ now }) => {
           first={1}
           now={now}
           withDay={localDate(next.scheduledStart) !== day}
-          footer={<NextStepButton inCard ticket={next} />}
+          footer={<NextActions ticket={next} />}
         />
       ) : (
         <UndoBar />
       )}
-      {today.length + earlier.length === 0 && (
-        <Card flush>
-          <EmptyState
-            icon="clipboard-check-outline"
-            title={t('empty')}
-            message={t('emptyHint')}
-          />
-        </Card>
+      {earlier.length === 0 && !today.some(isOpen) && (
+        <NothingToDo isDone={done.length > 0} />
       )}
       <Section
         title={t(next ? 'rest' : 'all')}

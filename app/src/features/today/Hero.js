@@ -32,6 +32,12 @@ export const Hero = ({ now }) => {
           </Text>
         </Column>
         <IconButton
+          icon="magnify"
+          label={t('find')}
+          color="onPrimary"
+          onPress={() => navigation.navigate('Tickets')}
+        />
+        <IconButton
           icon="bell-outline"
           label={t('inbox')}
           color="onPrimary"

@@ -14,7 +14,7 @@ export const HoldBanner = ({ ticket }) => {
     <Banner tone="warning" icon="pause-circle" title={t(hold.kind)}>
       {hold.body ? <LongText text={hold.body} /> : null}
       <Text variant="secondary" color="muted">
-        {t('since', { when: formatDateTime(hold.at) })}
+        {formatDateTime(hold.at)}
       </Text>
     </Banner>
   );

@@ -36,7 +36,8 @@ export const QuickActions = ({ ticket }) => {
   const [isManaging, setIsManaging] = useState(false);
   const threadId = ticketThreadId(ticket.id);
 
-  if (ticket.removed) return null;
+  // A note half written when the ticket is taken away can still be sent.
+  if (ticket.removed && !isManaging) return null;
   return (
     <View style={styles.actions}>
       {isPosition(siteOf(ticket)) && (
@@ -58,13 +59,11 @@ export const QuickActions = ({ ticket }) => {
         label={t('message')}
         onPress={() => navigation.navigate('Thread', { threadId })}
       />
-      {ticket.status !== 'cancelled' && (
-        <Action
-          icon="dots-horizontal-circle"
-          label={t('manage')}
-          onPress={() => setIsManaging(true)}
-        />
-      )}
+      <Action
+        icon="dots-horizontal-circle"
+        label={t('manage')}
+        onPress={() => setIsManaging(true)}
+      />
       {isManaging && (
         <ManageSheet ticket={ticket} onClose={() => setIsManaging(false)} />
       )}

@@ -2,6 +2,7 @@ import { isPosition, siteOf } from '@fieldjob/domain/geo';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, IconButton, Row, Rows, Text } from '../../../controls';
+import { formatAddress } from '../../../locales/format';
 import { makeStyles } from '../../../theme';
 import { PlaceMap } from '../../location/PlaceMap';
 import { useSteadyPosition } from '../useSteadyPosition';
@@ -48,7 +49,7 @@ export const SiteCard = ({ ticket }) => {
       {hasMap && <PlaceMap site={site} position={here} height={180} />}
       <Rows>
         <Fact label={t('detail.address')} action={copy}>
-          <Text selectable>{siteAddress}</Text>
+          <Text selectable>{formatAddress(siteAddress)}</Text>
         </Fact>
         {accessNotes ? (
           <Fact label={t('detail.access')}>

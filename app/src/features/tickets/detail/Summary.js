@@ -2,7 +2,7 @@ import { visitOf } from '@fieldjob/domain/ticketStatus';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Row, Text } from '../../../controls';
 import { useNow } from '../../../hooks/useNow';
-import { formatWindow } from '../../../locales/format';
+import { formatAddress, formatWindow } from '../../../locales/format';
 import { StatusBadge, TicketMarks } from '../TicketBadges';
 import { QuickActions } from './QuickActions';
 
@@ -24,7 +24,7 @@ export const Summary = ({ ticket }) => {
         <Text selectable role="heading" aria-level={2} variant="heading">
           {ticket.customerName}
         </Text>
-        <Text selectable>{ticket.siteAddress}</Text>
+        <Text selectable>{formatAddress(ticket.siteAddress)}</Text>
       </Column>
       <TicketMarks
         ticket={ticket}

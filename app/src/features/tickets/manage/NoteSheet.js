@@ -18,6 +18,7 @@ export const NoteSheet = ({ ticket, kind, onClose }) => {
     returnObjects: true,
     defaultValue: [],
   });
+  const hasOwnWords = note.body !== '' && !reasons.includes(note.body);
 
   const confirm = async () => {
     if (!(await send({ withPosition: isCannotFinish }))) return;
@@ -34,7 +35,7 @@ export const NoteSheet = ({ ticket, kind, onClose }) => {
       onConfirm={confirm}
       onClose={onClose}
     >
-      {reasons.length > 0 && (
+      {reasons.length > 0 && !hasOwnWords && (
         <ChoiceGroup
           stacked
           hideLabel

@@ -4,7 +4,6 @@ import { LIMITS } from '#domain/limits';
 import { signIn } from '../support/clients.js';
 import { onEachServer } from '../support/databases.js';
 import { setDesk } from '../support/desk.js';
-import { eventually } from '../support/eventually.js';
 import { aStep, aTicket, aVehicle, QUICK_RISK } from '../support/records.js';
 
 const HEADER =
@@ -73,7 +72,8 @@ onEachServer('import', server => {
       'Kept the present status of 1 record: W-1\n0 added, 0 changed, 2 unchanged.',
     );
     socket.send({ type: 'ping' });
-    await eventually(() => assert.deepEqual(socket.heard, ['pong']));
+    await socket.next('pong');
+    assert.deepEqual(socket.all, ['ready', 'pong']);
     assert.deepEqual((await ann.pull(nextSince)).tickets, []);
   });
 

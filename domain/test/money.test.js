@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { checkExpense } from '../src/expenses.js';
+import { checkExpense, expenseFromDraft, totalPence } from '../src/expenses.js';
 import { formatMoney, parsePence } from '../src/money.js';
 import { codesOf, SEEDED } from './support.js';
 
@@ -81,4 +81,27 @@ test('an expense outside the limits names the field', () => {
   assert.deepEqual(codesOf(check({ date: '2027-01-07' })), ['date_in_future']);
   assert.deepEqual(codesOf(check({ date: '2026-02-30' })), ['not_date']);
   assert.equal(check({ category: 'fines' })[0].field, 'category');
+});
+
+test('a draft is read as typed, and VAT may be left blank', () => {
+  const draft = { id: 'e', amount: '£1,250.00', vat: ' ', merchant: ' BP ' };
+  assert.deepEqual(expenseFromDraft(draft), {
+    id: 'e',
+    amountPence: 125000,
+    vatPence: 0,
+    merchant: 'BP',
+    notes: undefined,
+    state: 'draft',
+  });
+  assert.deepEqual(
+    codesOf(check(expenseFromDraft({ amount: '5', vat: '20%' }))),
+    ['not_money'],
+  );
+});
+
+test('a total leaves out what the office rejected', () => {
+  const expenses = ['draft', 'submitted', 'approved', 'rejected'].map(
+    (state, index) => ({ state, amountPence: 10 ** index }),
+  );
+  assert.equal(totalPence(expenses), 111);
 });

@@ -1,4 +1,5 @@
 import jpeg from 'jpeg-js';
+import { openForm } from './forms.js';
 
 /** `within` is a locator around one picker, for a page that has several. */
 export async function takePhoto(phone, within = phone.page) {
@@ -33,19 +34,6 @@ export async function dragOver(phone, target, path) {
   await screen.detach();
 }
 
-const SCRAWL = [
-  [0.15, 0.7],
-  [0.25, 0.2],
-  [0.35, 0.75],
-  [0.5, 0.35],
-  [0.6, 0.7],
-  [0.85, 0.5],
-];
-
-/** Signs on the last pad of the page, or on the one with that `label`. */
-export const sign = (phone, label = /sign/i) =>
-  dragOver(phone, phone.role('img', label).last(), SCRAWL);
-
 /** A file for the picker: black on the left half, and white on the right. */
 export function aPhoto(width = 400, height = 300) {
   const data = Buffer.alloc(width * height * 4, 255);
@@ -66,4 +54,36 @@ export async function officePhoto(office, id) {
     return Math.max(...data.subarray(at, at + 3));
   };
   return { width, height, brightnessAt };
+}
+
+const EVIDENCE = {
+  id: 'evidence',
+  name: 'Evidence',
+  kind: 'general',
+  fields: [
+    { key: 'signature', label: 'Witness', type: 'signature' },
+    { key: 'photos', label: 'Photos', type: 'photo' },
+    { key: 'clips', label: 'Clips', type: 'video' },
+  ],
+};
+
+/** A phone with an empty form open: a signature, photos and videos. */
+export async function openEvidenceForm(scene, phoneOptions) {
+  await scene.office.put('templates', [EVIDENCE]);
+  const ticket = await scene.addTicket({ requiredTemplateIds: [EVIDENCE.id] });
+  const phone = await scene.openPhone(phoneOptions);
+  await phone.text(ticket.reference).first().tap();
+  await openForm(phone, EVIDENCE.name);
+
+  /** Submits, and gives the answers once the office has every file. */
+  const submit = async () => {
+    await phone.tap('Submit');
+    const { values, mediaIds } = await scene.officeSees('submissions');
+    for (const id of mediaIds) {
+      await scene.officeSees('media', media => media.id === id);
+    }
+    return values;
+  };
+  const photos = phone.role('group', 'Photos');
+  return { phone, submit, photos, clips: phone.role('group', 'Clips') };
 }

@@ -1,5 +1,5 @@
 import { toMs } from '@fieldjob/domain/dates';
-import { useMemo, useState } from 'react';
+import { useId, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -55,6 +55,7 @@ export const TicketPicker = ({ value, onChange }) => {
   const { t } = useTranslation('media', { keyPrefix: 'ticketPicker' });
   const styles = useStyles();
   const name = useTicketName(value);
+  const nameId = useId();
   const [isOpen, setIsOpen] = useState(false);
 
   const open = () => {
@@ -66,11 +67,13 @@ export const TicketPicker = ({ value, onChange }) => {
     <Field label={t('label')}>
       <Touchable
         aria-label={t('label')}
-        aria-valuetext={name}
+        aria-describedby={nameId}
+        accessibilityValue={{ text: name }}
         style={styles.box}
         onPress={open}
       >
         <Text
+          id={nameId}
           variant="input"
           color={value ? 'text' : 'muted'}
           style={styles.name}

@@ -29,6 +29,18 @@ function aClipOf(seconds) {
   return { name: 'clip.mp4', mimeType: 'video/mp4', buffer };
 }
 
+// Runs in the page. The encoder keeps real time, whatever the fake clock says.
+function noteFootage() {
+  window.MediaRecorder = class extends MediaRecorder {
+    start(...options) {
+      this.addEventListener('dataavailable', ({ data }) => {
+        window.hasFootage ||= data.size > 1000;
+      });
+      super.start(...options);
+    }
+  };
+}
+
 const plays = video =>
   eventually(async () =>
     assert.ok(await video.evaluate(({ currentTime }) => currentTime > 0)),
@@ -66,7 +78,10 @@ test('photos end at 2000 px, stop at ten, open full screen and can be removed', 
 test('a video is ended at 60 s, plays back and uploads; a longer one is refused', async t => {
   const scene = await setUp(t);
   const { phone, clips, submit } = await openEvidenceForm(scene, {
-    prepare: ({ context }) => context.clock.install(),
+    prepare: async ({ context }) => {
+      await context.clock.install();
+      await context.addInitScript(noteFootage);
+    },
   });
   const player = label => phone.page.locator(`video[aria-label="${label}"]`);
 
@@ -75,9 +90,9 @@ test('a video is ended at 60 s, plays back and uploads; a longer one is refused'
 
   await phone.tap('Record video');
   await phone.tap('Start recording');
-  await phone.see(/00:0[1-9] \/ 01:00/);
+  await phone.page.waitForFunction(() => window.hasFootage);
   await phone.context.clock.fastForward(30_000);
-  await phone.see(/00:3\d \/ 01:00/);
+  await phone.see(/00:[3-5]\d \/ 01:00/);
   await phone.context.clock.fastForward(30_000);
   await plays(player('Check the video'));
   await phone.tap('Use video');

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedProps,
   useSharedValue,
@@ -10,6 +10,7 @@ import { Line, Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { makeStyles, useTheme } from '../theme';
 import { Button } from './Button';
+import { DragArea } from './DragArea';
 import { Row } from './Layout';
 import { extendStroke, inkPath, PEN, SHEET } from './signatureInk';
 import { SignatureView } from './SignatureView';
@@ -65,14 +66,14 @@ export const SignaturePad = ({ value, onChange, label }) => {
 
   return (
     <View>
-      <GestureDetector gesture={draw}>
+      <DragArea gesture={draw}>
         <View collapsable={false} style={styles.pad} onLayout={measure}>
           <SignatureView value={value} label={label}>
             <Line {...BASELINE} stroke={colors.outline} strokeWidth={1.5} />
             <WetInk {...PEN} stroke={colors.text} animatedProps={wetInk} />
           </SignatureView>
         </View>
-      </GestureDetector>
+      </DragArea>
       <Row spread>
         <Text variant="secondary" color="muted" style={styles.hint}>
           {t('signature.hint')}

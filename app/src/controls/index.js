@@ -6,6 +6,7 @@ export { Card } from './Card';
 export { ChoiceGroup } from './ChoiceGroup';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DetailRow } from './DetailRow';
+export { DragArea } from './DragArea';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { Field, FieldError } from './Field';

@@ -1,8 +1,9 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import Svg, { G, Path } from 'react-native-svg';
+import { DragArea } from '../../controls';
 import { useTheme } from '../../theme';
 import { areaOf, dragFrame, edgesAt, wholeOf } from './cropGeometry';
 
@@ -40,7 +41,7 @@ const FramedPhoto = ({ photo, scale, onChange }) => {
     });
 
   return (
-    <GestureDetector gesture={drag}>
+    <DragArea gesture={drag}>
       <View
         accessible
         role="img"
@@ -61,7 +62,7 @@ const FramedPhoto = ({ photo, scale, onChange }) => {
           </G>
         </Svg>
       </View>
-    </GestureDetector>
+    </DragArea>
   );
 };
 

@@ -1,10 +1,11 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
+import { DragArea } from '../../controls';
 
 const MAX_ZOOM = 6;
 const DOUBLE_TAP_ZOOM = 2.5;
@@ -56,7 +57,7 @@ export const ZoomablePhoto = ({ uri, label, onError }) => {
   );
 
   return (
-    <GestureDetector gesture={gestures}>
+    <DragArea gesture={gestures}>
       <View
         collapsable={false}
         style={styles.fill}
@@ -73,7 +74,7 @@ export const ZoomablePhoto = ({ uri, label, onError }) => {
           />
         </Animated.View>
       </View>
-    </GestureDetector>
+    </DragArea>
   );
 };
 

@@ -6,6 +6,7 @@ import {
 } from '@fieldjob/domain/expenses';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectDraft, selectDrafts } from '../drafts';
+import { groupBy } from '../groupBy';
 import { selectRecords } from '../records';
 
 export const EXPENSE_DRAFT = 'expense';
@@ -38,12 +39,9 @@ const selectExpenses = createSelector(
 
 /** `{unfinished, months: [{month: 'YYYY-MM', totalPence, expenses}]}`, newest first. */
 export const selectExpenseMonths = createSelector([selectExpenses], all => {
-  const byMonth = new Map();
-  for (const expense of all.filter(isFinished)) {
-    const month = expense.date.slice(0, 'YYYY-MM'.length);
-    if (!byMonth.has(month)) byMonth.set(month, []);
-    byMonth.get(month).push(expense);
-  }
+  const byMonth = groupBy(all.filter(isFinished), ({ date }) =>
+    date.slice(0, 'YYYY-MM'.length),
+  );
   return {
     unfinished: all.filter(expense => !isFinished(expense)),
     months: [...byMonth].map(([month, expenses]) => ({

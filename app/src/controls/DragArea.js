@@ -1,0 +1,1 @@
+export { GestureDetector as DragArea } from 'react-native-gesture-handler';

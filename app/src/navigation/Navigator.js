@@ -10,6 +10,7 @@ import { useTheme } from '../theme';
 import { navigationRef, openWaitingScreen } from './navigationRef';
 import { signedInRoutes, signedOutRoutes } from './routes';
 import { ScreenFrame } from './ScreenFrame';
+import { useNotificationTaps } from './useNotificationTaps';
 
 const Stack = createStackNavigator();
 const isBrowser = Platform.OS === 'web';
@@ -36,6 +37,8 @@ export const Navigator = ({ signedIn }) => {
   const theme = useTheme();
   const containerTheme = useMemo(() => navigationTheme(theme), [theme]);
   const routes = signedIn ? signedInRoutes : signedOutRoutes;
+
+  useNotificationTaps();
 
   return (
     <NavigationContainer

@@ -1,10 +1,22 @@
 import { recordJourneys } from './journeys/recorder';
+import { announceMessages } from './messages/announce';
+import { openThreadReducer } from './messages/slice';
+import { stayReachable } from './messages/stayReachable';
 import { followDrive } from './status/followDrive';
 import { statusReducer } from './status/slice';
 import { followOffice } from './tickets/followOffice';
 
 /** The features' own slices, for state that is not saved. */
-export const reducers = { status: statusReducer };
+export const reducers = {
+  status: statusReducer,
+  openThread: openThreadReducer,
+};
 
 /** What runs while an engineer is signed in: each is `(store, deps) => stop`. */
-export const services = [recordJourneys, followDrive, followOffice];
+export const services = [
+  recordJourneys,
+  followDrive,
+  followOffice,
+  announceMessages,
+  stayReachable,
+];

@@ -1,1 +1,5 @@
-export const messageRoutes = {};
+export const messageRoutes = {
+  Messages: () =>
+    require('../../features/messages/MessagesScreen').MessagesScreen,
+  Thread: () => require('../../features/messages/ThreadScreen').ThreadScreen,
+};

@@ -1,1 +1,4 @@
-export const settingsRoutes = {};
+export const settingsRoutes = {
+  Settings: () =>
+    require('../../features/settings/SettingsScreen').SettingsScreen,
+};

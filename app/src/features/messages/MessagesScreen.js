@@ -1,0 +1,71 @@
+import { generalThreadId } from '@fieldjob/domain/messages';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  EmptyState,
+  FilterChips,
+  FloatingButton,
+  List,
+  Screen,
+} from '../../controls';
+import { selectThreads } from '../../store/messages/selectors';
+import { selectEngineerId } from '../../store/session/selectors';
+import { syncNow } from '../../store/syncStatus';
+import { ThreadCard } from './ThreadCard';
+
+const renderThread = ({ item }) => <ThreadCard thread={item} />;
+
+export const MessagesScreen = ({ navigation }) => {
+  const { t } = useTranslation('messages');
+  const dispatch = useDispatch();
+  const engineerId = useSelector(selectEngineerId);
+  const threads = useSelector(selectThreads);
+  const [filter, setFilter] = useState('all');
+  const lists = {
+    all: threads,
+    unread: threads.filter(({ unread }) => unread.length > 0),
+  };
+
+  const writeToOffice = () =>
+    navigation.navigate('Thread', { threadId: generalThreadId(engineerId) });
+
+  return (
+    <Screen
+      title={t('title')}
+      scroll={false}
+      toolbar={
+        <FilterChips
+          label={t('filter.label')}
+          options={Object.entries(lists).map(([value, list]) => ({
+            value,
+            label: t(`filter.${value}`),
+            count: list.length,
+          }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+      floating={
+        <FloatingButton
+          icon="pencil"
+          title={t('write')}
+          onPress={writeToOffice}
+        />
+      }
+    >
+      <List
+        data={lists[filter]}
+        renderItem={renderThread}
+        onRefresh={() => dispatch(syncNow())}
+        empty={
+          <EmptyState
+            icon="message-text-outline"
+            title={t(`empty.${filter}`)}
+            message={t('empty.hint')}
+          />
+        }
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Banner, Button, ConfirmSheet } from '../../controls';
+import { selectActiveJourney } from '../../store/journeys/selectors';
+import { selectPendingCounts } from '../../store/outbox';
+import { signOut } from '../../store/session/thunks';
+import { pendingText } from '../today/pendingText';
+
+export const SignOutButton = () => {
+  const { t } = useTranslation('settings', { keyPrefix: 'signOut' });
+  const dispatch = useDispatch();
+  const pending = useSelector(selectPendingCounts);
+  const isDriving = Boolean(useSelector(selectActiveJourney));
+  const [isConfirming, setConfirming] = useState(false);
+
+  return (
+    <>
+      <Button
+        variant="dangerOutlined"
+        icon="logout"
+        title={t('action')}
+        onPress={() => setConfirming(true)}
+      />
+      <ConfirmSheet
+        danger
+        visible={isConfirming}
+        title={t('title')}
+        message={t('message')}
+        confirmLabel={t('action')}
+        onConfirm={() => dispatch(signOut())}
+        onClose={() => setConfirming(false)}
+      >
+        {pending.total > 0 && (
+          <Banner
+            tone="warning"
+            title={t('unsent', { count: pending.total })}
+            message={t('kept', { work: pendingText(pending) })}
+          />
+        )}
+        {isDriving && <Banner icon="car" message={t('journey')} />}
+      </ConfirmSheet>
+    </>
+  );
+};

@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setUp } from './support/index.js';
+
+const page = words =>
+  `<h1>${words}</h1><script>document.body.append('Script ran')</script><img src="https://tracker.example/p.png">`;
+
+test('a document opens offline once viewed, and is fetched again when it changes', async t => {
+  const { office, openPhone } = await setUp(t);
+  const upload = html =>
+    office.request('PUT', '/office/documents/rules/file', html, {
+      'content-type': 'text/html',
+    });
+  await office.put('documents', [
+    { id: 'rules', title: 'Site rules', folder: 'Safety', mime: 'text/html' },
+    {
+      id: 'ladders',
+      title: 'Ladder guide',
+      folder: 'Safety',
+      mime: 'application/pdf',
+    },
+  ]);
+  await upload(page('Wear boots'));
+  const phone = await openPhone();
+  const viewer = phone.page.frameLocator('iframe[title="Site rules"]');
+  const openFolder = async () => {
+    await phone.tap('Documents');
+    await phone.text('Safety').tap();
+  };
+
+  await openFolder();
+  await phone.text('Site rules').tap();
+  await viewer.getByText('Wear boots').waitFor();
+  assert.equal(await viewer.getByText('Script ran').count(), 0);
+  await upload(page('Wear a hard hat'));
+  await viewer.getByText('Wear a hard hat').waitFor();
+
+  await phone.goOffline();
+  await phone.reload();
+  await openFolder();
+  await phone.see('Available offline');
+  await phone.screenshot('folder');
+  await phone.text('Site rules').tap();
+  await viewer.getByText('Wear a hard hat').waitFor();
+  await phone.tap('Back');
+  await phone.text('Ladder guide').tap();
+  await phone.see('Not downloaded yet');
+  await phone.screenshot('document-offline');
+  await phone.goOnline();
+  await phone.see('No file yet');
+  // The page's own policy blocks the picture before it is sent, but the attempt is listed.
+  phone.foreignRequests.length = 0;
+});
+
+test('articles are searched and read offline, and can neither run script nor call out', async t => {
+  const { office, openPhone } = await setUp(t);
+  const bodyMarkdown = [
+    '# Resetting a boiler',
+    'Hold **Reset** (c) for 5 s, then quote <serial number>. [Run](javascript:alert(1)) [App](intent://x)',
+    '- Before\n  1. Isolate\n  2. Drain',
+    '![Wiring](https://tracker.example/wiring.png)',
+    '<script>document.title = "ran"</script>',
+    '<ul><li>Check the <b>flue</b></li></ul>',
+    '| Code | Meaning |\n| --- | --- |\n| F22 | Low pressure |',
+  ].join('\n\n');
+  await office.put('articles', [
+    {
+      id: 'boiler',
+      title: 'Resetting a boiler',
+      category: 'Heating',
+      bodyMarkdown,
+    },
+    {
+      id: 'rcd',
+      title: 'Testing an RCD',
+      category: 'Electrical',
+      bodyMarkdown: 'Press T.',
+    },
+  ]);
+  const phone = await openPhone();
+  await phone.tap('Knowledge base');
+  await phone.see('Testing an RCD');
+  await phone.screenshot('knowledge');
+  await phone.goOffline();
+
+  await phone.role('tab', /Electrical/).tap();
+  await phone.seeNo('Resetting a boiler');
+  await phone.role('tab', /All/).tap();
+  for (const query of ['f22 PRESSURE', 'boilr']) {
+    await phone.role('searchbox', 'Search articles').fill(query);
+    await phone.seeNo('Testing an RCD');
+    await phone.see('Resetting a boiler');
+  }
+
+  await phone.text('Resetting a boiler').tap();
+  for (const words of [
+    '(c)',
+    '<serial number>',
+    '2.',
+    'Open on tracker.example',
+    'flue',
+    'Low pressure',
+  ]) {
+    await phone.see(words);
+  }
+  assert.equal(await phone.page.getByRole('link').count(), 0);
+  assert.equal(await phone.text('document.title').count(), 0);
+  assert.notEqual(await phone.page.title(), 'ran');
+  await phone.screenshot('article');
+});

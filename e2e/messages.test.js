@@ -1,0 +1,73 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setUp } from './support/index.js';
+
+test('a thread is read and answered, offline too, and an unsent reply survives a reload', async t => {
+  const { office, engineer, addTicket, openPhone, officeSees } = await setUp(t);
+  const ticket = await addTicket();
+  await office.put('messages', [
+    { id: 'gate', ticketId: ticket.id, body: 'Gate code is <b>4471</b>' },
+  ]);
+  const phone = await openPhone();
+  await phone.tap('Messages, 1');
+  await phone.see('1 unread');
+  await phone.screenshot('messages');
+
+  await phone.goOffline();
+  await phone.text('Gate code is <b>4471</b>').tap();
+  await phone.field('Reply').fill('  \n');
+  await phone.tap('Send');
+  await phone.see('Write a message first');
+  await phone.field('Reply').fill('x'.repeat(2001));
+  await phone.see('2,001 of 2,000 characters');
+  await phone.tap('Send');
+  await phone.see('A reply can have at most 2000 characters');
+  await phone.screenshot('thread-too-long');
+  await phone.field('Reply').fill('Thanks, I am in 👍');
+  await phone.seeNo('characters');
+
+  await phone.reload();
+  await phone.tap('Messages');
+  await phone.text('Gate code').tap();
+  assert.equal(await phone.field('Reply').inputValue(), 'Thanks, I am in 👍');
+  await phone.tap('Send');
+  await phone.see('Waiting to sync');
+  await phone.screenshot('thread');
+
+  await phone.goOnline();
+  const reply = await officeSees(
+    'messages',
+    ({ senderRole }) => senderRole === 'engineer',
+  );
+  assert.deepEqual(
+    [reply.body, reply.ticketId],
+    ['Thanks, I am in 👍', ticket.id],
+  );
+  assert.deepEqual((await office.get('messages', 'gate')).readBy, [
+    engineer.id,
+  ]);
+});
+
+test('a message arrives by push, and its notification opens the thread', async t => {
+  const { office, engineer, openPhone, officeSees } = await setUp(t);
+  const phone = await openPhone();
+  await phone.see('No tickets assigned');
+  await phone.page.evaluate(() => navigator.serviceWorker.ready);
+  await office.put('messages', [
+    { id: 'van', engineerId: engineer.id, body: 'Bring the van in on Friday' },
+  ]);
+  await phone.button('Messages, 1').waitFor();
+
+  const [worker] = phone.context.serviceWorkers();
+  await worker.evaluate(async () => {
+    let notification;
+    while (!notification)
+      [notification] = await self.registration.getNotifications();
+    self.dispatchEvent(
+      new self.NotificationEvent('notificationclick', { notification }),
+    );
+  });
+  await phone.field('Reply').waitFor();
+  await phone.see('Bring the van in on Friday');
+  await officeSees('messages', ({ readBy }) => readBy.includes(engineer.id));
+});

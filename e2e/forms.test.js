@@ -97,7 +97,11 @@ test('every type of answer survives a reload mid-word, reaches the office and re
   await takePhoto(phone);
   await phone.button('Record video').waitFor();
   await sign(phone, 'Signed');
-  await phone.field('Findings').pressSequentially('Seal is wor', { delay: 20 });
+  await phone.field('Findings').pressSequentially('Seal is wor');
+  await eventually(async () => {
+    const saved = await phone.context.storageState({ indexedDB: true });
+    assert.ok(JSON.stringify(saved).includes('Seal is wor'));
+  });
   await phone.reload();
 
   await openTicket(phone, ticket);

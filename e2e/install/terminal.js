@@ -18,7 +18,7 @@ export function openTerminal(folder, moreEnv) {
   );
   const options = {
     cwd: folder,
-    env: { ...env, ...QUICK_COMPILE, ...moreEnv },
+    env: { ...env, ...QUICK_COMPILE, FIELDJOB_LOG_LEVEL: 'warn', ...moreEnv },
   };
   const bashArguments = commands => [
     '-eo',

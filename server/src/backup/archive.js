@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 export const MANIFEST = 'manifest.json';
 export const FILES_FOLDER = 'files';
+export const ROWS_AT_ONCE = 500;
 
 export const tableFile = table => `${table}.jsonl`;
 

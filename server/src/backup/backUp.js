@@ -15,11 +15,11 @@ import {
   FILES_FOLDER,
   holdsCompanies,
   MANIFEST,
+  ROWS_AT_ONCE,
   schemaOf,
   tableFile,
 } from './archive.js';
 
-const ROWS_AT_ONCE = 500;
 const FILE_COLLECTIONS = ['media', 'documents'];
 
 async function* batchesOf(db, table, key) {

@@ -8,11 +8,11 @@ import {
   FILES_FOLDER,
   holdsCompanies,
   MANIFEST,
+  ROWS_AT_ONCE,
   schemaOf,
   tableFile,
 } from './archive.js';
 
-const ROWS_AT_ONCE = 500;
 const TABLES = Object.keys(TABLE_KEYS);
 const TABLE_FILES = TABLES.map(tableFile);
 const UPLOAD = new RegExp(`^${FILES_FOLDER}/([0-9a-f]{2}/[0-9a-f]+)$`);

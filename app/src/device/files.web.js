@@ -1,6 +1,5 @@
 import { storage } from './storage';
 
-// The library hands values to IndexedDB untouched, so it can hold blobs.
 const blobs = storage.open('fieldjob-files');
 const objectUrls = new Map();
 
@@ -17,12 +16,12 @@ export const files = {
   async remove(path) {
     URL.revokeObjectURL(objectUrls.get(path));
     objectUrls.delete(path);
-    await blobs.removeItem(path);
+    await blobs.removeMany([path]);
   },
 
   async keep(temporaryUri, path) {
     const response = await fetch(temporaryUri);
-    await blobs.setItem(path, await response.blob());
+    await blobs.setMany({ [path]: await response.blob() });
   },
 
   async list(folder) {
@@ -37,7 +36,7 @@ export const files = {
 
   async download({ url, headers }, path) {
     const response = await fetch(url, { headers, cache: 'no-store' });
-    if (response.ok) await blobs.setItem(path, await response.blob());
+    if (response.ok) await blobs.setMany({ [path]: await response.blob() });
     return response.status;
   },
 };

@@ -1,6 +1,5 @@
 import { storage } from './storage';
 
-// The library hands values to IndexedDB untouched, so it can hold a CryptoKey.
 const vault = storage.open('fieldjob-secrets');
 const ENTRY = 'session';
 const CIPHER = 'AES-GCM';
@@ -23,8 +22,7 @@ export const secrets = {
     const iv = crypto.getRandomValues(new Uint8Array(12));
     const plain = new TextEncoder().encode(secret);
     const data = await crypto.subtle.encrypt({ name: CIPHER, iv }, key, plain);
-    await vault.setItem(ENTRY, { key, iv, data });
+    await vault.setMany({ [ENTRY]: { key, iv, data } });
   },
-  // Unlike a removal, a write is waited for until it commits.
-  clear: () => vault.setItem(ENTRY, null),
+  clear: () => vault.removeMany([ENTRY]),
 };

@@ -1,4 +1,4 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
-/** Named key-value databases: SQLite on a phone, IndexedDB in a browser. */
+/** Named key-value databases, each a SQLite file. */
 export const storage = { open: createAsyncStorage };

@@ -1,5 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { templateKey } from '../sync/collections';
+import { groupBy } from './groupBy';
 import { listOf, NONE, stable } from './memo';
 import { overlayOf } from './overlay';
 import { selectEngineerId } from './session/selectors';
@@ -14,14 +15,9 @@ const storedList = weakMapMemoize(rows =>
   inPushOrder(listOf(rows).filter(record => !record.removed)),
 );
 
-const storedByTicket = weakMapMemoize(rows => {
-  const groups = new Map();
-  for (const record of rows.values()) {
-    if (!groups.has(record.ticketId)) groups.set(record.ticketId, []);
-    groups.get(record.ticketId).push(record);
-  }
-  return groups;
-});
+const storedByTicket = weakMapMemoize(rows =>
+  groupBy(listOf(rows), record => record.ticketId),
+);
 
 const byId = weakMapMemoize(
   records => new Map(records.map(record => [record.id, record])),

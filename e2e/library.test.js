@@ -48,8 +48,6 @@ test('a document opens offline once viewed, and is fetched again when it changes
   await phone.screenshot('document-offline');
   await phone.goOnline();
   await phone.see('No file yet');
-  // The page's own policy blocks the picture before it is sent, but the attempt is listed.
-  phone.foreignRequests.length = 0;
 });
 
 test('articles are searched and read offline, and can neither run script nor call out', async t => {

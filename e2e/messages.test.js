@@ -48,11 +48,12 @@ test('a thread is read and answered, offline too, and an unsent reply survives a
   ]);
 });
 
-test('a message arrives by push, and its notification opens the thread', async t => {
+test('acceptance check 12: a message notifies in the background, and opens read', async t => {
   const { office, engineer, openPhone, officeSees } = await setUp(t);
   const phone = await openPhone();
   await phone.see('No tickets assigned');
   await phone.page.evaluate(() => navigator.serviceWorker.ready);
+  await phone.setOnScreen(false);
   await office.put('messages', [
     { id: 'van', engineerId: engineer.id, body: 'Bring the van in on Friday' },
   ]);
@@ -67,6 +68,7 @@ test('a message arrives by push, and its notification opens the thread', async t
       new self.NotificationEvent('notificationclick', { notification }),
     );
   });
+  await phone.setOnScreen(true);
   await phone.field('Reply').waitFor();
   await phone.see('Bring the van in on Friday');
   await officeSees('messages', ({ readBy }) => readBy.includes(engineer.id));

@@ -107,6 +107,19 @@ export async function newPhone(
       await context.setOffline(true);
     },
 
+    /** Sends the app to the background, or brings it back. */
+    setOnScreen: isOnScreen =>
+      page.evaluate(
+        value => {
+          Object.defineProperty(document, 'visibilityState', {
+            value,
+            configurable: true,
+          });
+          document.dispatchEvent(new Event('visibilitychange'));
+        },
+        isOnScreen ? 'visible' : 'hidden',
+      ),
+
     /** As the system's text size does on a phone: 2 is 200%. */
     scaleText: scale =>
       page.evaluate(

@@ -97,7 +97,7 @@ const useStyles = makeStyles(
     return {
       body: { ...type.body, color: colors.text },
       paragraph: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-      textgroup: { flexShrink: 1 },
+      textgroup: { maxWidth: '100%' },
       heading1: heading(type.heading, spacing.lg),
       heading2: heading(type.heading, spacing.lg),
       heading3: heading(type.header, spacing.md),

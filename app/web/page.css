@@ -27,6 +27,8 @@ body {
   max-width: 480px;
   margin: 0 auto;
   contain: strict;
+  /* A library sets `hidden`, which lets a focus scroll a sheet's overhang into view. */
+  overflow: clip !important;
   background: #f1f2f7;
   box-shadow: 0 0 32px rgb(0 0 0 / 20%);
   touch-action: manipulation;

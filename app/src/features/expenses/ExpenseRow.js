@@ -38,7 +38,7 @@ export const ExpenseRow = ({ expense, style }) => {
     <Touchable style={[styles.row, style]} onPress={open}>
       <IconDisc name={CATEGORY_ICONS[category ?? 'other']} size={40} />
       <Column grow gap="xs">
-        <Row style={styles.top}>
+        <Row wrap style={styles.top}>
           <Text variant="title" numberOfLines={2} style={styles.name}>
             {merchant || kind}
           </Text>
@@ -70,9 +70,9 @@ export const ExpenseRow = ({ expense, style }) => {
   );
 };
 
-const useStyles = makeStyles(({ colors, spacing }) => ({
+const useStyles = makeStyles(({ colors, spacing, textRoom }) => ({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.sm },
-  top: { alignItems: 'flex-start' },
-  name: { flex: 1 },
+  top: { alignItems: 'flex-start', rowGap: 0 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(100) },
   struck: { color: colors.muted, textDecorationLine: 'line-through' },
 }));

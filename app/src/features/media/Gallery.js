@@ -39,7 +39,12 @@ export const Gallery = ({ mediaIds, kind, renderExtra }) => {
   );
 };
 
-const useStyles = makeStyles(({ spacing }) => ({
+const useStyles = makeStyles(({ spacing, textRoom }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: '33.33%', gap: spacing.xs, padding: spacing.xs },
+  cell: {
+    width: '33.33%',
+    minWidth: textRoom(84),
+    gap: spacing.xs,
+    padding: spacing.xs,
+  },
 }));

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { putTicketNotice, TICKET_NOTICE } from '../sync/notices';
+import { noticeChange, TICKET_NOTICE } from '../sync/notices';
 import { putLocal, selectLocals } from './drafts';
 import { saving } from './save';
 
@@ -11,7 +11,9 @@ export const selectTicketNotices = createSelector(
 
 export const raiseTicketNotice = ticketId =>
   saving(({ replica }) =>
-    replica.commit(tables => [putTicketNotice(tables, ticketId)]),
+    replica.commit(tables =>
+      noticeChange(tables, replica.row('tickets', ticketId)),
+    ),
   );
 
 export const dismissTicketNotice = ticketId =>

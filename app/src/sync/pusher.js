@@ -37,7 +37,7 @@ const refuse = (tables, write, { code, message }) => {
 // so that the pull can still tell what changed.
 const lose = (tables, write, { ticket }, acknowledgedAt) => [
   ...acknowledge(tables, { ...write, conflict: { ticket } }, acknowledgedAt),
-  ...noticeConflict(tables, write),
+  ...noticeConflict(tables, write, ticket),
 ];
 
 const settle = (tables, batch, { results, serverTime }) => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { putDraft } from '../../src/store/drafts';
 import { keepMedia } from '../../src/store/media';
+import { dismissTicketNotice } from '../../src/store/notices';
 import { selectPendingCounts } from '../../src/store/outbox';
 import { readPoints } from '../../src/store/points';
 import {
@@ -145,6 +146,8 @@ describe('clearing the phone', () => {
     await server.office.patch('tickets', id, {
       assignedEngineerId: colleague.id,
     });
+    await phone.sync();
+    await phone.dispatch(dismissTicketNotice(id));
     await passDays(2);
     expect(phone.select(selectRecord, 'tickets', id).removed).toBe(true);
     await phone.dispatch(putDraft('form', 'a', undefined));

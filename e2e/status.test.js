@@ -187,7 +187,11 @@ test('a ticket cancelled while offline stays cancelled, and the office has the s
   await phone.goOffline();
   await phone.tap('Start travel');
   await phone.tap('Arrive on site');
-  await phone.see('Waiting to send');
+  await phone
+    .role('list', 'Timeline')
+    .getByText('Waiting to sync')
+    .first()
+    .waitFor();
   await wait(15);
   await office.patch('tickets', ticket.id, { status: 'cancelled' });
   await phone.goOnline();

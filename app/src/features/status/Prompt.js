@@ -1,26 +1,28 @@
 import { View } from 'react-native';
-import { Icon, Row, Text } from '../../controls';
+import { Icon, Later, Row, Text } from '../../controls';
 import { makeStyles, useTheme } from '../../theme';
 
-/** One line beside the main button, with its answers. It never blocks the screen. */
+/** One line beside the main button, with its answers. It never holds up that button, or blocks the screen. */
 export const Prompt = ({ tone = 'info', icon, text, children }) => {
   const styles = useStyles();
   const { tint } = useTheme().tones[tone];
 
   return (
-    <View
-      role="status"
-      aria-live="polite"
-      style={[styles.prompt, { backgroundColor: tint }]}
-    >
-      <Row style={styles.words}>
-        <Icon name={icon} color={tone} />
-        <Text variant="strong" style={styles.text}>
-          {text}
-        </Text>
-      </Row>
-      <Row gap="none">{children}</Row>
-    </View>
+    <Later>
+      <View
+        role="status"
+        aria-live="polite"
+        style={[styles.prompt, { backgroundColor: tint }]}
+      >
+        <Row style={styles.words}>
+          <Icon name={icon} color={tone} />
+          <Text variant="strong" style={styles.text}>
+            {text}
+          </Text>
+        </Row>
+        <Row gap="none">{children}</Row>
+      </View>
+    </Later>
   );
 };
 
@@ -36,6 +38,7 @@ const useStyles = makeStyles(({ radius, spacing, target }) => ({
     flexBasis: '50%',
     minHeight: target.min,
     paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
     paddingVertical: spacing.xs,
   },
   text: { flex: 1 },

@@ -73,9 +73,10 @@ export const StepTrack = ({ ticket }) => {
   );
 };
 
-const useStyles = makeStyles(({ colors, spacing }) => ({
-  track: { flexDirection: 'row' },
-  step: { flex: 1 },
+const useStyles = makeStyles(({ colors, spacing, textRoom }) => ({
+  // Large text takes two rows, so that no word is broken.
+  track: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  step: { flexGrow: 1, flexBasis: textRoom(48) },
   rail: { marginBottom: spacing.xs },
   link: { flex: 1, height: 3 },
   behind: { backgroundColor: colors.primary },

@@ -1,34 +1,43 @@
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
-import { Text } from './Text';
 
 /** A filled pill for a state; `soft` for the lesser ones beside it. */
 export const Badge = ({ label, tone = 'info', icon, soft }) => {
   const styles = useStyles();
-  const { fill, onFill, tint, text } = useTheme().tones[tone];
-  const color = soft ? text : onFill;
+  const { onFill, text } = useTheme().tones[tone];
+  const colours = useColours()[soft ? `${tone}Soft` : tone];
 
+  // Lists are full of these, so one with no icon is a single element.
+  if (!icon) {
+    return <Text style={[styles.pill, styles.label, colours]}>{label}</Text>;
+  }
   return (
-    <View style={[styles.badge, { backgroundColor: soft ? tint : fill }]}>
-      {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant="badge" style={[styles.label, { color }]}>
-        {label}
-      </Text>
+    <View style={[styles.pill, styles.withIcon, colours]}>
+      <Icon name={icon} size={14} color={soft ? text : onFill} />
+      <Text style={[styles.label, colours]}>{label}</Text>
     </View>
   );
 };
 
-const useStyles = makeStyles(({ radius, spacing }) => ({
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
+const useStyles = makeStyles(({ radius, spacing, type }) => ({
+  pill: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    gap: spacing.xs,
+    overflow: 'hidden',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,
   },
-  label: { flexShrink: 1 },
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { ...type.badge, flexShrink: 1 },
 }));
+
+const useColours = makeStyles(({ tones }) =>
+  Object.fromEntries(
+    Object.entries(tones).flatMap(([name, { fill, onFill, tint, text }]) => [
+      [name, { backgroundColor: fill, color: onFill }],
+      [`${name}Soft`, { backgroundColor: tint, color: text }],
+    ]),
+  ),
+);

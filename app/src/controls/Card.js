@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles, useTheme } from '../theme';
+import { makeStyles } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,9 +15,8 @@ export const Card = ({
   ...props
 }) => {
   const styles = useStyles();
-  const { tones } = useTheme();
+  const edge = useEdges()[tone];
   const Body = onPress ? Touchable : View;
-  const edge = tone && [styles.edged, { borderLeftColor: tones[tone].fill }];
 
   return (
     <View style={[styles.card, edge, style]}>
@@ -48,8 +47,16 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     boxShadow: '0 1px 2px rgba(0, 0, 0, 0.06)',
     overflow: 'hidden',
   },
-  edged: { borderLeftWidth: 4 },
   body: { padding: spacing.md, gap: spacing.sm },
   flushTitle: { padding: spacing.md },
   footer: { paddingTop: 0 },
 }));
+
+const useEdges = makeStyles(({ tones }) =>
+  Object.fromEntries(
+    Object.entries(tones).map(([name, { fill }]) => [
+      name,
+      { borderLeftWidth: 4, borderLeftColor: fill },
+    ]),
+  ),
+);

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { formatNumber } from '../locales/format';
 import { makeStyles } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const Chip = ({ label, count, selected, onPress }) => {
+const Chip = memo(({ value, label, count, selected, onChange }) => {
   const styles = useStyles();
 
   return (
@@ -12,7 +13,7 @@ const Chip = ({ label, count, selected, onPress }) => {
       role="tab"
       aria-selected={selected}
       style={[styles.chip, selected && styles.selected]}
-      onPress={onPress}
+      onPress={() => onChange(value)}
     >
       <Text variant="label" color={selected ? 'onPrimary' : 'text'}>
         {label}
@@ -26,7 +27,7 @@ const Chip = ({ label, count, selected, onPress }) => {
       )}
     </Touchable>
   );
-};
+});
 
 /** `options` are `{value, label, count?}`. The strip runs to the page's edges. */
 export const FilterChips = ({ label, options, value, onChange }) => {
@@ -45,10 +46,11 @@ export const FilterChips = ({ label, options, value, onChange }) => {
       {options.map(option => (
         <Chip
           key={option.value}
+          value={option.value}
           label={option.label}
           count={option.count}
           selected={option.value === value}
-          onPress={() => onChange(option.value)}
+          onChange={onChange}
         />
       ))}
     </ScrollView>

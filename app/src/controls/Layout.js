@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { makeStyles } from '../theme';
 
 /** Children side by side, centred on one line, or wrapping onto more. */
-export const Row = ({ gap = 'sm', wrap, spread, shrink, style, ...props }) => {
+export const Row = ({ gap = 'sm', wrap, spread, style, ...props }) => {
   const styles = useStyles();
   const gaps = useGaps();
 
@@ -13,7 +13,6 @@ export const Row = ({ gap = 'sm', wrap, spread, shrink, style, ...props }) => {
         gaps[gap],
         wrap && styles.wrap,
         spread && styles.spread,
-        shrink && styles.shrink,
         style,
       ]}
       {...props}
@@ -33,7 +32,6 @@ const useStyles = makeStyles(() => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
-  shrink: { flexShrink: 1 },
   grow: { flex: 1 },
 }));
 

@@ -1,23 +1,26 @@
 import { isOverdue } from '@fieldjob/domain/schedule';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 import { Badge, Row, Text } from '../../controls';
+import { i18n } from '../../locales/i18n';
 import { selectTicketMarks } from '../../store/tickets/selectors';
+import { makeStyles } from '../../theme';
 import { MARK_LOOKS, PRIORITY_LOOKS, STATUS_TONES, statusOf } from './looks';
 
+// Looked up once, since every row of a list needs them.
+const [STATUSES, PRIORITIES, MARKS] = ['status', 'priority', 'mark'].map(key =>
+  i18n.t(`tickets:${key}`, { returnObjects: true }),
+);
+
 export const StatusBadge = ({ ticket }) => {
-  const { t } = useTranslation('tickets');
   const status = statusOf(ticket);
   const tone = STATUS_TONES[status];
 
-  return (
-    <Badge soft={tone !== 'info'} tone={tone} label={t(`status.${status}`)} />
-  );
+  return <Badge soft={tone !== 'info'} tone={tone} label={STATUSES[status]} />;
 };
 
 /** A ticket's priority after its `caption`, then whatever else should catch the eye. */
 export const TicketMarks = ({ ticket, now, caption }) => {
-  const { t } = useTranslation('tickets');
+  const styles = useStyles();
   const { news, hold, isStopped, sync } = useSelector(
     state => selectTicketMarks(state, ticket),
     shallowEqual,
@@ -32,20 +35,22 @@ export const TicketMarks = ({ ticket, now, caption }) => {
   ].filter(Boolean);
 
   return (
-    <Row wrap spread gap="xs">
-      <Text variant="secondary" color="muted">
-        {caption && `${caption} · `}
+    <Row wrap gap="xs" style={styles.row}>
+      <Text variant="secondary" color="muted" style={styles.words}>
+        {caption ? `${caption} · ` : ''}
         <Text variant={edge ? 'label' : 'secondary'} color={tone}>
-          {t(`priority.${ticket.priority}`)}
+          {PRIORITIES[ticket.priority]}
         </Text>
       </Text>
-      {marks.length > 0 && (
-        <Row wrap shrink gap="xs">
-          {marks.map(mark => (
-            <Badge key={mark} label={t(`mark.${mark}`)} {...MARK_LOOKS[mark]} />
-          ))}
-        </Row>
-      )}
+      {marks.map(mark => (
+        <Badge key={mark} label={MARKS[mark]} {...MARK_LOOKS[mark]} />
+      ))}
     </Row>
   );
 };
+
+const useStyles = makeStyles(({ spacing }) => ({
+  // As tall with no badge as with one, so nothing shifts when one goes.
+  row: { minHeight: spacing.xl },
+  words: { flexGrow: 1, flexShrink: 1 },
+}));

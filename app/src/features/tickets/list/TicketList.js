@@ -9,6 +9,8 @@ import { TicketCard } from '../TicketCard';
 import { useRefresh } from '../useRefresh';
 
 const FIRST_ROWS = 40;
+// Each row drawn out of sight is redrawn on every keystroke.
+const DRAW_AHEAD = 120;
 
 /**
  * Tickets under their days. The list is given more rows as its end nears, so a
@@ -54,6 +56,7 @@ export const TicketList = ({ tickets, query, filter, sort, here, ...list }) => {
       ref={listRef}
       sections={sections}
       renderItem={renderItem}
+      drawDistance={DRAW_AHEAD}
       keyboardDismissMode="on-drag"
       onEndReachedThreshold={3}
       onEndReached={reachFurther}

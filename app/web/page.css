@@ -35,9 +35,10 @@ body {
   -webkit-tap-highlight-color: transparent;
 }
 
+/* A stack exactly as tall as the body restyles the whole page for each screen that it opens. */
 #root {
   display: flex;
-  height: 100%;
+  height: calc(100% + 1px);
 }
 
 @media (prefers-color-scheme: dark) {

@@ -3,9 +3,10 @@ import { localDate, toMs } from './dates.js';
 import { metersFromSite } from './geo.js';
 import { isOpen, isUnderWay, PRIORITIES } from './ticketStatus.js';
 
+// Cancelled tickets, and those taken from the engineer, show only under All.
 export const TICKET_FILTERS = {
-  assigned: ticket => ticket.status === 'assigned',
-  inProgress: isUnderWay,
+  assigned: ticket => ticket.status === 'assigned' && !ticket.removed,
+  inProgress: ticket => isUnderWay(ticket) && !ticket.removed,
   completed: ticket => ticket.status === 'completed',
   all: () => true,
 };
@@ -20,7 +21,7 @@ const SORT_KEYS = {
 export const TICKET_SORTS = Object.keys(SORT_KEYS);
 
 export const isOverdue = (ticket, now) =>
-  isOpen(ticket) && toMs(ticket.scheduledEnd) < now;
+  isOpen(ticket) && !ticket.removed && toMs(ticket.scheduledEnd) < now;
 
 export const sortTickets = (tickets, sort, here) =>
   tickets

@@ -59,7 +59,7 @@ export const holdOf = (ticket, notes) => {
 
 // The notes that an engineer can add to manage a ticket. `visitNotes` are this visit's, in push order.
 export const notesOnOffer = (ticket, visitNotes) => {
-  if (!isOpen(ticket)) return ['note'];
+  if (!isOpen(ticket) || ticket.removed) return ['note'];
   const hold = holdOf(ticket, visitNotes);
   const isWaiting = ticket.status === 'assigned';
   const answer = visitNotes

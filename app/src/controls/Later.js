@@ -1,5 +1,4 @@
 import { useDeferredValue } from 'react';
 
-/** Its children are drawn just after the rest of the screen, and give way to taps meanwhile. */
-export const Later = ({ children }) =>
-  useDeferredValue(true, false) ? children : null;
+/** Its children are drawn, and redrawn, just after the rest of the screen, and give way to taps. */
+export const Later = ({ children }) => useDeferredValue(children, null);

@@ -30,7 +30,7 @@ export const TicketMarks = ({ ticket, now, caption }) => {
     news,
     isStopped && 'stopped',
     hold && (hold === 'declined' ? hold : 'hold'),
-    !ticket.removed && isOverdue(ticket, now) && 'overdue',
+    isOverdue(ticket, now) && 'overdue',
     sync !== 'synced' && sync,
   ].filter(Boolean);
 

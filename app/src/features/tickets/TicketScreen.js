@@ -1,7 +1,8 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { EmptyState, Later, Screen } from '../../controls';
-import { selectTicket } from '../../store/tickets/selectors';
+import { selectAlertCount, selectTicket } from '../../store/tickets/selectors';
 import { StopBanner } from '../risk/StopBanner';
 import { NextStepButton } from '../status/NextStepButton';
 import { useHasNextStep } from '../status/useHasNextStep';
@@ -11,39 +12,53 @@ import { Summary } from './detail/Summary';
 import { TicketSections } from './detail/TicketSections';
 import { TicketNotices } from './TicketNotices';
 
-export const TicketScreen = ({ route }) => {
-  const { t } = useTranslation('tickets');
-  const { ticketId } = route.params;
-  const ticket = useSelector(state => selectTicket(state, ticketId));
+const TicketPage = ({ ticket }) => {
   const hasNextStep = useHasNextStep(ticket);
+  const alerts = useSelector(state => selectAlertCount(state, ticket));
+  const alertsBefore = useRef(alerts);
+  const scroller = useRef(null);
 
-  if (!ticket) {
-    return (
-      <Screen title={t('ticket')}>
-        <EmptyState
-          icon="clipboard-off-outline"
-          title={t('gone.title')}
-          message={t('gone.message')}
-        />
-      </Screen>
-    );
-  }
+  useEffect(() => {
+    if (alerts > alertsBefore.current) scroller.current.scrollTo({ y: 0 });
+    alertsBefore.current = alerts;
+  }, [alerts]);
 
-  // A notification can turn this screen to another ticket, which then starts afresh.
   return (
     <Screen
-      key={ticketId}
       title={ticket.reference}
+      scrollRef={scroller}
       footer={hasNextStep && <NextStepButton ticket={ticket} />}
     >
-      <TicketNotices ticketId={ticketId} />
-      <StopBanner ticket={ticket} />
-      <HoldBanner ticket={ticket} />
-      <OfficeChanges ticket={ticket} />
+      {alerts > 0 && (
+        <>
+          <TicketNotices ticketId={ticket.id} />
+          <StopBanner ticket={ticket} />
+          <HoldBanner ticket={ticket} />
+          <OfficeChanges ticket={ticket} />
+        </>
+      )}
       <Summary ticket={ticket} />
       <Later>
         <TicketSections ticket={ticket} />
       </Later>
+    </Screen>
+  );
+};
+
+export const TicketScreen = ({ route }) => {
+  const { t } = useTranslation('tickets');
+  const { ticketId } = route.params;
+  const ticket = useSelector(state => selectTicket(state, ticketId));
+
+  // A notification can turn this screen to another ticket, which then starts afresh.
+  if (ticket) return <TicketPage key={ticketId} ticket={ticket} />;
+  return (
+    <Screen title={t('ticket')}>
+      <EmptyState
+        icon="clipboard-off-outline"
+        title={t('gone.title')}
+        message={t('gone.message')}
+      />
     </Screen>
   );
 };

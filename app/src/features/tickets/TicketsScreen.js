@@ -12,7 +12,7 @@ import {
 } from '../../controls';
 import { selectTicketNotices } from '../../store/notices';
 import { byFilter } from '../../store/tickets/listing';
-import { selectTickets } from '../../store/tickets/selectors';
+import { selectListedTickets } from '../../store/tickets/selectors';
 import { LocationNotice } from '../location/LocationNotice';
 import { NoTickets } from './list/NoTickets';
 import { TicketList } from './list/TicketList';
@@ -26,7 +26,7 @@ export const TicketsScreen = () => {
   const [filter, setFilter] = useState('assigned');
   const [sort, setSort] = useState('time');
   const [isChoosingSort, setIsChoosingSort] = useState(false);
-  const tickets = useSelector(selectTickets);
+  const tickets = useSelector(selectListedTickets);
   const hasNotices = useSelector(selectTicketNotices).length > 0;
   const { found, isNear, isLooking } = useTicketSearch(tickets, query);
   const here = useSteadyPosition(sort === 'distance');

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Column, IconButton, Row, Text } from '../../controls';
 import { formatLongDay } from '../../locales/format';
+import { selectUnreadCount } from '../../store/messages/selectors';
 import { selectEngineer } from '../../store/session/selectors';
 import { makeStyles } from '../../theme';
 import { SyncPill } from './SyncPill';
@@ -22,6 +23,7 @@ export const Hero = ({ now }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const name = useSelector(state => selectEngineer(state)?.displayName ?? '');
+  const unread = useSelector(selectUnreadCount);
 
   return (
     <View style={styles.hero}>
@@ -40,6 +42,7 @@ export const Hero = ({ now }) => {
         <IconButton
           icon="bell-outline"
           label={t('inbox')}
+          count={unread}
           color="onPrimary"
           onPress={() => navigation.navigate('Messages')}
         />

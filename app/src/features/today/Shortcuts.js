@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { SectionHeading, Tile, TileGrid } from '../../controls';
+import { selectUnreadCount } from '../../store/messages/selectors';
 
 const ICONS_BY_ROUTE = {
   Tickets: 'clipboard-text-outline',
@@ -18,6 +20,7 @@ const ICONS_BY_ROUTE = {
 export const Shortcuts = memo(() => {
   const { t } = useTranslation('today');
   const navigation = useNavigation();
+  const unread = useSelector(selectUnreadCount);
 
   return (
     <>
@@ -27,6 +30,7 @@ export const Shortcuts = memo(() => {
           <Tile
             key={route}
             icon={icon}
+            count={route === 'Messages' ? unread : 0}
             label={t(`tile.${route}`)}
             onPress={() => navigation.navigate(route)}
           />

@@ -4,6 +4,7 @@ import { Screen } from '../../controls';
 import { useNow } from '../../hooks/useNow';
 import { makeStyles } from '../../theme';
 import { JourneyChip } from '../mileage/JourneyChip';
+import { ClockWarning } from '../status/ClockWarning';
 import { TicketNotices } from '../tickets/TicketNotices';
 import { useRefresh } from '../tickets/useRefresh';
 import { ClockBanner } from '../timesheet/ClockBanner';
@@ -25,6 +26,7 @@ export const TodayScreen = () => {
     >
       <Hero now={now} />
       <ClockBanner />
+      <ClockWarning />
       <TicketNotices />
       <JourneyChip />
       <DayPlan now={now} />

@@ -5,6 +5,7 @@ import {
   TICKET_FILTERS,
 } from '@fieldjob/domain/schedule';
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { groupBy } from '../groupBy';
 
 const dayOf = weakMapMemoize(ticket => localDate(ticket.scheduledStart));
 
@@ -18,15 +19,7 @@ export const byFilter = weakMapMemoize(tickets =>
   ),
 );
 
-const byDay = weakMapMemoize(tickets => {
-  const days = new Map();
-  for (const ticket of tickets) {
-    const day = dayOf(ticket);
-    if (!days.has(day)) days.set(day, []);
-    days.get(day).push(ticket);
-  }
-  return days;
-});
+const byDay = weakMapMemoize(tickets => groupBy(tickets, dayOf));
 
 /** The first `limit` tickets of a list as `{day, total, data}`. Only those days are sorted. */
 export const listDays = (tickets, { filter, sort, here, today, limit }) => {

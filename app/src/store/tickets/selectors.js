@@ -2,16 +2,40 @@ import { nextJob, workOfDay } from '@fieldjob/domain/schedule';
 import { changedDetails, isNew } from '@fieldjob/domain/ticketChanges';
 import { isOpen } from '@fieldjob/domain/ticketStatus';
 import { createSelector } from '@reduxjs/toolkit';
+import { allDrafts } from '../../sync/tables';
 import { selectLocal } from '../drafts';
 import { selectStandingStops } from '../forms/selectors';
+import { listOf, NONE, stable } from '../memo';
+import { selectTicketNotices } from '../notices';
 import { selectTicketSyncState } from '../outbox';
 import { selectRecord, selectRecords } from '../records';
+import { selectRows } from '../tables';
 import { selectHold, selectVisitNotes } from '../ticketNotes/selectors';
 
 /** A changed ticket's details as they were, kept until the engineer has looked. */
 export const FORMER_DETAILS = 'formerDetails';
 
-export const selectTickets = state => selectRecords(state, 'tickets');
+const selectTickets = state => selectRecords(state, 'tickets');
+
+const selectRemoved = createSelector(
+  [state => selectRows(state, 'tickets')],
+  rows => listOf(rows).filter(ticket => ticket.removed),
+);
+
+const selectRemovedWithWork = state => {
+  const removed = selectRemoved(state);
+  if (removed.length === 0) return NONE;
+  const drafted = new Set(allDrafts(state.tables).map(draft => draft.ticketId));
+  const hasWork = ({ id }) =>
+    drafted.has(id) || selectTicketSyncState(state, id) !== 'synced';
+  return stable('removedWithWork', removed.filter(hasWork));
+};
+
+/** The engineer's tickets, and any taken from them that still hold a draft or unsent work. */
+export const selectListedTickets = createSelector(
+  [selectTickets, selectRemovedWithWork],
+  (tickets, removed) => [...tickets, ...removed],
+);
 
 export const selectTicket = (state, id) => selectRecord(state, 'tickets', id);
 
@@ -44,3 +68,12 @@ export const selectTicketMarks = (state, ticket) => ({
       isStopped: selectStandingStops(state, ticket).length > 0,
     }),
 });
+
+/** How many things stand at the top of a ticket for the engineer to read. */
+export const selectAlertCount = (state, ticket) =>
+  [
+    ...selectTicketNotices(state).filter(each => each.ticketId === ticket.id),
+    ...selectStandingStops(state, ticket),
+    selectHold(state, ticket),
+    selectFormerDetails(state, ticket.id),
+  ].filter(Boolean).length;

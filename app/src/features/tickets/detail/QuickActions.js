@@ -4,8 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Icon, Text, Touchable } from '../../../controls';
 import { CountBubble } from '../../../controls/CountBubble';
+import { selectThreadUnreadCount } from '../../../store/messages/selectors';
 import { makeStyles } from '../../../theme';
 import { ManageSheet } from '../manage/ManageSheet';
 import { callSite, navigateToSite } from '../siteActions';
@@ -24,7 +26,7 @@ const Action = ({ icon, label, count, onPress }) => {
       <Text variant="label" color="accent">
         {label}
       </Text>
-      <CountBubble count={count} />
+      {count > 0 && <CountBubble count={count} />}
     </Touchable>
   );
 };
@@ -35,9 +37,8 @@ export const QuickActions = ({ ticket }) => {
   const navigation = useNavigation();
   const [isManaging, setIsManaging] = useState(false);
   const threadId = ticketThreadId(ticket.id);
+  const unread = useSelector(state => selectThreadUnreadCount(state, threadId));
 
-  // A note half written when the ticket is taken away can still be sent.
-  if (ticket.removed && !isManaging) return null;
   return (
     <View style={styles.actions}>
       {isPosition(siteOf(ticket)) && (
@@ -54,11 +55,14 @@ export const QuickActions = ({ ticket }) => {
           onPress={() => callSite(ticket)}
         />
       ) : null}
-      <Action
-        icon="message-text"
-        label={t('message')}
-        onPress={() => navigation.navigate('Thread', { threadId })}
-      />
+      {!ticket.removed && (
+        <Action
+          icon="message-text"
+          label={t('message')}
+          count={unread}
+          onPress={() => navigation.navigate('Thread', { threadId })}
+        />
+      )}
       <Action
         icon="dots-horizontal-circle"
         label={t('manage')}

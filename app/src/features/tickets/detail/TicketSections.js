@@ -1,4 +1,4 @@
-import { isOpen } from '@fieldjob/domain/ticketStatus';
+import { isOpen, isUnderWay } from '@fieldjob/domain/ticketStatus';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,11 +27,14 @@ export const TicketSections = ({ ticket }) => {
     }, [dispatch, ticket]),
   );
 
+  const stop = <StopJobButton ticket={ticket} />;
   const site = <SiteCard ticket={ticket} />;
 
   return (
     <>
+      {isUnderWay(ticket) && stop}
       <ProgressPanel ticket={ticket} />
+      {!isUnderWay(ticket) && stop}
       <Card title={t('detail.description')}>
         {ticket.description ? (
           <LongText text={ticket.description} />
@@ -42,7 +45,6 @@ export const TicketSections = ({ ticket }) => {
       <Later>
         {!isHere && site}
         <TicketForms ticket={ticket} />
-        <StopJobButton ticket={ticket} />
         {isHere && site}
         {isOpen(ticket) && <SiteHistory visits={ticket.siteHistory} />}
         <Timeline ticket={ticket} />

@@ -3,30 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { ListRow, Rows, Sheet, showToast } from '../../../controls';
-import { selectDraft } from '../../../store/drafts';
+import { selectDrafts } from '../../../store/drafts';
 import { selectVisitNotes } from '../../../store/ticketNotes/selectors';
 import { addTicketNote } from '../../../store/ticketNotes/thunks';
 import { NOTE_LOOKS } from '../../status/timelineText';
 import { NoteSheet } from './NoteSheet';
-import { draftKeyOf } from './useNoteDraft';
+import { NOTE_DRAFT } from './useNoteDraft';
 
 const ONE_TAP = ['accepted', 'paused'];
-
-const Choice = ({ ticket, kind, onPress }) => {
-  const { t } = useTranslation('tickets', { keyPrefix: 'manage' });
-  const key = draftKeyOf(ticket, kind);
-  const draft = useSelector(state => selectDraft(state, key.kind, key.id));
-
-  return (
-    <ListRow
-      {...NOTE_LOOKS[kind]}
-      title={t(`${kind}.action`)}
-      subtitle={t(draft ? 'hasDraft' : `${kind}.hint`)}
-      chevron={!ONE_TAP.includes(kind)}
-      onPress={onPress}
-    />
-  );
-};
 
 /** What an engineer can tell the office about a ticket without changing its status. */
 export const ManageSheet = ({ ticket, onClose }) => {
@@ -34,6 +18,11 @@ export const ManageSheet = ({ ticket, onClose }) => {
   const dispatch = useDispatch();
   const notes = useSelector(state => selectVisitNotes(state, ticket));
   const [writing, setWriting] = useState(null);
+  const drafted = useSelector(state => selectDrafts(state, NOTE_DRAFT))
+    .filter(draft => draft.ticketId === ticket.id)
+    .map(draft => draft.kind);
+  // A draft stays within reach, whatever has become of its ticket.
+  const kinds = [...new Set([...notesOnOffer(ticket, notes), ...drafted])];
 
   const choose = async kind => {
     if (!ONE_TAP.includes(kind)) return setWriting(kind);
@@ -53,11 +42,13 @@ export const ManageSheet = ({ ticket, onClose }) => {
       onClose={onClose}
     >
       <Rows>
-        {notesOnOffer(ticket, notes).map(kind => (
-          <Choice
+        {kinds.map(kind => (
+          <ListRow
             key={kind}
-            ticket={ticket}
-            kind={kind}
+            {...NOTE_LOOKS[kind]}
+            title={t(`${kind}.action`)}
+            subtitle={t(drafted.includes(kind) ? 'hasDraft' : `${kind}.hint`)}
+            chevron={!ONE_TAP.includes(kind)}
             onPress={() => choose(kind)}
           />
         ))}

@@ -33,7 +33,9 @@ function unreachable(address, { cause, message }) {
 
 async function refusal(address, response) {
   const { error } = await response.json().catch(() => ({}));
+  // A command that sends one record has no use for its number.
   const message =
+    error?.fields?.[0]?.message ??
     error?.message ??
     `${address} answered ${response.status} ${response.statusText}.`;
   return Object.assign(new Error(message), {

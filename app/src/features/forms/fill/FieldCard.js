@@ -29,6 +29,36 @@ const stateOf = ({ draft, problems, causes }, { key }, showsProblem) => {
   };
 };
 
+const Question = memo(({ field, icon, hasValue, isAtFault }) => {
+  const styles = useStyles();
+
+  return (
+    <Row gap="md" style={styles.head}>
+      <IconDisc
+        name={hasValue && !isAtFault ? 'check' : icon}
+        size={32}
+        tone={isAtFault ? 'danger' : 'info'}
+        filled={hasValue}
+      />
+      <Column grow gap="none" style={styles.words}>
+        <Text variant="title">
+          {field.label}
+          {field.required && (
+            <Text aria-hidden variant="title" color="danger">
+              {'\u00a0*'}
+            </Text>
+          )}
+        </Text>
+        {field.help ? (
+          <Text variant="secondary" color="muted">
+            {field.help}
+          </Text>
+        ) : null}
+      </Column>
+    </Row>
+  );
+});
+
 /** One question: its words, the input for its type, and what is wrong with it. */
 export const FieldCard = memo(({ form, template, field, showsProblem }) => {
   const { t } = useTranslation('risk');
@@ -39,36 +69,18 @@ export const FieldCard = memo(({ form, template, field, showsProblem }) => {
   );
   const { Input, icon } = inputFor(field);
   const isAtFault = Boolean(error || stop);
-  const hasValue = isAnswered(value);
   const isTall = field.options?.length > MOST_OPTIONS_IN_VIEW;
 
   const answer = next => dispatch(answerField(form, field.key, next));
 
   return (
     <Card style={isAtFault && styles.atFault}>
-      <Row gap="md" style={styles.head}>
-        <IconDisc
-          name={hasValue && !isAtFault ? 'check' : icon}
-          size={32}
-          tone={isAtFault ? 'danger' : 'info'}
-          filled={hasValue}
-        />
-        <Column grow gap="none" style={styles.words}>
-          <Text variant="title">
-            {field.label}
-            {field.required && (
-              <Text aria-hidden variant="title" color="danger">
-                {'\u00a0*'}
-              </Text>
-            )}
-          </Text>
-          {field.help ? (
-            <Text variant="secondary" color="muted">
-              {field.help}
-            </Text>
-          ) : null}
-        </Column>
-      </Row>
+      <Question
+        field={field}
+        icon={icon}
+        hasValue={isAnswered(value)}
+        isAtFault={isAtFault}
+      />
       {isTall && <FieldError message={error} />}
       <Input
         form={form}

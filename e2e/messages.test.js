@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setUp } from './support/index.js';
+import { tapNotification } from './support/notifications.js';
 
 test('a thread is read and answered, offline too, and an unsent reply survives a reload', async t => {
   const { office, engineer, addTicket, openPhone, officeSees } = await setUp(t);
@@ -59,15 +60,7 @@ test('acceptance check 12: a message notifies in the background, and opens read'
   ]);
   await phone.button('Messages, 1').waitFor();
 
-  const [worker] = phone.context.serviceWorkers();
-  await worker.evaluate(async () => {
-    let notification;
-    while (!notification)
-      [notification] = await self.registration.getNotifications();
-    self.dispatchEvent(
-      new self.NotificationEvent('notificationclick', { notification }),
-    );
-  });
+  await tapNotification(phone);
   await phone.setOnScreen(true);
   await phone.field('Reply').waitFor();
   await phone.see('Bring the van in on Friday');

@@ -9,9 +9,9 @@ const slice = createSlice({
   initialState,
   reducers: {
     stepTaken: (state, { payload }) => ({
+      ...state,
       lastStep: payload,
       isUndoOpen: true,
-      isResting: true,
     }),
     undoClosed(state, { payload: stepId }) {
       if (state.lastStep?.id === stepId) state.isUndoOpen = false;

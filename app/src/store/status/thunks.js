@@ -23,7 +23,7 @@ import {
 } from './selectors';
 import { restBegan, restEnded, stepTaken, undoClosed } from './slice';
 
-export const UNDO_MS = 10 * SECOND_MS;
+const UNDO_MS = 10 * SECOND_MS;
 const REST_MS = 600;
 
 // An app killed during the wait never learns why no fix came.
@@ -31,6 +31,16 @@ const eventFields = (fix, failure = 'timeout') => ({
   ...positionFields(fix),
   noFixReason: fix ? undefined : failure,
 });
+
+/** The buttons rest from the tap until just after they have changed. */
+const withRest =
+  saveThunk =>
+  async (dispatch, getState, { clock }) => {
+    dispatch(restBegan());
+    const result = await dispatch(saveThunk);
+    clock.after(REST_MS, () => dispatch(restEnded()));
+    return result;
+  };
 
 const isUnchanged = (seen, current) =>
   current?.status === seen.status &&
@@ -103,35 +113,32 @@ export const takeStep = (seen, to) => (dispatch, getState, deps) => {
         journeys: journeysAround(before, getState()),
       }),
     );
-    deps.clock.after(REST_MS, () => dispatch(restEnded()));
+
     deps.clock.after(UNDO_MS, () => dispatch(undoClosed(stepId)));
   };
 
   return dispatch(
-    saveWithFix(decide, {
-      toFields: eventFields,
-      onSaved,
-      holdWhile: selectIsUndoOpen,
-    }),
+    withRest(
+      saveWithFix(decide, {
+        toFields: eventFields,
+        onSaved,
+        holdWhile: selectIsUndoOpen,
+      }),
+    ),
   );
 };
 
 /** Takes back all that the last step's tap did, if it is not too late. */
-export const undoStep =
-  () =>
-  (dispatch, getState, { clock }) => {
-    dispatch(restBegan());
-    clock.after(REST_MS, () => dispatch(restEnded()));
-    return dispatch(
-      save(state => {
-        const step = selectUndoableStep(state);
-        return (
-          step &&
-          together({ withdraw: step.clientIds }, undoJourneysPlan(state, step))
-        );
-      }),
-    );
-  };
+export const undoStep = () =>
+  withRest(
+    save(state => {
+      const step = selectUndoableStep(state);
+      return (
+        step &&
+        together({ withdraw: step.clientIds }, undoJourneysPlan(state, step))
+      );
+    }),
+  );
 
 /** Starts or stops recording the drive to a ticket, and does the same in future. */
 export const chooseToRecordDrives =

@@ -19,6 +19,10 @@ export const FLAGS = [
 export const isClockWrong = clockSkewMs =>
   Math.abs(clockSkewMs) > 2 * MINUTE_MS;
 
+// Whether the office has cancelled, reissued or reassigned the visit that evidence is for.
+export const isVisitWithdrawn = (ticket, visit) =>
+  visit !== ticket.visit || ticket.status === 'cancelled';
+
 export const noteFlags = note => found(FLAGS.includes(note.kind) && note.kind);
 
 export const eventFlags = (event, ticket) =>

@@ -1,9 +1,12 @@
 import { toMs } from './dates.js';
 import { LIMITS } from './limits.js';
+import { groupThousands } from './money.js';
 import { found, problem } from './problems.js';
 import { pathMeters } from './route.js';
 
 export const JOURNEY_TYPES = ['work', 'private'];
+
+export const isRecording = journey => journey.state === 'recording';
 
 export const canLinkTicket = journey => journey.type === 'work';
 
@@ -32,8 +35,22 @@ export const checkJourney = journey =>
       toMs(journey.endedAt) < toMs(journey.startedAt) &&
       problem('journey_ends_before_start', 'endedAt'),
     journey.points?.length > LIMITS.journeyPoints &&
-      problem('journey_too_long', 'points', { max: LIMITS.journeyPoints }),
+      problem('journey_too_long', 'points', {
+        max: groupThousands(LIMITS.journeyPoints),
+      }),
   );
+
+// `journeys` are the engineer's own: at least the one that is recording, and this one's earlier copy if there is one.
+export const checkRecording = (journey, { journeys }) =>
+  isRecording(journey)
+    ? found(
+        journeys.some(
+          other => other.id === journey.id && !isRecording(other),
+        ) && problem('journey_ended', 'state'),
+        journeys.some(other => other.id !== journey.id && isRecording(other)) &&
+          problem('already_recording', 'state'),
+      )
+    : [];
 
 // What the office may have: a private journey's distance alone, and a work journey measured from its own points.
 export const journeyForOffice = journey => {

@@ -56,3 +56,6 @@ export const checkLeave = (request, { requests }) => {
 
 export const checkLeaveCancellation = request =>
   found(request.status !== 'pending' && problem('leave_not_pending', 'status'));
+
+export const checkLeaveStillStands = request =>
+  found(request.status === 'cancelled' && problem('leave_cancelled', 'status'));

@@ -62,6 +62,8 @@ export const RULE_MESSAGES = {
 
   private_journey_linked: 'A private journey cannot be linked to a ticket',
   journey_ends_before_start: 'A journey cannot end before it starts',
+  journey_ended: 'This journey has ended and cannot record again',
+  already_recording: 'Only one journey can record at a time',
   journey_too_long: 'A journey can have at most {{max}} points',
 
   already_clocked_in: 'You are already clocked in',
@@ -73,6 +75,7 @@ export const RULE_MESSAGES = {
   no_working_days: 'These dates have no working days',
   leave_overlap:
     'This overlaps your {{status}} leave from {{start}} to {{end}}',
+  leave_cancelled: 'Cancelled leave cannot be reopened',
   leave_not_pending: 'Only pending requests can be cancelled',
 
   message_empty: 'Write a message first',

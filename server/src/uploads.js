@@ -1,6 +1,7 @@
 import { LIMITS } from '#domain/limits';
 import { mime as mimeSchema } from '#domain/schemas/parts';
 import { notFound, reject, tooLarge } from './errors.js';
+import { isFileLate } from './lateFiles.js';
 import { findInFeed } from './store/feed.js';
 import { findRecord } from './store/records.js';
 import { write } from './store/write.js';
@@ -24,34 +25,29 @@ function assertDeclaredSize(declaredBytes, { what, maxBytes }) {
   if (declaredBytes > maxBytes) throw tooLarge(what, maxBytes);
 }
 
-async function assertOwnerIsNotAnothers(
-  db,
-  { company, engineer },
-  { ownerType, ownerId },
-) {
+/** The file's form, note or expense, if that has arrived. */
+async function findOwner(db, { company, engineer }, { ownerType, ownerId }) {
   for (const collection of OWNER_COLLECTIONS[ownerType]) {
     const owner = await findRecord(db, company.id, collection, ownerId);
-    if (owner && owner.engineerId !== engineer.id)
-      throw notFound('owner for this file');
+    if (owner?.engineerId === engineer.id) return owner;
+    if (owner) throw notFound('owner for this file');
   }
 }
 
-function recordMedia(store, { company, engineer }, fields) {
-  return write(store, company.id, async changes => {
-    await changes.load('media', 'id', [fields.id]);
-    return (
-      changes.get('media', fields.id) ??
-      changes.save('media', {
-        ...fields,
-        remotePath: `/media/${encodeURIComponent(fields.id)}/file`,
-        uploadState: 'done',
-        engineerId: engineer.id,
-        engineerName: engineer.displayName,
-        sequence: changes.nextSequence(),
-        receivedAt: changes.now,
-        flags: [],
-      })
-    );
+async function recordMedia(changes, session, fields) {
+  await changes.load('media', 'id', [fields.id]);
+  const stored = changes.get('media', fields.id);
+  if (stored) return stored;
+  const owner = await findOwner(changes.db, session, fields);
+  return changes.save('media', {
+    ...fields,
+    remotePath: `/media/${encodeURIComponent(fields.id)}/file`,
+    uploadState: 'done',
+    engineerId: session.engineer.id,
+    engineerName: session.engineer.displayName,
+    sequence: changes.nextSequence(),
+    receivedAt: changes.now,
+    flags: owner && (await isFileLate(changes, owner)) ? ['late'] : [],
   });
 }
 
@@ -66,7 +62,8 @@ export async function receiveMedia(
   const mime = parse(mimeSchema, type, 'the type of file');
   const limit = mime.startsWith('video/') ? VIDEO : PHOTO;
   assertDeclaredSize(declaredBytes - MULTIPART_OVERHEAD_BYTES, limit);
-  await assertOwnerIsNotAnothers(store.db, session, fields);
+  // A file for someone else's record is refused before its bytes are read.
+  await findOwner(store.db, session, fields);
 
   const file = await store.files.save(
     company.id,
@@ -76,7 +73,9 @@ export async function receiveMedia(
     limit,
   );
   const upload = { ...fields, mime, ...file };
-  const first = await recordMedia(store, session, upload);
+  const first = await write(store, company.id, changes =>
+    recordMedia(changes, session, upload),
+  );
   if (first.sha256 !== upload.sha256)
     await store.files.remove(company.id, 'media', upload);
   if (first.engineerId !== engineer.id)

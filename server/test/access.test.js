@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { before, test } from 'node:test';
 import { renewOfficeKey, setCompanyStatus } from '../src/companies.js';
 import { anUpload, requester, signIn } from './support/clients.js';
 import { onEachServer } from './support/databases.js';
+import { readDescription } from './support/openApi.js';
 import { anExpense, aTicket } from './support/records.js';
 import { setScene, stepsTo } from './support/scene.js';
 import { createCompany } from './support/server.js';
@@ -95,23 +96,22 @@ async function annsThings(server) {
   return scene;
 }
 
+async function makeOutsiders(server) {
+  const other = await createCompany(server);
+  const suspended = await createCompany(server);
+  const lockedOut = await suspended.hire();
+  await setCompanyStatus(server.store, suspended.id, 'suspended');
+  return { other, suspended, lockedOut };
+}
+
 /** Each caller of a route, as `[who, their secret, the status due]`; the owner last. */
 async function callersOf(server, scene, { holder, statuses }) {
   if (!holder) return [['nobody', undefined, 200]];
-  const { office, hire, ann, bob } = scene;
-  const [other, suspended] = [
-    await createCompany(server),
-    await createCompany(server),
-  ];
-  const [stranger, lockedOut, disabled] = [
-    await other.hire(),
-    await suspended.hire(),
-    await hire(),
-  ];
+  const { office, hire, ann, bob, other, suspended, lockedOut } = scene;
+  const [stranger, disabled] = [await other.hire(), await hire()];
   const revoked = await signIn(server.url, ann);
   await revoked.request('POST', '/auth/logout');
   await office.patch('engineers', disabled.id, { disabled: true });
-  await setCompanyStatus(server.store, suspended.id, 'suspended');
   const { officeKey } = await renewOfficeKey(server.store, scene.id);
   const isOffice = holder === 'office';
   return [
@@ -134,10 +134,15 @@ async function callersOf(server, scene, { holder, statuses }) {
 }
 
 onEachServer('access', server => {
-  test('every route has a row', async () => {
-    const { paths } = (await requester(server.url)('GET', '/openapi.json'))
-      .body;
-    const routes = Object.entries(paths).flatMap(([path, methods]) =>
+  let described;
+  let outsiders;
+  before(async () => {
+    described = await readDescription(server.url);
+    outsiders = await makeOutsiders(server);
+  });
+
+  test('every route has a row', () => {
+    const routes = Object.entries(described.paths).flatMap(([path, methods]) =>
       Object.entries(methods).map(([method, { security }]) => [
         `${method.toUpperCase()} ${path}`,
         Boolean(security),
@@ -156,15 +161,17 @@ onEachServer('access', server => {
       const [method] = route.split(' ');
       for (const [who, secret, expected] of await callersOf(
         server,
-        scene,
+        { ...scene, ...outsiders },
         row,
       )) {
-        const { status, body } = await requester(server.url, secret)(
+        const reply = await requester(server.url, secret)(
           method,
           row.path,
           row.body?.(scene),
         );
+        const { status, body } = reply;
         assert.equal(status, expected, who);
+        described.assertDescribed(route, reply);
         const text = Buffer.isBuffer(body)
           ? String(body)
           : JSON.stringify(body);

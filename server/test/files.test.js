@@ -8,7 +8,7 @@ import { anUpload } from './support/clients.js';
 import { onEachServer } from './support/databases.js';
 import { eventually } from './support/eventually.js';
 import { anExpense, aNote } from './support/records.js';
-import { setScene } from './support/scene.js';
+import { idsOf, setScene } from './support/scene.js';
 
 onEachServer('files', server => {
   const namesIn = folder =>
@@ -73,6 +73,25 @@ onEachServer('files', server => {
       await office.patch('tickets', ticketId, { assignedEngineerId });
       assert.equal((await bob.request('GET', '/media/p/file')).status, status);
     }
+  });
+
+  test('a file for a visit that the office has ended is late, before or after its owner', async () => {
+    const { office, ann, ticketId } = await setScene(server);
+    const note = (id, mediaIds) =>
+      ann.send('ticketNotes', aNote({ id, ticketId, mediaIds }));
+    const late = async () =>
+      idsOf(await office.list('media', { flagged: true })).sort();
+    await note('in time', ['prompt', 'slow']);
+    await ann.upload({ id: 'prompt', ownerId: 'in time' });
+    await office.patch('tickets', ticketId, { status: 'cancelled' });
+    await ann.upload({ id: 'slow', ownerId: 'in time' });
+    await ann.upload({ id: 'before', ownerId: 'late' });
+    await note('late', ['before', 'after']);
+    await ann.upload({ id: 'after', ownerId: 'late' });
+    assert.deepEqual(await late(), ['after', 'before', 'slow']);
+
+    const { flags } = await office.patch('media', 'slow', { handled: true });
+    assert.deepEqual([flags, await late()], [['late'], ['after', 'before']]);
   });
 
   test('no uploaded file can run as a page', async () => {

@@ -84,7 +84,7 @@ onEachDatabase('limits, under a 200 MB heap', database => {
       ],
       [
         LIMITS.journeyPoints,
-        /100000/,
+        /100,000/,
         count =>
           push([aWrite('journeys', aJourney({ points: many(count, point) }))]),
       ],

@@ -110,7 +110,7 @@ onEachServer('expenses, journeys, time and leave', server => {
         { ...journey, purpose: 'Collect parts' },
         { ...journey, state: 'saved', purpose: 'Shopping' },
       ]),
-      ['applied', 'read_only', 'applied', 'read_only'],
+      ['applied', 'journey_ended', 'applied', 'read_only'],
     );
     const [{ state, purpose, sequence }] = (await ann.pull()).journeys;
     assert.deepEqual(
@@ -224,7 +224,7 @@ onEachServer('expenses, journeys, time and leave', server => {
         first,
         second,
       ]),
-      ['applied', 'applied', 'read_only', 'applied'],
+      ['applied', 'applied', 'leave_cancelled', 'applied'],
     );
     await office.patch('leave', 'second', { status: 'declined' });
     await ann.send('leave', third);

@@ -167,6 +167,7 @@ onEachServer('push', server => {
       kind: 'general',
     });
     await ann.send('submissions', form);
+    assert.equal((await ann.send('submissions', form)).outcome, 'applied');
     const changed = await ann.send('submissions', {
       ...form,
       values: { safe: false },
@@ -196,12 +197,13 @@ onEachServer('push', server => {
       aNote({ ticketId, kind: 'no_access', body: ' ' }),
     );
     assert.equal(unexplained.code, 'reason_required');
+    const { nextSince: since } = await ann.pull();
     await ann.send(
       'ticketNotes',
       aNote({ id: 'n', ticketId, kind: 'no_access' }),
     );
     const [note] = await office.list('ticketNotes', { flagged: true });
-    const [ticket] = await office.list('tickets', { flagged: true });
+    const [ticket] = await office.list('tickets', { flagged: true, since });
     assert.deepEqual(
       [note.flags, note.ticketStatus, ticket.status],
       [['no_access'], 'assigned', 'assigned'],
@@ -211,7 +213,8 @@ onEachServer('push', server => {
       (await office.patch('ticketNotes', 'n', { handled: true })).sequence,
       note.sequence,
     );
-    assert.deepEqual(await office.list('ticketNotes', { flagged: true }), []);
+    for (const collection of ['ticketNotes', 'tickets'])
+      assert.deepEqual(await office.list(collection, { flagged: true }), []);
   });
 
   test('vehicle checks raise the odometer; a low reading, a fail and a lost van are flagged', async () => {

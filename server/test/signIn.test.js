@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '#domain/dates';
+import { createPasswords } from '../src/auth/passwords.js';
 import { setCompanyStatus } from '../src/companies.js';
 import { requester, signIn } from './support/clients.js';
 import { onEachServer } from './support/databases.js';
@@ -55,6 +56,18 @@ onEachServer('sign-in', server => {
       anEngineer({ email: ann.email.toUpperCase() }),
     ]);
     assert.equal(body.error.fields[0].field, 'email');
+  });
+
+  test('each engineer of one PUT gets their own password', async () => {
+    const { office } = await createCompany(server);
+    const hired = Array.from({ length: 3 }, (_, index) =>
+      anEngineer({ password: `password ${index}` }),
+    );
+    await office.put('engineers', hired);
+    assert.deepEqual(
+      await statusesOf(hired.map(each => logIn(server, each))),
+      [200, 200, 200],
+    );
   });
 
   test('a changed e-mail signs in, and the old one is free again', async () => {
@@ -187,4 +200,14 @@ test('a flood of sign-ins does not stall sync or uploads', async t => {
   );
   assert.ok(answered < 20, `they waited for ${answered} sign-ins`);
   await Promise.all(flood);
+});
+
+test('a sign-in does not wait behind the passwords of a large import', async () => {
+  const passwords = createPasswords(16);
+  const imported = passwords.hashAll(Array(300).fill('a password'));
+  assert.equal(
+    await Promise.race([imported, passwords.verify('guess')]),
+    false,
+  );
+  assert.equal(new Set(await imported).size, 300);
 });

@@ -1,4 +1,7 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request as httpRequest } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { MINUTE_MS } from '#domain/dates';
 import { aWrite } from './support/clients.js';
@@ -250,5 +253,24 @@ onEachServer('status events', server => {
       flagged.map(event => [event.flags, event.clockSkewMs]),
       [[['wrong_clock'], body.clockSkewMs]],
     );
+  });
+
+  test('a push that is slow to arrive is not taken for a wrong clock', async t => {
+    const { ann, ticketId } = await setScene(server);
+    t.mock.timers.enable({ apis: ['Date'], now: Date.now() });
+    const push = httpRequest(`${server.url}/sync/push`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${ann.token}`,
+        'content-type': 'application/json',
+      },
+    });
+    const body = { sentAt: fromNow(0), writes: stepsTo(ticketId, 'on_site') };
+    push.flushHeaders();
+    const [arriving] = await once(server.app.server, 'request');
+    await once(arriving, 'resume');
+    t.mock.timers.tick(5 * MINUTE_MS);
+    const [response] = await once(push.end(JSON.stringify(body)), 'response');
+    assert.equal((await json(response)).clockSkewMs, 0);
   });
 });

@@ -85,6 +85,33 @@ onEachServer("the office's changes to a ticket", server => {
     assert.equal(await setStatus('cancelled'), 422);
   });
 
+  test('reassigning a completed ticket starts a new visit, and keeps the finished one', async () => {
+    const { office, ann, ticketId } = await setScene(server);
+    await ann.push(stepsTo(ticketId, 'completed'));
+    const { status, visit, siteHistory } = await office.patch(
+      'tickets',
+      ticketId,
+      { assignedEngineerId: 'bob' },
+    );
+    assert.deepEqual(
+      [status, visit, siteHistory[0].ending],
+      ['assigned', 2, 'completed'],
+    );
+  });
+
+  test("a hazard's controls may come as one text, and are kept as a list", async () => {
+    const { office, ann, ticketId } = await setScene(server);
+    const form = anAssessment({
+      ticketId,
+      values: { safe: true, hazards: ['Height'] },
+      hazards: [{ ...HEIGHT, controls: 'Use a platform' }],
+    });
+    await ann.send('submissions', form);
+    assert.deepEqual((await office.get('submissions', form.id)).hazards, [
+      HEIGHT,
+    ]);
+  });
+
   test('a PUT moves or cancels a ticket that has not started', async () => {
     const { office, bob, ticket } = await setScene(server);
     await office.put('tickets', [{ ...ticket, assignedEngineerId: 'bob' }]);

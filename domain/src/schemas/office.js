@@ -114,17 +114,22 @@ export const OFFICE_SCHEMAS = {
   ),
 };
 
+const handling = shape({}, { handled: flag });
+
 // What the office may change on a record that an engineer sent.
 export const REVIEW_SCHEMAS = {
-  statusEvents: shape({}, { handled: flag }),
-  submissions: shape({}, { handled: flag }),
-  ticketNotes: shape({}, { handled: flag }),
-  journeys: shape({}, { handled: flag }),
-  timeEntries: shape({}, { handled: flag }),
-  messages: shape({}, { handled: flag }),
+  statusEvents: handling,
+  submissions: handling,
+  ticketNotes: handling,
+  journeys: handling,
+  timeEntries: handling,
+  messages: handling,
   expenses: shape(
     {},
     { handled: flag, state: oneOf(['approved', 'rejected']) },
   ),
   leave: shape({}, { handled: flag, status: oneOf(['approved', 'declined']) }),
 };
+
+// Files too can be flagged, but neither a phone nor the attention list shows them as records.
+export const REVIEWABLE_SCHEMAS = { ...REVIEW_SCHEMAS, media: handling };

@@ -20,6 +20,7 @@ export const name = {
 export const text = { type: 'string', maxLength: 50000 };
 export const flag = { type: 'boolean' };
 export const number = { type: 'number' };
+export const integer = { type: 'integer' };
 export const instant = { type: 'string', format: 'date-time' };
 export const date = { type: 'string', format: 'date' };
 export const latitude = { type: 'number', minimum: -90, maximum: 90 };
@@ -38,6 +39,9 @@ export const listOf = (items, maxItems = 1000) => ({
   maxItems,
   items,
 });
+
+// A list that the server makes, which needs no limit.
+export const all = items => ({ type: 'array', items });
 
 export const orElse = (schema, fallback) => ({ ...schema, default: fallback });
 

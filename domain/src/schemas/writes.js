@@ -8,6 +8,7 @@ import {
   flag,
   id,
   instant,
+  integer,
   latitude,
   line,
   listOf,
@@ -22,7 +23,6 @@ import {
 } from './parts.js';
 
 const status = oneOf(TICKET_STATUSES);
-const pence = { type: 'integer' };
 const position = {
   lat: latitude,
   lng: longitude,
@@ -40,12 +40,15 @@ const answer = {
   },
 };
 
-const hazard = shape(
+export const HAZARD_SCHEMA = shape(
   { key: id, name },
   {
     likelihood: number,
     severity: number,
-    controls: orElse(listOf(text), []),
+    controls: orElse(
+      { ...text, ...listOf(text), type: ['array', 'string'] },
+      [],
+    ),
     residualLikelihood: number,
     residualSeverity: number,
   },
@@ -79,7 +82,7 @@ export const WRITE_SCHEMAS = {
       visit: ordinal,
       values: orElse({ type: 'object', additionalProperties: answer }, {}),
       mediaIds: listOf(id, 10000),
-      hazards: listOf(hazard),
+      hazards: listOf(HAZARD_SCHEMA),
       stopReason: text,
       state: oneOf(['submitted', 'synced']),
       submittedAt: instant,
@@ -100,9 +103,9 @@ export const WRITE_SCHEMAS = {
     },
   ),
   expenses: shape(
-    { id, category: oneOf(EXPENSE_CATEGORIES), amountPence: pence, date },
+    { id, category: oneOf(EXPENSE_CATEGORIES), amountPence: integer, date },
     {
-      vatPence: orElse(pence, 0),
+      vatPence: orElse(integer, 0),
       merchant: orElse(text, ''),
       ticketId: id,
       notes: text,

@@ -35,6 +35,16 @@ export function createPasswords(cost = DEFAULT_COST) {
     return ['scrypt', cost, salt, key.toString('hex')].join('$');
   }
 
+  /** Queues only a few at a time, so that sign-ins get their turns in between. */
+  async function hashAll(passwords) {
+    const hashes = [];
+    for (let start = 0; start < passwords.length; start += AT_ONCE) {
+      const some = passwords.slice(start, start + AT_ONCE);
+      hashes.push(...(await Promise.all(some.map(hash))));
+    }
+    return hashes;
+  }
+
   /** Without a stored hash it takes just as long, so timing reveals no e-mail. */
   async function verify(password, stored) {
     if (waiting.length >= MAX_WAITING) {
@@ -51,5 +61,5 @@ export function createPasswords(cost = DEFAULT_COST) {
     return Boolean(key) && timingSafeEqual(derived, Buffer.from(key, 'hex'));
   }
 
-  return { hash, verify };
+  return { hashAll, verify };
 }

@@ -35,6 +35,7 @@ export const withOwners = (db, table) =>
  * a request, so that an idle poll is this one query.
  */
 export async function findSession(db, token) {
+  const askedAt = Date.now();
   const tokenHash = sha256(token);
   const row = await withOwners(db, 'sessions')
     .select([
@@ -47,6 +48,7 @@ export async function findSession(db, token) {
   assertActive(row);
   const { clock, epoch, body } = row;
   return {
+    askedAt,
     tokenHash,
     clock,
     epoch,

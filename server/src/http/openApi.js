@@ -1,24 +1,8 @@
 import swagger from '@fastify/swagger';
-import { id, listOf, shape, text } from '#domain/schemas/parts';
+import { COMPANY_SCHEMA, STORED_SCHEMAS } from '#domain/schemas/stored';
+import { ERROR, REPLIES } from './describedReplies.js';
 
 const BEARER = { type: 'http', scheme: 'bearer' };
-
-const ERROR = {
-  description: 'An error whose message names the cause',
-  ...shape({
-    error: shape(
-      { code: id, message: text },
-      {
-        fields: listOf(
-          shape(
-            { field: text, code: id, message: text },
-            { index: { type: 'integer' } },
-          ),
-        ),
-      },
-    ),
-  }),
-};
 
 /**
  * Describes each route by the schemas that validate it. A route that checks its
@@ -30,6 +14,7 @@ export async function describeRoutes(app) {
       openapi: '3.1.0',
       info: { title: 'Fieldjob', version: '1' },
       components: {
+        schemas: { company: COMPANY_SCHEMA, ...STORED_SCHEMAS },
         securitySchemes: { engineerToken: BEARER, officeKey: BEARER },
       },
     },
@@ -38,7 +23,7 @@ export async function describeRoutes(app) {
       schema: {
         ...schema,
         body: route.config?.describedBody ?? schema?.body,
-        response: { 200: { description: 'Done' }, default: ERROR },
+        response: { ...REPLIES[`${route.method} ${url}`], default: ERROR },
       },
     }),
   });

@@ -18,12 +18,11 @@ async function prepare(store, companyId, sent, patch) {
     ? []
     : await findRecords(store.db, companyId, 'engineers', 'id', ids);
   const keepsPassword = new Set(stored.map(engineer => engineer.id));
-  const hashes = new Map();
-  for (const { id, password } of sent) {
-    if (password && !keepsPassword.has(id))
-      hashes.set(id, await store.passwords.hash(password));
-  }
-  return { hashes };
+  const due = sent.filter(
+    ({ id, password }) => password && !keepsPassword.has(id),
+  );
+  const hashes = await store.passwords.hashAll(due.map(each => each.password));
+  return { hashes: new Map(due.map(({ id }, index) => [id, hashes[index]])) };
 }
 
 async function load({ changes }, sent) {
@@ -73,7 +72,6 @@ async function saveAccounts({ db, companyId }, rows) {
     await upsertRows(
       db,
       'accounts',
-
       rows.map(row => ({ companyId, ...row })),
     );
   } catch (error) {

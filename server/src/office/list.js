@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import {
   bodyBytes,
   cursorOf,
@@ -23,20 +24,36 @@ async function mediaIdsOn(db, companyId, ticketId) {
     .filter(id => !id.includes('\0'));
 }
 
-const flaggedTicketIds = (db, companyId) =>
-  db
+/**
+ * Stands in for the table of records. A new flag does not change its ticket, so
+ * each is stamped with the later of the two: a poll with `since` then finds it.
+ */
+function flaggedTickets(db, companyId) {
+  const flags = db
     .selectFrom('records')
-    .select('ticketId')
+    .select(eb => ['ticketId', eb.fn.max('updatedAt').as('raisedAt')])
     .where('companyId', '=', companyId)
     .where('collection', 'in', FLAGGED_ON_TICKETS)
-    .where('flagged', '=', 1);
+    .where('flagged', '=', 1)
+    .groupBy('ticketId');
+  const stamp = sql`case when "raisedAt" > "updatedAt" then "raisedAt" else "updatedAt" end`;
+  return db.selectFrom(
+    recordsOf(db, companyId, 'tickets')
+      .innerJoin(flags.as('flags'), 'flags.ticketId', 'records.id')
+      .select(['id', 'engineerId', 'position', 'body', stamp.as('updatedAt')])
+      .as('records'),
+  );
+}
 
-async function filtersFor(
-  db,
-  companyId,
-  collection,
-  { ticketId, engineerId, flagged },
-) {
+function rowsOf(db, companyId, collection, { flagged }) {
+  const all = recordsOf(db, companyId, collection);
+  if (flagged !== 'true') return all;
+  return collection === 'tickets'
+    ? flaggedTickets(db, companyId)
+    : all.where('flagged', '=', 1);
+}
+
+async function filtersFor(db, companyId, collection, { ticketId, engineerId }) {
   const filters = [];
   if (engineerId) {
     filters.push([
@@ -54,13 +71,6 @@ async function filtersFor(
   } else if (ticketId) {
     filters.push([collection === 'tickets' ? 'id' : 'ticketId', '=', ticketId]);
   }
-  if (flagged === 'true') {
-    filters.push(
-      collection === 'tickets'
-        ? ['id', 'in', flaggedTicketIds(db, companyId)]
-        : ['flagged', '=', 1],
-    );
-  }
   return filters;
 }
 
@@ -71,7 +81,7 @@ export async function listRecords(db, companyId, clock, collection, query) {
     filters
       .reduce(
         (rows, filter) => rows.where(...filter),
-        recordsOf(db, companyId, collection),
+        rowsOf(db, companyId, collection, query),
       )
       .where('updatedAt', '>', cursorOf(query.since))
       .where('updatedAt', '<=', upTo)

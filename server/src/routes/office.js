@@ -1,5 +1,5 @@
 import { LIMITS } from '#domain/limits';
-import { OFFICE_SCHEMAS, REVIEW_SCHEMAS } from '#domain/schemas/office';
+import { OFFICE_SCHEMAS, REVIEWABLE_SCHEMAS } from '#domain/schemas/office';
 import { id, instant, line, listOf, oneOf, shape } from '#domain/schemas/parts';
 import { endSessions } from '../auth/sessions.js';
 import { ApiError, notFound, reject } from '../errors.js';
@@ -11,8 +11,8 @@ import { findRecord } from '../store/records.js';
 import { write } from '../store/write.js';
 
 const PUTTABLE = Object.keys(OFFICE_SCHEMAS);
-const PATCHABLE = Object.keys({ ...OFFICE_SCHEMAS, ...REVIEW_SCHEMAS });
-const READABLE = [...PATCHABLE, 'templateVersions', 'media'];
+const PATCHABLE = Object.keys({ ...OFFICE_SCHEMAS, ...REVIEWABLE_SCHEMAS });
+const READABLE = [...PATCHABLE, 'templateVersions'];
 const DELETABLE = ['documents', 'articles', 'vehicles'];
 
 const SWITCH = oneOf(['true', 'false']);
@@ -73,7 +73,7 @@ const PATCH = routeFor(PATCHABLE, {
   params: { id },
   body: { type: 'object' },
   describedBody: {
-    anyOf: [...titled(OFFICE_SCHEMAS), ...titled(REVIEW_SCHEMAS)].map(
+    anyOf: [...titled(OFFICE_SCHEMAS), ...titled(REVIEWABLE_SCHEMAS)].map(
       ({ required, ...schema }) => schema,
     ),
   },

@@ -125,12 +125,7 @@ export class Changes {
       );
     }
     await upsertRows(this.db, 'records', rows);
-    await upsertRows(
-      this.db,
-      'feed',
-
-      [...this.#feed.values()],
-    );
+    await upsertRows(this.db, 'feed', [...this.#feed.values()]);
   }
 
   #replace(collection, id, record) {

@@ -1,5 +1,6 @@
 // How each collection's records are keyed, found and shared.
 import { toMs } from '#domain/dates';
+import { isRecording } from '#domain/journeys';
 import { siteKey } from '#domain/sites';
 import { isOpen } from '#domain/ticketStatus';
 import { sha256 } from '../auth/secrets.js';
@@ -24,7 +25,7 @@ const CLOSED_AT = {
   expenses: expense => expense.decidedAt,
   timeEntries: entry => entry.clockOut,
   journeys: journey =>
-    journey.state !== 'recording' && (journey.endedAt ?? journey.startedAt),
+    !isRecording(journey) && (journey.endedAt ?? journey.startedAt),
   leave: leave =>
     leave.status !== 'pending' &&
     Math.max(toMs(leave.endDate), toMs(leave.decidedAt ?? leave.receivedAt)),

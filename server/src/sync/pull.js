@@ -15,7 +15,7 @@ const YEAR_MS = 365 * DAY_MS;
 const SENT_AS = { templateVersions: 'templates' };
 
 // What the office puts, and what engineers send. The engineer comes on every page.
-const COLLECTIONS = Object.keys({
+export const SYNCED_COLLECTIONS = Object.keys({
   ...OFFICE_SCHEMAS,
   ...REVIEW_SCHEMAS,
 }).filter(name => name !== 'engineers');
@@ -87,7 +87,8 @@ function bodyFor(engineer, { collection, engineerId, body }) {
   const hasPosition =
     collection === 'statusEvents' || collection === 'ticketNotes';
   if (!hasPosition || engineerId === engineer.id) return body;
-  const { lat, lng, accuracy, ...withoutPosition } = JSON.parse(body);
+  const { lat, lng, accuracy, distanceFromSiteMeters, ...withoutPosition } =
+    JSON.parse(body);
   return JSON.stringify(withoutPosition);
 }
 
@@ -103,7 +104,7 @@ export async function pull(db, session, since) {
     ? await readPage(db, company.id, viewers, after, upTo)
     : [];
 
-  const lists = Object.fromEntries(COLLECTIONS.map(name => [name, []]));
+  const lists = Object.fromEntries(SYNCED_COLLECTIONS.map(name => [name, []]));
   const removed = {};
   for (const row of rows) {
     const name = SENT_AS[row.collection] ?? row.collection;

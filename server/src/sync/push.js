@@ -1,6 +1,5 @@
 import { toMs } from '#domain/dates';
 import { checkJourney } from '#domain/journeys';
-import { LIMITS } from '#domain/limits';
 import { id, oneOf, shape } from '#domain/schemas/parts';
 import { WRITE_SCHEMAS } from '#domain/schemas/writes';
 import { assertValid, attempt, reject } from '../errors.js';
@@ -148,15 +147,21 @@ async function applyWrites(changes, engineer, clockSkewMs, writes) {
   });
 }
 
-/** Applies a phone's writes in order, in one transaction, each on its own merits. */
-export async function push(store, { company, engineer, epoch }, body) {
-  for (const { record } of body.writes) {
-    if (record?.points?.length > LIMITS.journeyPoints) {
-      assertValid(checkJourney({ points: record.points }));
-    }
+/** Like every limit, this one turns the whole request away before any work. */
+function assertJourneysFit(writes) {
+  for (const { collection, record } of writes) {
+    if (collection === 'journeys')
+      assertValid(checkJourney({ points: record?.points }));
   }
-  const now = Date.now();
-  const clockSkewMs = body.sentAt ? toMs(body.sentAt) - now : 0;
+}
+
+/** Applies a phone's writes in order, in one transaction, each on its own merits. */
+export async function push(store, session, body) {
+  const { company, engineer, epoch, askedAt } = session;
+  assertJourneysFit(body.writes);
+  // Timed from the headers: on a poor link, the body may take minutes more.
+  const clockSkewMs = body.sentAt ? toMs(body.sentAt) - askedAt : 0;
+  const serverTime = toInstant(Date.now());
   // After a restore, the phone must first send again what the backup missed.
   const writes = (body.epoch ?? epoch) === epoch ? body.writes.map(read) : [];
   const results = writes.length
@@ -164,5 +169,5 @@ export async function push(store, { company, engineer, epoch }, body) {
         applyWrites(changes, engineer, clockSkewMs, writes),
       )
     : [];
-  return { results, epoch, serverTime: toInstant(now), clockSkewMs };
+  return { results, epoch, serverTime, clockSkewMs };
 }

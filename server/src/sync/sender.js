@@ -1,18 +1,12 @@
-import { isClockWrong } from '#domain/flags';
+import { isClockWrong, isVisitWithdrawn } from '#domain/flags';
 import { found } from '#domain/problems';
 import { reject } from '../errors.js';
+import { flagFilesLate } from '../lateFiles.js';
 import { isSame } from '../store/records.js';
 import { visitsBy } from '../tickets/visits.js';
 
 // The server works these out, so a faithful repeat may differ in them.
-const DERIVED = [
-  'state',
-  'status',
-  'mediaIds',
-  'hazards',
-  'points',
-  'distanceMeters',
-];
+const DERIVED = ['state', 'status', 'mediaIds', 'points', 'distanceMeters'];
 
 /** A record that can no longer change may only be repeated. */
 export function assertRepeat(stored, sent) {
@@ -53,7 +47,7 @@ export function senderOf(
         'not_found',
       );
     }
-    const isLate = number !== named.visit || named.status === 'cancelled';
+    const isLate = isVisitWithdrawn(named, number);
     return { ticket: named, visit: number, isLate };
   }
 
@@ -84,6 +78,7 @@ export function senderOf(
     const earlier = changes.get(collection, record.id);
     const flags = found(...raised, isClockWrong(clockSkewMs) && 'wrong_clock');
     const hasNewFlag = flags.some(flag => !earlier?.flags.includes(flag));
+    if (flags.includes('late')) flagFilesLate(changes, record.mediaIds);
     return changes.save(collection, {
       ...record,
       engineerId: engineer.id,

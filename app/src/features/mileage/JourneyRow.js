@@ -1,8 +1,8 @@
+import { isRecording } from '@fieldjob/domain/journeys';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Column, IconDisc, Row, Text, Touchable } from '../../controls';
 import { formatDateTime } from '../../locales/format';
-import { isRecording } from '../../store/journeys/selectors';
 import { makeStyles } from '../../theme';
 import { JourneyBadges } from './JourneyBadges';
 import { JOURNEY_ICONS, milesText } from './journeyText';

@@ -1,5 +1,5 @@
 import { localDate, toMs } from '@fieldjob/domain/dates';
-import { metersByType } from '@fieldjob/domain/journeys';
+import { isRecording, metersByType } from '@fieldjob/domain/journeys';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectDraft, selectDrafts } from '../drafts';
 import { groupBy } from '../groupBy';
@@ -9,7 +9,6 @@ import { selectRecord, selectRecords, selectTicketRecords } from '../records';
 /** A journey is a draft while it is recording or saved, and a record once submitted. */
 export const JOURNEY = 'journey';
 
-export const isRecording = journey => journey.state === 'recording';
 export const isSaved = journey => journey?.state === 'saved';
 
 const newestFirst = journeys =>

@@ -1,10 +1,19 @@
 // The records that are the engineer's own business, not a ticket's.
 import { checkExpense } from '#domain/expenses';
-import { checkJourney, journeyForOffice } from '#domain/journeys';
-import { checkLeave, checkLeaveCancellation, leaveDays } from '#domain/leave';
+import {
+  checkJourney,
+  checkRecording,
+  journeyForOffice,
+} from '#domain/journeys';
+import {
+  checkLeave,
+  checkLeaveCancellation,
+  checkLeaveStillStands,
+  leaveDays,
+} from '#domain/leave';
 import { found } from '#domain/problems';
 import { checkTimeEntry, isOpenEntry } from '#domain/timeEntries';
-import { assertValid, reject } from '../../errors.js';
+import { assertValid } from '../../errors.js';
 import { ukDay } from '../../ukTime.js';
 import { assertRepeat } from '../sender.js';
 
@@ -20,27 +29,8 @@ export function expenses(sender, expense, stored) {
   sender.save('expenses', { ...expense, state: 'submitted' });
 }
 
-function assertMayRecord(sender, journey, stored) {
-  if (stored && stored.state !== 'recording') {
-    reject(
-      'state',
-      'This journey has ended and cannot record again',
-      'read_only',
-    );
-  }
-  const isAnother = other =>
-    other.state === 'recording' && other.id !== journey.id;
-  if (ownIn(sender, 'journeys').some(isAnother)) {
-    reject(
-      'state',
-      'Only one journey can record at a time',
-      'already_recording',
-    );
-  }
-}
-
 export function journeys(sender, journey, stored) {
-  if (journey.state === 'recording') assertMayRecord(sender, journey, stored);
+  assertValid(checkRecording(journey, { journeys: ownIn(sender, 'journeys') }));
   if (stored?.state === 'submitted') return assertRepeat(stored, journey);
   assertValid(checkJourney(journey));
   if (journey.ticketId) sender.ticket(journey.ticketId);
@@ -59,12 +49,12 @@ export function timeEntries(sender, entry, stored) {
 
 function changeLeave(sender, request, stored) {
   assertRepeat(stored, request);
-  const wasCancelled = stored.status === 'cancelled';
-  if ((request.status === 'cancelled') === wasCancelled) return;
-  if (wasCancelled)
-    reject('status', 'Cancelled leave cannot be reopened', 'read_only');
-  assertValid(checkLeaveCancellation(stored));
-  sender.save('leave', { ...stored, status: 'cancelled' });
+  if (request.status !== 'cancelled') {
+    assertValid(checkLeaveStillStands(stored));
+  } else if (stored.status !== 'cancelled') {
+    assertValid(checkLeaveCancellation(stored));
+    sender.save('leave', { ...stored, status: 'cancelled' });
+  }
 }
 
 export function leave(sender, request, stored) {

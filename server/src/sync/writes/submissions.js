@@ -6,6 +6,7 @@ import {
 } from '#domain/forms/checkSubmission';
 import { describeStopCause, stopCauses } from '#domain/forms/risk';
 import { isOdometerBehind } from '#domain/forms/vehicleCheck';
+import { found } from '#domain/problems';
 import { assertValid, reject } from '../../errors.js';
 import { versionId } from '../../store/collections.js';
 import { revisit } from '../../tickets/visits.js';
@@ -50,10 +51,21 @@ function readOdometer(changes, { vehicle, isLate }, values) {
   return { isLate };
 }
 
-export function submissions(sender, sent, stored) {
-  if (stored) return assertRepeat(stored, sent);
+/** A hazard's controls may be sent as one text. */
+const withControlsListed = form => ({
+  ...form,
+  hazards: form.hazards?.map(hazard => ({
+    ...hazard,
+    controls: found(...[hazard.controls].flat()),
+  })),
+});
+
+export function submissions(sender, record, stored) {
   const { changes } = sender;
+  const sent = withControlsListed(record);
   const template = templateFor(changes, sent);
+  const form = finaliseSubmission(template, sent);
+  if (stored) return assertRepeat(stored, form);
   const isVehicleCheck = template.kind === 'vehicle_check';
   if (isVehicleCheck && !sent.vehicleId && !sent.ticketId) {
     reject('vehicleId', 'A vehicle check needs a vehicleId');
@@ -61,7 +73,6 @@ export function submissions(sender, sent, stored) {
   const onTicket = sent.ticketId && sender.visit(sent);
   const van = sent.vehicleId && sender.vehicle(sent.vehicleId);
   assertComplete(template, sent);
-  const form = finaliseSubmission(template, sent);
   const mediaIds = [...new Set([...form.mediaIds, ...(sent.mediaIds ?? [])])];
   sender.assertOwnsMedia('mediaIds', mediaIds);
 

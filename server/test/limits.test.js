@@ -26,7 +26,11 @@ function streamOf(size, head = '', tail = '') {
   const chunks = many(Math.ceil(size / MEGABYTE), index =>
     zeros.subarray(0, size - index * MEGABYTE),
   );
-  return new Blob([head, ...chunks, tail]).stream();
+  return ReadableStream.from(
+    [Buffer.from(head), ...chunks, Buffer.from(tail)].filter(
+      chunk => chunk.length,
+    ),
+  );
 }
 
 async function streamUpload(engineer, type, size) {

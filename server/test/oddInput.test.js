@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { aWrite, requester } from './support/clients.js';
-import { onEachServer } from './support/databases.js';
+import { onEachServer, SQLITE } from './support/databases.js';
 import { odd, ODD_TEXT, spoilt } from './support/odd.js';
 import {
   aJourney,
@@ -20,10 +20,7 @@ import {
 } from './support/records.js';
 import { setScene } from './support/scene.js';
 
-const RUNS = {
-  seed: 2027,
-  numRuns: Number(process.env.FIELDJOB_FUZZ_RUNS ?? 250),
-};
+const RUNS = Number(process.env.FIELDJOB_FUZZ_RUNS ?? 250);
 
 const onTicket = { ticketId: 't', visit: 1 };
 const hazard = {
@@ -94,7 +91,11 @@ function assertHandled({ status, body }) {
     assert.ok(body.error.code && body.error.message);
 }
 
-onEachServer('odd input never gets a 500', server => {
+onEachServer('odd input never gets a 500', (server, database) => {
+  // The handlers are the same on both, and it is PostgreSQL that is fussy about values.
+  const numRuns = database === SQLITE ? Math.ceil(RUNS / 5) : RUNS;
+  const options = { seed: 2027, numRuns };
+
   async function fullScene() {
     const scene = await setScene(server, { id: 't' });
     for (const [collection, make] of RECORDS)
@@ -118,7 +119,7 @@ onEachServer('odd input never gets a 500', server => {
         ]);
         assert.equal(results.at(-1).outcome, 'applied');
       }),
-      RUNS,
+      options,
     );
     await office.patch('tickets', 't', { assignedEngineerId: 'bob' });
     assertHandled(await ann.request('GET', '/sync'));
@@ -141,7 +142,7 @@ onEachServer('odd input never gets a 500', server => {
       fc.asyncProperty(call, async args =>
         assertHandled(await office.request(...args)),
       ),
-      RUNS,
+      options,
     );
   });
 
@@ -205,7 +206,7 @@ onEachServer('odd input never gets a 500', server => {
           );
         },
       ),
-      RUNS,
+      options,
     );
   });
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { get } from 'node:https';
+import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
@@ -15,11 +16,16 @@ import {
 import { onEachDatabase } from './support/databases.js';
 import { aTicket, SITE } from './support/records.js';
 import { idsOf, stepsTo } from './support/scene.js';
+import { companyAt } from './support/server.js';
 
 onEachDatabase('company commands', database => {
   test('add, suspend, activate and new-key act on a server that is running', async t => {
-    const { company, run, serve } = await installation(t, database);
-    const { url, office, hire } = await serve();
+    const { run, serve } = await installation(t, database);
+    const { url } = await serve();
+    const company = JSON.parse(
+      (await run('company', 'add', 'Calder Heating', '--json')).stdout,
+    );
+    const { office, hire } = companyAt(url, company);
     assert.deepEqual(idsOf(await office.list('templates')), [
       'risk-assessment',
       'sign-off',
@@ -30,7 +36,7 @@ onEachDatabase('company commands', database => {
 
     assert.equal(
       (await run('company', 'suspend', company.id)).stdout,
-      'Aire Services is now suspended.\n',
+      'Calder Heating is now suspended.\n',
     );
     assert.equal(await socket.closed, 4401);
     await run('company', 'activate', company.id);
@@ -42,15 +48,17 @@ onEachDatabase('company commands', database => {
     assert.equal((await office.request('GET', '/office/tickets')).status, 401);
     assert.deepEqual(await officeClient(url, officeKey).list('tickets'), []);
     assert.equal(
-      (await run('company', 'list')).stdout,
-      `${company.id}\tactive\tAire Services\n`,
+      (await run('company', 'list')).stdout.split('\n')[1],
+      `${company.id}\tactive\tCalder Heating`,
     );
   });
 });
 
 test('each mistake gets a plain message and a failing exit code', async t => {
-  const { folder, env, serve } = await installation(t);
-  const { port } = new URL((await serve()).url);
+  const { folder, env } = await installation(t);
+  const taken = createServer().listen(0, '127.0.0.1').unref();
+  await once(taken, 'listening');
+  const port = String(taken.address().port);
   const notPem = join(folder, 'not.pem');
   writeFileSync(notPem, 'text');
   const mistakes = [

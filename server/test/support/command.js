@@ -3,6 +3,8 @@ import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { withStore } from '../../src/cli/options.js';
+import { addCompany } from '../../src/companies.js';
 import { eventually } from './eventually.js';
 import { companyAt, makeFolder, removeFolder } from './server.js';
 
@@ -58,8 +60,9 @@ export async function installation(t, database) {
     await removeFolder(folder);
   });
   const run = (...args) => runCommand(args, env);
-  const company = JSON.parse(
-    (await run('company', 'add', 'Aire Services', '--json')).stdout,
+  const company = await withStore(
+    { data: folder, databaseUrl: env.FIELDJOB_DATABASE_URL },
+    store => addCompany(store, 'Aire Services'),
   );
 
   async function serve(args, moreEnv) {

@@ -5,18 +5,20 @@ import { startTestServer } from './server.js';
 
 export const SQLITE = { name: 'SQLite', createUrl: async () => undefined };
 
-/** A suite on a cluster of its own, skipped where PostgreSQL is not installed. */
+// A test file's suites share one cluster, started when the first needs it.
+let starting;
+const cluster = () => (starting ??= startPostgres());
+after(async () => (await starting)?.remove());
+
+/** A suite on PostgreSQL, skipped where that is not installed. */
 export function onPostgres(name, define) {
   if (process.env.FIELDJOB_REQUIRE_POSTGRES === '1') {
     assert.ok(POSTGRES_BIN, 'PostgreSQL is required, but initdb was not found');
   }
   const skip = !POSTGRES_BIN && 'PostgreSQL is not installed';
   describe(`${name} (PostgreSQL)`, { skip }, () => {
-    let starting;
-    const cluster = () => (starting ??= startPostgres());
     const createUrl = async () => (await cluster()).createDatabase();
     define({ name: 'PostgreSQL', createUrl, cluster });
-    after(async () => (await starting)?.remove());
   });
 }
 

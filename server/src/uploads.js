@@ -1,6 +1,6 @@
 import { LIMITS } from '#domain/limits';
 import { mime as mimeSchema } from '#domain/schemas/parts';
-import { notFound, reject, tooLarge } from './errors.js';
+import { ApiError, notFound, reject, tooLarge } from './errors.js';
 import { isFileLate } from './lateFiles.js';
 import { findInFeed } from './store/feed.js';
 import { findRecord } from './store/records.js';
@@ -93,6 +93,17 @@ export async function findVisibleMedia(db, { company, engineer }, id) {
   return seen && !seen.removed ? media : undefined;
 }
 
+/** Done under the company's lock, since an upload may be bringing the same bytes back. */
+export async function dropFormerBytes(store, former) {
+  const { companyId, id, sha256 } = former;
+  if (!sha256) return;
+  await write(store, companyId, async changes => {
+    await changes.load('documents', 'id', [id]);
+    if (changes.get('documents', id)?.sha256 !== sha256)
+      await store.files.remove(companyId, 'documents', former);
+  });
+}
+
 export async function receiveDocument(
   store,
   companyId,
@@ -115,14 +126,19 @@ export async function receiveDocument(
     await changes.load('documents', 'id', [id]);
     const stored = changes.get('documents', id);
     if (!stored) throw notFound('document');
+    if (!store.files.has(companyId, 'documents', { id, ...file })) {
+      throw new ApiError(
+        503,
+        'unavailable',
+        'Another upload replaced this file at the same moment. Send it again.',
+      );
+    }
     const typed = stored.mime === UNKNOWN_TYPE ? { ...stored, mime } : stored;
     return {
       before: stored,
       after: changes.update('documents', { ...typed, ...file }),
     };
   });
-  if (before.sha256 && before.sha256 !== after.sha256) {
-    await store.files.remove(companyId, 'documents', before);
-  }
+  await dropFormerBytes(store, before);
   return after;
 }

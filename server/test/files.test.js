@@ -145,6 +145,22 @@ onEachServer('files', server => {
     assert.deepEqual(await storedFiles(), others);
   });
 
+  test('two uploads of one document at once never leave it without its bytes', async t => {
+    const { office } = await setScene(server);
+    const path = '/office/documents/d/file';
+    await office.put('documents', [{ id: 'd', title: 'Rates' }]);
+    await office.request('PUT', path, 'old');
+    const { save } = server.store.files;
+    const overtaken = async (...args) => {
+      const file = await save(...args);
+      await office.request('PUT', path, 'new');
+      return file;
+    };
+    t.mock.method(server.store.files, 'save', overtaken, { times: 1 });
+    assert.equal((await office.request('PUT', path, 'old')).status, 503);
+    assert.equal(String((await office.request('GET', path)).body), 'new');
+  });
+
   test('a malformed upload is a 422 that names the cause, and nothing is kept', async () => {
     const { office, ann } = await setScene(server);
     const fieldsOnly = anUpload({});

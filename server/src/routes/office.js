@@ -9,6 +9,7 @@ import { patchRecord } from '../office/patch.js';
 import { putRecords } from '../office/put.js';
 import { findRecord } from '../store/records.js';
 import { write } from '../store/write.js';
+import { dropFormerBytes } from '../uploads.js';
 
 const PUTTABLE = Object.keys(OFFICE_SCHEMAS);
 const PATCHABLE = Object.keys({ ...OFFICE_SCHEMAS, ...REVIEWABLE_SCHEMAS });
@@ -148,7 +149,7 @@ export async function officeRoutes(app) {
       changes.remove(collection, stored.id);
       return stored;
     });
-    if (record.sha256) await store.files.remove(company.id, collection, record);
+    await dropFormerBytes(store, record);
     return { ok: true };
   });
 

@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { sha256 } from '../auth/secrets.js';
@@ -93,5 +94,8 @@ export async function openFiles(dataDir) {
   const remove = (companyId, collection, record) =>
     rm(pathOf(companyId, collection, record), { force: true });
 
-  return { root, pathOf, save, remove };
+  const has = (companyId, collection, record) =>
+    existsSync(pathOf(companyId, collection, record));
+
+  return { root, pathOf, save, has, remove };
 }

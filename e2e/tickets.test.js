@@ -148,14 +148,21 @@ test('what the office does is pushed, notified and shown old beside new', async 
   await cardOf(phone, ticket).getByText('New').waitFor();
   await tapNotification(phone, `New ticket ${ticket.reference}`);
   await phone.see('Front door');
+
+  // In a pocket, an open ticket is not seen, so its notification must stay.
+  await phone.setOnScreen(false);
+  await office.patch('tickets', ticket.id, { accessNotes: 'Side door' });
+  await phone.see('Side door');
+  await tapNotification(phone, 'changed');
+  await phone.setOnScreen(true);
+  await phone.tap('Got it');
   await phone.tap('Back');
 
   await office.patch('tickets', ticket.id, { accessNotes: 'Loading bay' });
-  await cardOf(phone, ticket).getByText('Changed').waitFor();
-  await tapNotification(phone, 'changed');
+  await cardOf(phone, ticket).getByText('Changed').tap();
   assert.match(
     await phone.role('group', 'Access notes').innerText(),
-    /Was\s+Front door\s+Now\s+Loading bay/,
+    /Was\s+Side door\s+Now\s+Loading bay/,
   );
   await phone.tap('Back');
   await cardOf(phone, ticket).waitFor();

@@ -4,6 +4,7 @@ import Fuse from 'fuse.js';
 
 const SHORTEST_TYPO = 4;
 const LONGEST_TYPO = 32;
+const TICKETS_AT_A_TIME = 500;
 const TEXTS_AT_A_TIME = 150;
 // About one wrong letter in three, anywhere in the text.
 const FUZZY = {
@@ -45,12 +46,20 @@ export const findExact = (tickets, query) => {
     : ticketsWhere(tickets, entry => words.every(word => has(entry, word)));
 };
 
-const breathe = () => new Promise(resolve => setTimeout(resolve));
+// Lets taps through between slices, and ends early on `signal`.
+const inSlices = async (items, size, signal, work) => {
+  for (let at = 0; at < items.length; at += size) {
+    await new Promise(resolve => setTimeout(resolve));
+    if (signal?.aborted) return;
+    work(items.slice(at, at + size));
+  }
+};
 
-/**
- * The tickets nearest to a mistyped query. Fuse is slow on a phone, so it reads
- * each distinct text once, lets taps through as it goes, and ends on `signal`.
- */
+/** Reads the tickets' text ahead of the first keystroke. */
+export const prepareSearch = (tickets, signal) =>
+  inSlices(tickets, TICKETS_AT_A_TIME, signal, some => some.forEach(entryOf));
+
+/** The tickets nearest to a mistyped query. Fuse is slow, so it reads each distinct text once. */
 export const findNear = async (tickets, query, signal) => {
   const phrase = squash(query);
   if (phrase.length < SHORTEST_TYPO || phrase.length > LONGEST_TYPO) return [];
@@ -61,12 +70,9 @@ export const findNear = async (tickets, query, signal) => {
   ];
 
   const hits = [];
-  for (let at = 0; at < texts.length; at += TEXTS_AT_A_TIME) {
-    await breathe();
-    if (signal?.aborted) return [];
-    const some = texts.slice(at, at + TEXTS_AT_A_TIME);
-    hits.push(...new Fuse(some, FUZZY).search(phrase));
-  }
+  await inSlices(texts, TEXTS_AT_A_TIME, signal, some =>
+    hits.push(...new Fuse(some, FUZZY).search(phrase)),
+  );
 
   const best = hits.reduce((least, hit) => Math.min(least, hit.score), 1);
   const nearest = new Set(

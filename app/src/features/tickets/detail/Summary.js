@@ -24,7 +24,7 @@ export const Summary = ({ ticket }) => {
         <Text selectable role="heading" aria-level={2} variant="heading">
           {ticket.customerName}
         </Text>
-        <Text selectable>{formatAddress(ticket.siteAddress)}</Text>
+        <Text numberOfLines={3}>{formatAddress(ticket.siteAddress)}</Text>
       </Column>
       <TicketMarks
         ticket={ticket}

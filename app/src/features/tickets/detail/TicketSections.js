@@ -1,9 +1,9 @@
 import { isOpen, isUnderWay } from '@fieldjob/domain/ticketStatus';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Card, Later, Text } from '../../../controls';
+import { useIsOnScreen } from '../../../hooks/useIsOnScreen';
 import { markSeen } from '../../../store/tickets/thunks';
 import { TicketExpenses } from '../../expenses/TicketExpenses';
 import { TicketForms } from '../../forms/TicketForms';
@@ -15,23 +15,29 @@ import { LongText } from './LongText';
 import { SiteCard } from './SiteCard';
 import { SiteHistory } from './SiteHistory';
 
+// A component of its own, so that leaving the screen redraws nothing else.
+const SeenReceipt = ({ ticket }) => {
+  const dispatch = useDispatch();
+  const isOnScreen = useIsOnScreen();
+
+  useEffect(() => {
+    if (isOnScreen) dispatch(markSeen(ticket.id));
+  }, [dispatch, isOnScreen, ticket]);
+
+  return null;
+};
+
 /** All that lies beneath a ticket's summary. The site leads until it is reached, then the forms. */
 export const TicketSections = ({ ticket }) => {
   const { t } = useTranslation('tickets');
-  const dispatch = useDispatch();
   const isHere = ticket.status === 'on_site' || ticket.status === 'in_progress';
-
-  useFocusEffect(
-    useCallback(() => {
-      dispatch(markSeen(ticket.id));
-    }, [dispatch, ticket]),
-  );
 
   const stop = <StopJobButton ticket={ticket} />;
   const site = <SiteCard ticket={ticket} />;
 
   return (
     <>
+      <SeenReceipt ticket={ticket} />
       {isUnderWay(ticket) && stop}
       <ProgressPanel ticket={ticket} />
       {!isUnderWay(ticket) && stop}

@@ -1,12 +1,22 @@
 import { useEffect, useMemo, useState } from 'react';
 import { NONE } from '../../../store/memo';
-import { findExact, findNear } from '../../../store/tickets/search';
+import {
+  findExact,
+  findNear,
+  prepareSearch,
+} from '../../../store/tickets/search';
 
 /** The tickets that match. Failing any, the nearest follow once `isLooking` is over. */
 export const useTicketSearch = (tickets, query) => {
   const exact = useMemo(() => findExact(tickets, query), [tickets, query]);
   const [near, setNear] = useState(null);
   const isMiss = exact.length === 0 && tickets.length > 0;
+
+  useEffect(() => {
+    const preparation = new AbortController();
+    prepareSearch(tickets, preparation.signal);
+    return () => preparation.abort();
+  }, [tickets]);
 
   useEffect(() => {
     if (!isMiss) {

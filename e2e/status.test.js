@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS } from '#domain/dates';
 import { fromNow, setUp, SITE } from './support/index.js';
+import { openTicket } from './support/tickets.js';
 
 const METERS_PER_DEGREE = 111319.49;
 const away = meters => ({
@@ -11,7 +12,7 @@ const away = meters => ({
 const isArrival = event => event.to === 'on_site';
 
 /** A phone with one ticket open, and a clock that the test can move on. */
-async function openTicket(t, { ticket: fields, prepare, ...options } = {}) {
+async function onATicket(t, { ticket: fields, prepare, ...options } = {}) {
   const scene = await setUp(t);
   const ticket = await scene.addTicket(fields);
   const phone = await scene.openPhone({
@@ -21,7 +22,7 @@ async function openTicket(t, { ticket: fields, prepare, ...options } = {}) {
       await prepare?.(fresh);
     },
   });
-  await phone.text(ticket.customerName).first().tap();
+  await openTicket(phone, ticket);
   await phone.role('list', 'Progress').waitFor();
   const wait = seconds => phone.context.clock.fastForward(seconds * 1000);
   return { ...scene, ticket, phone, wait };
@@ -37,7 +38,7 @@ const receiverOffering = positions => phone =>
   }, positions);
 
 test('acceptance check 3: Start travel with location allowed makes an event with coordinates', async t => {
-  const { phone, wait, ticket, office, officeSees } = await openTicket(t);
+  const { phone, wait, ticket, office, officeSees } = await onATicket(t);
   await phone.button('Start travel').dblclick({ delay: 40 });
   await phone.see('Travel started');
   await phone.tap('Undo');
@@ -53,7 +54,7 @@ test('acceptance check 3: Start travel with location allowed makes an event with
 });
 
 test('acceptance check 4: Start work is blocked until the risk assessment is submitted', async t => {
-  const { phone } = await openTicket(t, {
+  const { phone } = await onATicket(t, {
     ticket: { requiredTemplateIds: ['risk-assessment'] },
   });
   await phone.tap('Already here');
@@ -65,7 +66,7 @@ test('acceptance check 4: Start work is blocked until the risk assessment is sub
 });
 
 test('a drive goes from Start travel, by an ETA and the arrival offer, to Arrive', async t => {
-  const { phone, wait, officeSees } = await openTicket(t, {
+  const { phone, wait, officeSees } = await onATicket(t, {
     ticket: {
       scheduledStart: fromNow(-60 * MINUTE_MS),
       scheduledEnd: fromNow(3 * MINUTE_MS),
@@ -109,7 +110,7 @@ test('a drive goes from Start travel, by an ETA and the arrival offer, to Arrive
 
 // With no permissions given, the browser would prompt, and then refuses.
 test('with location denied, the step is saved first and then says why it has no position', async t => {
-  const { phone, wait, officeSees } = await openTicket(t, {
+  const { phone, wait, officeSees } = await onATicket(t, {
     permissions: undefined,
   });
   await phone.tap('Start travel');
@@ -126,7 +127,7 @@ test('with location denied, the step is saved first and then says why it has no 
 });
 
 test('with no fix, a step outlives the app and can be corrected', async t => {
-  const { phone, ticket, officeSees } = await openTicket(t, {
+  const { phone, ticket, officeSees } = await onATicket(t, {
     prepare: receiverOffering([]),
   });
   await phone.tap('Start travel');
@@ -135,7 +136,7 @@ test('with no fix, a step outlives the app and can be corrected', async t => {
   const event = await officeSees('statusEvents');
   assert.equal(event.noFixReason, 'timeout');
 
-  await phone.text(ticket.customerName).first().tap();
+  await openTicket(phone, ticket);
   await phone.see('No position: no GPS fix in time');
   await phone.tap('Correct a step');
   await phone.tap('Add correction');
@@ -151,7 +152,7 @@ test('with no fix, a step outlives the app and can be corrected', async t => {
 
 test('a stale fix from the depot is not where the engineer arrived', async t => {
   const coords = { latitude: away(9000).lat, longitude: SITE.lng, accuracy: 5 };
-  const { phone, wait, officeSees } = await openTicket(t, {
+  const { phone, wait, officeSees } = await onATicket(t, {
     prepare: receiverOffering([
       { coords, timestamp: Date.now() - 40 * MINUTE_MS },
     ]),
@@ -167,7 +168,7 @@ test('a stale fix from the depot is not where the engineer arrived', async t => 
 });
 
 test('arriving far from the site asks for a reason, and is flagged', async t => {
-  const { phone, officeSees } = await openTicket(t, { position: away(900) });
+  const { phone, officeSees } = await onATicket(t, { position: away(900) });
   await phone.tap('Already here');
   await phone.see('You arrived 900 m from the site');
   await phone.button('Start work').tap({ trial: true });
@@ -183,7 +184,7 @@ test('arriving far from the site asks for a reason, and is flagged', async t => 
 });
 
 test('a ticket cancelled while offline stays cancelled, and the office has the steps', async t => {
-  const { phone, wait, ticket, office, officeSees } = await openTicket(t);
+  const { phone, wait, ticket, office, officeSees } = await onATicket(t);
   await phone.goOffline();
   await phone.tap('Start travel');
   await phone.tap('Arrive on site');
@@ -204,11 +205,11 @@ test('a ticket cancelled while offline stays cancelled, and the office has the s
 });
 
 test('setting off asks before it pauses the job under way, which then offers Resume', async t => {
-  const { phone, ticket, addTicket } = await openTicket(t);
+  const { phone, ticket, addTicket } = await onATicket(t);
   await phone.tap('Already here');
-  await addTicket({ customerName: 'Nidd Dairy' });
+  const next = await addTicket();
   await phone.tap('Back');
-  await phone.text('Nidd Dairy').first().tap();
+  await openTicket(phone, next);
   await phone.tap('Start travel');
   await phone.see(
     `${ticket.reference} (${ticket.customerName}) will be paused`,
@@ -217,7 +218,7 @@ test('setting off asks before it pauses the job under way, which then offers Res
   await phone.button('Arrive on site').waitFor();
 
   await phone.tap('Back');
-  await phone.text(ticket.customerName).first().tap();
+  await openTicket(phone, ticket);
   await phone.tap('Resume');
   await phone.tap('Pause and go on');
   await phone.button('Start work').waitFor();

@@ -61,11 +61,6 @@ export const TimelineRow = memo(
             </Text>
           </Row>
           {record.body ? <Text>{record.body}</Text> : null}
-          {record.mediaIds?.length > 0 && (
-            <View style={styles.photos}>
-              <MediaGrid mediaIds={record.mediaIds} />
-            </View>
-          )}
           {place ? (
             <Text variant="secondary" color="muted">
               {place}
@@ -82,6 +77,11 @@ export const TimelineRow = memo(
                 ? t('sync.by', { name: record.engineerName })
                 : t(`sync.${syncState}`)}
             </Remark>
+          )}
+          {record.mediaIds?.length > 0 && (
+            <View style={styles.photos}>
+              <MediaGrid mediaIds={record.mediaIds} />
+            </View>
           )}
         </Column>
       </View>

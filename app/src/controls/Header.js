@@ -7,7 +7,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 /** `actions` are IconButton props: `{icon, label, onPress, count?}`. */
-export const Header = ({ title, subtitle, actions = [], onBack }) => {
+export const Header = ({ title, subtitle, actions = [] }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -23,7 +23,7 @@ export const Header = ({ title, subtitle, actions = [], onBack }) => {
             icon="arrow-left"
             label={t('back')}
             color="onPrimary"
-            onPress={onBack ?? navigation.goBack}
+            onPress={navigation.goBack}
           />
         )}
       </View>

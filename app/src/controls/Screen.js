@@ -23,7 +23,6 @@ export const Screen = ({
   header,
   toolbar,
   footer,
-  floating,
   scroll = true,
   scrollRef,
   onRefresh,
@@ -31,12 +30,10 @@ export const Screen = ({
   ...headerProps
 }) => {
   const styles = useStyles();
-  const { spacing, target } = useTheme();
+  const { spacing } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const homeBar = footer ? 0 : bottom;
-  const clearance =
-    homeBar + spacing.md + (floating ? target.main + spacing.lg : 0);
+  const clearance = (footer ? 0 : bottom) + spacing.md;
 
   const measureFooter = event =>
     setFooterHeight(event.nativeEvent.layout.height);
@@ -78,11 +75,6 @@ export const Screen = ({
         ) : (
           <BottomClearance value={clearance}>{children}</BottomClearance>
         )}
-        {floating && (
-          <View style={[styles.floating, { bottom: homeBar + spacing.lg }]}>
-            {floating}
-          </View>
-        )}
       </View>
       {footerBar && scroll ? (
         <KeyboardStickyView offset={{ opened: bottom }}>
@@ -101,7 +93,6 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   body: { flex: 1 },
   content: { padding: spacing.md },
   blocks: { gap: spacing.md },
-  floating: { position: 'absolute', right: spacing.lg, maxWidth: '90%' },
   footer: {
     gap: spacing.sm,
     padding: spacing.md,

@@ -5,6 +5,7 @@ import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { makeStyles } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useBrowserBack } from './useBrowserBack';
 
 const briskRise = { duration: 160, dampingRatio: 1 };
 const silentBackdrop = { 'aria-hidden': true, tabIndex: -1 };
@@ -14,6 +15,7 @@ const OpenSheet = ({ title, onClose, keepOpen, footer, children }) => {
   const styles = useStyles();
   const sheet = useRef(null);
 
+  useBrowserBack(() => keepOpen || onClose());
   useEffect(() => {
     sheet.current.show();
   }, []);

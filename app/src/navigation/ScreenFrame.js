@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Provider, useStore } from 'react-redux';
-import { ErrorBoundary } from '../controls';
+import { ErrorBoundary, useBrowserBack } from '../controls';
+import { navigationRef } from './navigationRef';
 
 /** A view of the store whose subscribers hear nothing while it is paused. */
 const pausable = store => {
@@ -32,7 +33,9 @@ export const ScreenFrame = ({ navigation, route, children }) => {
   const focused = useIsFocused();
   const screenStore = useMemo(() => pausable(store), [store]);
   const isFirst = route.key === navigation.getState().routes[0].key;
+  const goBack = isFirst ? undefined : navigationRef.goBack;
 
+  useBrowserBack(goBack, { isScreen: true });
   useLayoutEffect(
     () => screenStore.setPaused(!focused),
     [screenStore, focused],
@@ -41,9 +44,7 @@ export const ScreenFrame = ({ navigation, route, children }) => {
   return (
     <Provider store={screenStore}>
       <View style={[styles.frame, !focused && styles.covered]}>
-        <ErrorBoundary onBack={isFirst ? undefined : navigation.goBack}>
-          {children}
-        </ErrorBoundary>
+        <ErrorBoundary onBack={goBack}>{children}</ErrorBoundary>
       </View>
     </Provider>
   );

@@ -2,7 +2,7 @@ import { formatMoney } from '@fieldjob/domain/money';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { Card, EmptyState, FloatingButton, List, Screen } from '../../controls';
+import { Button, Card, EmptyState, List, Screen } from '../../controls';
 import { formatMonth } from '../../locales/format';
 import { selectExpenseMonths } from '../../store/expenses/selectors';
 import { syncNow } from '../../store/syncStatus';
@@ -44,7 +44,7 @@ export const ExpensesScreen = ({ navigation }) => {
     <Screen
       title={t('title')}
       scroll={false}
-      floating={<FloatingButton title={t('add')} onPress={add} />}
+      footer={<Button large icon="plus" title={t('add')} onPress={add} />}
     >
       <List
         sections={sections}

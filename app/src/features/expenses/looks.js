@@ -10,7 +10,7 @@ export const CATEGORY_ICONS = {
 
 export const STATE_TONES = {
   unfinished: 'warning',
-  draft: 'neutral',
+  draft: 'warning',
   submitted: 'info',
   approved: 'success',
   rejected: 'danger',

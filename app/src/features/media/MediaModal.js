@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Row, Text } from '../../controls';
+import { IconButton, Row, Text, useBrowserBack } from '../../controls';
 import { makeStyles, ThemeProvider } from '../../theme';
 
 const Frame = ({ title, onClose, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+
+  useBrowserBack(onClose);
 
   // On Android a modal is a window of its own, outside the app's gesture root.
   return (

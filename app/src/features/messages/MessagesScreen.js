@@ -2,13 +2,7 @@ import { generalThreadId } from '@fieldjob/domain/messages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  EmptyState,
-  FilterChips,
-  FloatingButton,
-  List,
-  Screen,
-} from '../../controls';
+import { Button, EmptyState, FilterChips, List, Screen } from '../../controls';
 import { selectThreads } from '../../store/messages/selectors';
 import { selectEngineerId } from '../../store/session/selectors';
 import { syncNow } from '../../store/syncStatus';
@@ -46,8 +40,9 @@ export const MessagesScreen = ({ navigation }) => {
           onChange={setFilter}
         />
       }
-      floating={
-        <FloatingButton
+      footer={
+        <Button
+          large
           icon="pencil"
           title={t('write')}
           onPress={writeToOffice}

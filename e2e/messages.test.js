@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setUp } from './support/index.js';
+import { eventually, setUp } from './support/index.js';
 import { tapNotification } from './support/notifications.js';
 
 test('a thread is read and answered, offline too, and an unsent reply survives a reload', async t => {
@@ -65,4 +65,35 @@ test('acceptance check 12: a message notifies in the background, and opens read'
   await phone.field('Reply').waitFor();
   await phone.see('Bring the van in on Friday');
   await officeSees('messages', ({ readBy }) => readBy.includes(engineer.id));
+});
+
+test('a long thread opens at its end, and follows what is added', async t => {
+  const { office, engineer, openPhone } = await setUp(t);
+  const fromOffice = number => ({
+    id: `note-${number}`,
+    engineerId: engineer.id,
+    body: `Note ${number}. ${'The van is due its service. '.repeat(number % 6)}`,
+  });
+  const numbers = Array.from({ length: 60 }, (_, index) => 100 + index);
+  await office.put('messages', numbers.map(fromOffice));
+  const phone = await openPhone();
+  const seeAboveReplyBox = words =>
+    eventually(async () => {
+      const message = await phone.text(words).last().boundingBox();
+      const reply = await phone.field('Reply').boundingBox();
+      assert.ok(message.y > 0 && message.y + message.height < reply.y);
+    });
+
+  await phone.tap('Messages, 60');
+  await phone.tap('Message the office');
+  await seeAboveReplyBox('Note 159.');
+  await office.put('messages', [fromOffice(160)]);
+  await seeAboveReplyBox('Note 160.');
+
+  await phone.page.mouse.move(200, 300);
+  await phone.page.mouse.wheel(0, -10_000);
+  await phone.see('Note 100.');
+  await phone.field('Reply').fill('Booked for Friday');
+  await phone.tap('Send');
+  await seeAboveReplyBox('Booked for Friday');
 });

@@ -1,5 +1,5 @@
 import { parseThreadId } from '@fieldjob/domain/messages';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState, List, Screen } from '../../controls';
@@ -20,6 +20,7 @@ const FOLLOW_THE_END = {
   autoscrollToBottomThreshold: 0.5,
 };
 
+const isReply = ({ senderRole }) => senderRole === 'engineer';
 const renderMessage = ({ item }) => <MessageBubble message={item} />;
 
 export const ThreadScreen = ({ navigation, route }) => {
@@ -34,6 +35,8 @@ export const ThreadScreen = ({ navigation, route }) => {
   const unreadCount = useSelector(state =>
     selectThreadUnreadCount(state, threadId),
   );
+  const list = useRef(null);
+  const lastReplyId = messages.findLast(isReply)?.id;
 
   const openTicket = () =>
     navigation.navigate('Ticket', { ticketId }, { pop: true });
@@ -47,6 +50,11 @@ export const ThreadScreen = ({ navigation, route }) => {
   useEffect(() => {
     if (isOnScreen && unreadCount > 0) dispatch(markThreadRead(threadId));
   }, [dispatch, threadId, isOnScreen, unreadCount]);
+
+  // The list follows the end only from near it, but a reply is always shown.
+  useEffect(() => {
+    if (lastReplyId) list.current.scrollToEnd({ animated: false });
+  }, [lastReplyId]);
 
   return (
     <Screen
@@ -67,6 +75,7 @@ export const ThreadScreen = ({ navigation, route }) => {
       {messages.length > 0 ? (
         <List
           key={threadId}
+          ref={list}
           data={messages}
           renderItem={renderMessage}
           maintainVisibleContentPosition={FOLLOW_THE_END}

@@ -69,6 +69,9 @@ test('a private journey made offline survives a restart, and goes without its ro
   await phone.tap('Stop journey');
   await phone.field('Purpose').waitFor();
   await phone.tap('Back');
+  await phone.button('Submit it').waitFor();
+  await phone.tap('Back');
+  await phone.tap('1 journey to submit');
   await phone.tap('Submit it');
   await phone.tap('Submit');
   await phone.see('Submitted');

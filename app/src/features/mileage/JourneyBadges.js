@@ -9,7 +9,7 @@ export const JourneyBadges = ({ journey: { id, state } }) => {
 
   return (
     <Row wrap gap="xs">
-      <Badge soft tone={TONES[state]} label={t(`state.${state}`)} />
+      <Badge tone={TONES[state]} label={t(`state.${state}`)} />
       <SyncBadge collection="journeys" id={id} />
     </Row>
   );

@@ -1,16 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import {
-  Banner,
-  Button,
-  ButtonRow,
-  Column,
-  ConfirmSheet,
-  Text,
-} from '../../controls';
-import { discardWrite, retryWrite } from '../../store/outbox';
+import { Banner, Button, ButtonRow, Column, Text } from '../../controls';
+import { retryWrite } from '../../store/outbox';
+import { DiscardButton } from '../shared/DiscardButton';
 import { useTicketName } from '../shared/useTicketName';
 
 const toTicket = ({ ticketId }) => ['Ticket', { ticketId }];
@@ -38,7 +31,6 @@ export const RefusedWrite = ({
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const ticketName = useTicketName(record.ticketId);
-  const [isConfirming, setConfirming] = useState(false);
 
   const open = () => navigation.navigate(...PLACES[collection](record));
 
@@ -54,22 +46,9 @@ export const RefusedWrite = ({
             title={t('retry')}
             onPress={() => dispatch(retryWrite(clientId))}
           />
-          <Button
-            variant="dangerOutlined"
-            title={t('discard')}
-            onPress={() => setConfirming(true)}
-          />
+          <DiscardButton clientId={clientId} />
         </ButtonRow>
       </Column>
-      <ConfirmSheet
-        danger
-        visible={isConfirming}
-        title={t('confirm.title')}
-        message={t('confirm.message')}
-        confirmLabel={t('discard')}
-        onConfirm={() => dispatch(discardWrite(clientId))}
-        onClose={() => setConfirming(false)}
-      />
     </Banner>
   );
 };

@@ -2,7 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner, Button, ConfirmSheet } from '../../controls';
-import { selectActiveJourney } from '../../store/journeys/selectors';
+import {
+  selectActiveJourney,
+  selectSavedJourneys,
+} from '../../store/journeys/selectors';
 import { selectPendingCounts } from '../../store/outbox';
 import { signOut } from '../../store/session/thunks';
 import { pendingText } from '../today/pendingText';
@@ -12,6 +15,7 @@ export const SignOutButton = () => {
   const dispatch = useDispatch();
   const pending = useSelector(selectPendingCounts);
   const isDriving = Boolean(useSelector(selectActiveJourney));
+  const unsubmitted = useSelector(selectSavedJourneys).length;
   const [isConfirming, setConfirming] = useState(false);
 
   return (
@@ -36,6 +40,12 @@ export const SignOutButton = () => {
             tone="warning"
             title={t('unsent', { count: pending.total })}
             message={t('kept', { work: pendingText(pending) })}
+          />
+        )}
+        {unsubmitted > 0 && (
+          <Banner
+            tone="warning"
+            message={t('unsubmitted', { count: unsubmitted })}
           />
         )}
         {isDriving && <Banner icon="car" message={t('journey')} />}

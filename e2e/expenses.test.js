@@ -68,7 +68,7 @@ test('offline, pasted amounts and half-typed text outlive a restart, then sync',
   await fillExpense(phone, { category: 'Materials', Amount: '£1,250.00' });
   await takePhoto(phone);
   await phone.tap('Submit');
-  await row(phone, '£1,250.00').getByText('Waiting to send').waitFor();
+  await row(phone, '£1,250.00').getByText('Waiting to sync').waitFor();
 
   await fillExpense(phone, {
     category: 'Fuel',

@@ -32,7 +32,7 @@ test('a thread is read and answered, offline too, and an unsent reply survives a
   await phone.text('Gate code').tap();
   assert.equal(await phone.field('Reply').inputValue(), 'Thanks, I am in 👍');
   await phone.tap('Send');
-  await phone.see('Waiting to send');
+  await phone.see('Waiting to sync');
   await phone.screenshot('thread');
 
   await phone.goOnline();

@@ -65,6 +65,27 @@ test('Today leads with the job in hand, keeps what is left open and rolls over a
   await phone.button('Sync now').waitFor();
 });
 
+test('on a busy day, Menu reaches an area in two taps with no scrolling', async t => {
+  const { office, nextTicket, openPhone } = await setUp(t);
+  await office.put(
+    'tickets',
+    Array.from({ length: 8 }, () => nextTicket()),
+  );
+  const phone = await openPhone({ viewport: { width: 320, height: 568 } });
+  const isInView = async target => {
+    const { y, height } = await target.boundingBox();
+    assert.ok(y >= 0 && y + height <= 568);
+  };
+  await phone.see('Next job');
+  await isInView(phone.button('Menu'));
+  await phone.tap('Menu');
+  const lastTile = phone.page.getByRole('dialog').getByText('Knowledge base');
+  await eventually(() => isInView(lastTile));
+  await lastTile.tap();
+  await phone.role('heading', 'Knowledge base').waitFor();
+  assert.equal(await phone.page.getByRole('dialog').count(), 0);
+});
+
 test('Tickets filters, searches and sorts', async t => {
   const { addTicket, openPhone } = await setUp(t);
   const palace = await addTicket({

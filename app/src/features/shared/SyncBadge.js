@@ -14,6 +14,6 @@ export const SyncBadge = ({ collection, id }) => {
   return syncState === 'refused' ? (
     <Badge soft tone="danger" icon="alert-circle" label={t('sync.refused')} />
   ) : (
-    <Badge soft tone="warning" icon="clock-outline" label={t('sync.waiting')} />
+    <Badge soft tone="neutral" icon="clock-outline" label={t('sync.waiting')} />
   );
 };

@@ -62,6 +62,6 @@ export const ClockBanner = ({ children }) => {
 
 // The button stays beside the words while they fit, and takes a row of its own when not.
 const useStyles = makeStyles(({ textRoom }) => ({
-  state: { flexGrow: 100, flexShrink: 1, flexBasis: textRoom(190) },
+  state: { flexGrow: 100, flexShrink: 1, flexBasis: textRoom(140) },
   button: { flexGrow: 1 },
 }));

@@ -7,6 +7,7 @@ import { formatLongDay } from '../../locales/format';
 import { selectUnreadCount } from '../../store/messages/selectors';
 import { selectEngineer } from '../../store/session/selectors';
 import { makeStyles } from '../../theme';
+import { MenuButton } from './Shortcuts';
 import { SyncPill } from './SyncPill';
 
 // The card beneath rises this far into the hero.
@@ -53,18 +54,23 @@ export const Hero = ({ now }) => {
           onPress={() => navigation.navigate('Settings')}
         />
       </Row>
-      <Text variant="header" color="onPrimary">
-        {t(`greeting.${partOfDay(now)}`, { name: name.split(' ')[0] })}
-      </Text>
-      <Text variant="secondary" color="onPrimaryMuted">
-        {formatLongDay(now)}
-      </Text>
+      <Row wrap>
+        <View style={styles.greeting}>
+          <Text variant="header" color="onPrimary">
+            {t(`greeting.${partOfDay(now)}`, { name: name.split(' ')[0] })}
+          </Text>
+          <Text variant="secondary" color="onPrimaryMuted">
+            {formatLongDay(now)}
+          </Text>
+        </View>
+        <MenuButton />
+      </Row>
       <SyncPill />
     </View>
   );
 };
 
-const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+const useStyles = makeStyles(({ colors, radius, spacing, textRoom }) => ({
   hero: {
     margin: -spacing.md,
     marginBottom: -spacing.md - OVERLAP,
@@ -75,5 +81,6 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     borderBottomRightRadius: radius.hero,
     backgroundColor: colors.primary,
   },
+  greeting: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(150) },
   top: { marginRight: -spacing.md },
 }));

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { SectionHeading, Tile, TileGrid } from '../../controls';
+import { Button, SectionHeading, Sheet, Tile, TileGrid } from '../../controls';
 import { selectUnreadCount } from '../../store/messages/selectors';
 
 const ICONS_BY_ROUTE = {
@@ -17,25 +17,60 @@ const ICONS_BY_ROUTE = {
   Knowledge: 'book-open-variant',
 };
 
-export const Shortcuts = memo(() => {
+const Tiles = ({ onLeave }) => {
   const { t } = useTranslation('today');
   const navigation = useNavigation();
   const unread = useSelector(selectUnreadCount);
 
+  const open = route => {
+    onLeave?.();
+    navigation.navigate(route);
+  };
+
+  return (
+    <TileGrid>
+      {Object.entries(ICONS_BY_ROUTE).map(([route, icon]) => (
+        <Tile
+          key={route}
+          icon={icon}
+          count={route === 'Messages' ? unread : 0}
+          label={t(`tile.${route}`)}
+          onPress={() => open(route)}
+        />
+      ))}
+    </TileGrid>
+  );
+};
+
+export const Shortcuts = memo(() => {
+  const { t } = useTranslation('today');
+
   return (
     <>
       <SectionHeading title={t('shortcuts')} />
-      <TileGrid>
-        {Object.entries(ICONS_BY_ROUTE).map(([route, icon]) => (
-          <Tile
-            key={route}
-            icon={icon}
-            count={route === 'Messages' ? unread : 0}
-            label={t(`tile.${route}`)}
-            onPress={() => navigation.navigate(route)}
-          />
-        ))}
-      </TileGrid>
+      <Tiles />
     </>
   );
 });
+
+/** The same tiles in a sheet, since a busy day pushes the grid far down. */
+export const MenuButton = () => {
+  const { t } = useTranslation('today');
+  const [isOpen, setOpen] = useState(false);
+
+  const close = () => setOpen(false);
+
+  return (
+    <>
+      <Button
+        variant="inverse"
+        icon="view-grid-outline"
+        title={t('menu')}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet visible={isOpen} title={t('menu')} onClose={close}>
+        <Tiles onLeave={close} />
+      </Sheet>
+    </>
+  );
+};

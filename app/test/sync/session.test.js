@@ -115,6 +115,25 @@ test('a saved session opens offline, with its preferences', async () => {
   });
 });
 
+test('a sign-out made offline ends the token when the server can be reached', async () => {
+  const { phone, server } = world;
+  const { headers } = server.requests.at(-1);
+  const statusOfToken = async () =>
+    (await server.adapter({ method: 'get', url: '/sync', headers })).status;
+  await phone.setOnline(false);
+  await phone.dispatch(signOut());
+  expect(phone.disk.secret).toBeNull();
+
+  server.fail('/auth/logout', wifiLoginPage);
+  await phone.setOnline(true);
+  await phone.signIn(await server.addEngineer());
+  expect(await statusOfToken()).toBe(200);
+  await phone.advance(60_000);
+  await phone.sync();
+  expect(await statusOfToken()).toBe(401);
+  expect(phone.select(selectSessionStatus)).toBe('signedIn');
+});
+
 test('a token that outlives a reinstall is wiped', async () => {
   const { phone } = world;
   phone.disk.databases.clear();

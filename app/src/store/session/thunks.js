@@ -1,5 +1,6 @@
 import { ApiError } from '../../api/errors';
 import { parseServerAddress } from '../../api/serverAddress';
+import { endToken } from '../../sync/endToken';
 import { readSetting, writeSetting } from '../deviceSettings';
 import { loadPreferences, setPreferences } from '../preferences';
 import { closeSession, openSession } from './lifecycle';
@@ -95,9 +96,9 @@ export const signIn = ({ serverUrl: typedAddress, email, password }) =>
 /** Works offline. Unsent work stays on the phone, for this engineer alone. */
 export const signOut =
   () =>
-  async (dispatch, getState, { account }) => {
+  async (dispatch, getState, { account, clock, connection }) => {
     await dispatch(closeSession('signedOut'));
-    account?.api.logout().catch(() => {});
+    if (account) endToken({ api: account.api, clock, connection });
   };
 
 /** Resolves with `{email, password}` when the server is the demo, else null. */

@@ -1,3 +1,4 @@
+import { text as TEXT_SCHEMA } from '@fieldjob/domain/schemas/parts';
 import { makeStyles } from '../theme';
 import { Field } from './Field';
 import { Icon } from './Icon';
@@ -40,6 +41,7 @@ export const TextField = ({
         aria-required={required}
         aria-invalid={Boolean(error)}
         accessibilityHint={error || hint}
+        maxLength={TEXT_SCHEMA.maxLength}
         leading={leading}
         boxStyle={error ? styles.invalid : null}
         {...props}

@@ -2,6 +2,8 @@ import { FIX_WAIT_MS, fixForTap, isGoodFix } from '@fieldjob/domain/geo';
 import { selectIsHeld } from '../outbox';
 import { save } from '../save';
 
+const RELEASE_AGAIN_MS = 60_000;
+
 export const positionFields = fix => ({
   lat: fix?.lat,
   lng: fix?.lng,
@@ -22,17 +24,19 @@ const awaitFix =
 
     const hasGoodFix = () => Boolean(best) && isGoodFix(best);
     const stop = () => stops.splice(0).forEach(each => each());
-    const release = () => {
+    const isHolding = () => clientIds.some(id => selectIsHeld(getState(), id));
+    // On a full disk even this fails, and the hold must not last for ever.
+    const release = async () => {
       stop();
-      dispatch(save({ release: clientIds }));
+      await dispatch(save({ release: clientIds }));
+      if (isHolding()) clock.after(RELEASE_AGAIN_MS, release);
     };
 
     const review = () => {
-      const state = getState();
       const isSettled = hasGoodFix() || isOverdue || failure === 'denied';
-      if (!clientIds.some(id => selectIsHeld(state, id))) stop();
+      if (!isHolding()) stop();
       else if (!appState.isActive()) release();
-      else if (isSettled && !holdWhile(state)) release();
+      else if (isSettled && !holdWhile(getState())) release();
     };
 
     const amend = () => {

@@ -3,7 +3,6 @@ import { maxItemsOf } from '@fieldjob/domain/forms/answers';
 import { numberFromText } from '@fieldjob/domain/forms/filling';
 import { CUSTOMER_NAME_FIELD } from '@fieldjob/domain/forms/signOff';
 import { ODOMETER_FIELD } from '@fieldjob/domain/forms/vehicleCheck';
-import { text as TEXT_SCHEMA } from '@fieldjob/domain/schemas/parts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -38,7 +37,6 @@ const Typed = ({ field, invalid, ...input }) => (
     label={field.label}
     required={field.required}
     aria-invalid={invalid}
-    maxLength={TEXT_SCHEMA.maxLength}
     {...input}
   />
 );

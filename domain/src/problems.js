@@ -78,6 +78,8 @@ export const RULE_MESSAGES = {
   leave_cancelled: 'Cancelled leave cannot be reopened',
   leave_not_pending: 'Only pending requests can be cancelled',
 
+  too_large: 'This is too large to send',
+
   message_empty: 'Write a message first',
   message_too_long: 'A reply can have at most {{max}} characters',
 };

@@ -1,3 +1,5 @@
+import { RULE_MESSAGES } from '@fieldjob/domain/problems';
+
 /** A failed call. `status` is missing when no answer came. */
 export class ApiError extends Error {
   constructor(code, { status, message = code } = {}) {
@@ -20,7 +22,9 @@ export const errorFromReply = (status, body) => {
   const code =
     CODES_BY_STATUS[status] ??
     (status >= 500 ? 'server_error' : (body?.error?.code ?? NOT_A_SERVER));
-  return new ApiError(code, { status, message: body?.error?.message });
+  // A proxy's 413 has no words of its own.
+  const message = body?.error?.message ?? RULE_MESSAGES[code];
+  return new ApiError(code, { status, message });
 };
 
 /** True when sending the very same request again cannot succeed. */

@@ -1,6 +1,6 @@
 import { dropWrite, isReopenedAs, writesOf } from '../sync/outbox';
 import { draftTable, dropDraft, localTable, put } from '../sync/tables';
-import { removeMedia } from '../sync/tidy';
+import { removeMediaOf } from '../sync/tidy';
 import { listOf } from './memo';
 import { saving } from './save';
 import { selectRows } from './tables';
@@ -52,7 +52,6 @@ export const discardDraft = (kind, id) =>
           ],
     );
     engine.nudge();
-    const text = JSON.stringify(draft);
-    await removeMedia(account, item => text.includes(item.id));
+    await removeMediaOf(account, draft);
     return true;
   });

@@ -1,13 +1,16 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { keyOf } from '../sync/collections';
 import {
+  canResend,
   dropWrite,
   enqueue,
   inOrder,
   isRefused,
   isUnsent,
+  writesOf,
 } from '../sync/outbox';
-import { dropDraft } from '../sync/tables';
+import { draftTable, dropDraft } from '../sync/tables';
+import { removeMediaOf } from '../sync/tidy';
 import { isUploaded, mediaOf } from '../sync/uploads';
 import { stable } from './memo';
 import { saving } from './save';
@@ -100,26 +103,50 @@ export const selectPendingCounts = createSelector(
   },
 );
 
-const resolveRefused = changesFor => clientId =>
+/** Whether a refused write may be sent again as it is. */
+export const selectCanRetry = (state, write) =>
+  canResend([...selectOutbox(state).values()], write);
+
+// Its `draft` is kept only if the refusal reopened it.
+const findRefused = (replica, clientId) => {
+  const write = replica.row('outbox', clientId);
+  if (!write || !isRefused(write)) return undefined;
+  return { ...write, draft: write.draft?.isReopened ? write.draft : undefined };
+};
+
+/** Gives up a refused write with its draft, media and points. What waited is then sent. */
+export const discardWrite = clientId =>
+  saving(async account => {
+    const { replica, engine } = account;
+    const discarded = [];
+    await replica.commit((tables, points) => {
+      const write = findRefused(replica, clientId);
+      if (!write) return [];
+      const { collection, record, draft } = write;
+      discarded.push(
+        replica.row('outbox', clientId),
+        draft && replica.row(draftTable(draft.kind), draft.id),
+      );
+      return [
+        dropWrite(write),
+        ...(draft ? [dropDraft(draft)] : []),
+        ...(collection === 'journeys' ? points.replace(record.id, []) : []),
+      ];
+    });
+    engine.nudge();
+    await removeMediaOf(account, discarded);
+    return true;
+  });
+
+/** Sends a refused write again as it is, under a clientId not yet judged. */
+export const retryWrite = clientId =>
   saving(async ({ replica, engine, newId }) => {
     await replica.commit(tables => {
-      const write = replica.row('outbox', clientId);
-      if (!write || !isRefused(write)) return [];
-      const draft = write.draft?.isReopened ? write.draft : undefined;
-      return changesFor({ ...write, draft }, tables, newId);
+      const { problem, ...write } = findRefused(replica, clientId) ?? {};
+      return problem && canResend(writesOf(tables), write)
+        ? enqueue(tables, { ...write, clientId: newId() })
+        : [];
     });
     engine.nudge();
     return true;
   });
-
-/** Gives up a refused write and its draft. What waited for it is then sent. */
-export const discardWrite = resolveRefused(write => [
-  dropWrite(write),
-  ...(write.draft ? [dropDraft(write.draft)] : []),
-]);
-
-/** Sends a refused write again as it is, under a clientId not yet judged. */
-export const retryWrite = resolveRefused(
-  ({ problem, ...write }, tables, newId) =>
-    enqueue(tables, { ...write, clientId: newId() }),
-);

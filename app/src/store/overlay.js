@@ -1,7 +1,7 @@
 import { visitOf } from '@fieldjob/domain/ticketStatus';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { isChangeable } from '../sync/collections';
-import { inOrder, isRefused } from '../sync/outbox';
+import { inOrder, isStanding } from '../sync/outbox';
 import { stable } from './memo';
 
 // Each of these gives the same object again for the same inputs.
@@ -18,7 +18,7 @@ const withReader = weakMapMemoize((message, engineerId) => ({
 }));
 
 const liveWrites = weakMapMemoize(outbox =>
-  inOrder(outbox).filter(write => !isRefused(write) && !write.settled),
+  inOrder(outbox).filter(write => isStanding(write) && !write.settled),
 );
 
 const afterEvent = (ticket, { record, conflict }) => {

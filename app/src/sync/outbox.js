@@ -18,6 +18,8 @@ export const writesOf = tables => inOrder(rowsOf(tables, 'outbox'));
 export const isUnsent = write => write.state !== 'sent';
 export const isHeld = write => write.state === 'held';
 export const isRefused = write => write.state === 'refused';
+/** A refused stop still stands on the phone, so that work cannot go on. */
+export const isStanding = write => !isRefused(write) || Boolean(write.urgent);
 export const released = write => ({ ...write, state: 'pending' });
 
 export const isSameRecord = (a, b) =>
@@ -32,6 +34,14 @@ const isSameVisit = ({ record: a }, { record: b }) =>
 
 const isSameStep = (a, b) =>
   isEvent(a) && isEvent(b) && isSameVisit(a, b) && a.record.to === b.record.to;
+
+/** A go that is sent again would land after a later stop, and lift it. */
+export const canResend = (writes, { record, order }) =>
+  record.outcome !== 'go' ||
+  !writes.some(
+    other =>
+      other.urgent && other.order > order && isSameVisit(other, { record }),
+  );
 
 const isRepeat = (tables, write) => {
   if (rowsOf(tables, 'outbox').has(write.clientId)) return true;
@@ -101,23 +111,32 @@ export const enqueue = (tables, { held, ...write }) => {
   ];
 };
 
-// Writes for one ticket, or to one record, keep their order.
+// The server judges each of these by the engineer's earlier ones.
+const IN_SEQUENCE = ['timeEntries', 'leave'];
+
+// Writes for one ticket, thread or record keep their order.
 const chainsOf = ({ collection, record }) => [
-  `${collection}/${keyOf(collection, record)}`,
+  IN_SEQUENCE.includes(collection)
+    ? collection
+    : `${collection}/${record.threadId ?? keyOf(collection, record)}`,
   ...(record.ticketId ? [`ticket/${record.ticketId}`] : []),
 ];
 
-/** The writes that may go now, in order. If any are urgent, they go alone. */
-export const sendable = tables => {
+/**
+ * The writes that may go now, in order. If any are urgent, they go alone.
+ * The clientIds in `setAside` wait as if they were held.
+ */
+export const sendable = (tables, setAside = new Set()) => {
   const refused = [];
   const heldChains = new Set();
   const ready = [];
 
   for (const write of writesOf(tables).filter(isUnsent)) {
     const chains = chainsOf(write);
+    const isWaiting = isHeld(write) || setAside.has(write.clientId);
     if (isRefused(write)) {
       refused.push(write);
-    } else if (isHeld(write) || chains.some(chain => heldChains.has(chain))) {
+    } else if (isWaiting || chains.some(chain => heldChains.has(chain))) {
       chains.forEach(chain => heldChains.add(chain));
     } else if (!refused.some(other => waitsFor(other, write))) {
       ready.push(write);

@@ -1,64 +1,23 @@
 import { ApiError, isFinal } from '../api/errors';
+import { refuse, settle } from './answers';
 import { beginEpoch, isNewEpoch } from './epoch';
-import { noticeConflict } from './notices';
-import {
-  dropWrite,
-  isRefused,
-  isSameRecord,
-  putWrite,
-  sendable,
-} from './outbox';
-import { cursorOf, draftTable, put, rowsOf, valuesOf } from './tables';
+import { sendable } from './outbox';
+import { cursorOf } from './tables';
 
 // Well under the server's limits, so that a poor link finishes each batch.
 const BATCH_WRITES = 100;
 const BATCH_BYTES = 250_000;
 
-const acknowledge = (tables, { draft, ...write }, acknowledgedAt) => [
-  putWrite({ ...write, state: 'sent', acknowledgedAt }),
-  ...valuesOf(tables, 'outbox')
-    .filter(other => isRefused(other) && isSameRecord(other, write))
-    .map(dropWrite),
-];
+// So that a server which fails on everything is not asked about every write.
+const SET_ASIDE_PER_TRY = 3;
 
-const refuse = (tables, write, { code, message }) => {
-  const refused = { ...write, state: 'refused', problem: { code, message } };
-  const { kind, id, value } = write.draft ?? {};
-  // A newer draft under the same key, such as the next message, is left alone.
-  if (!value || rowsOf(tables, draftTable(kind)).has(id))
-    return [putWrite(refused)];
-  return [
-    putWrite({ ...refused, draft: { kind, id, isReopened: true } }),
-    put(draftTable(kind), id, value),
-  ];
-};
-
-// The server's ticket is laid over the phone's copy until the pull replaces it,
-// so that the pull can still tell what changed.
-const lose = (tables, write, { ticket }, acknowledgedAt) => [
-  ...acknowledge(tables, { ...write, conflict: { ticket } }, acknowledgedAt),
-  ...noticeConflict(tables, write, ticket),
-];
-
-const settle = (tables, batch, { results, serverTime }) => {
-  const byClientId = new Map(results.map(result => [result.clientId, result]));
-  return batch.flatMap(write => {
-    const result = byClientId.get(write.clientId);
-    switch (result?.outcome) {
-      case 'applied':
-        return acknowledge(tables, write, serverTime);
-      case 'conflict':
-        return lose(tables, write, result, serverTime);
-      case 'refused':
-        return refuse(tables, write, result);
-      default:
-        return [];
-    }
-  });
-};
+// An outage is a 502, 503 or 504. A 500 may be one write's doing.
+const mayBeOneWrite = error => isFinal(error) || error.status === 500;
 
 export const createPusher = ({ replica, api, clock, report }) => {
   let batchLimit = BATCH_WRITES;
+  // The writes that the server fails on. They are tried again after all others.
+  const setAside = new Set();
 
   const toWire = async ({ clientId, collection, record }) => {
     if (collection !== 'journeys') return { clientId, collection, record };
@@ -93,26 +52,35 @@ export const createPusher = ({ replica, api, clock, report }) => {
 
   // A batch turned away whole is halved until the write at fault stands alone.
   const narrow = async (batch, error) => {
+    if (!mayBeOneWrite(error)) throw error;
     if (batch.length > 1) {
       batchLimit = Math.ceil(batch.length / 2);
-    } else {
-      await replica.commit(tables => refuse(tables, batch[0], error));
+      return;
     }
+    batchLimit = BATCH_WRITES;
+    if (isFinal(error)) {
+      await replica.commit(tables => refuse(tables, batch[0], error));
+      return;
+    }
+    setAside.add(batch[0].clientId);
+    if (setAside.size % SET_ASIDE_PER_TRY === 0) throw error;
   };
 
   /** Sends one batch. Resolves with false when nothing is ready to go. */
   return async () => {
-    const ready = sendable(replica.tables());
+    const ready = sendable(replica.tables(), setAside);
     if (ready.length === 0) {
       batchLimit = BATCH_WRITES;
-      return false;
+      if (setAside.size === 0) return false;
+      setAside.clear();
+      throw new ApiError('server_error');
     }
     const { writes, bytes, batch } = await pack(ready);
     const sentAt = new Date(clock.now()).toISOString();
     const { epoch } = cursorOf(replica.tables());
     await api.push({ sentAt, epoch, writes }, bytes).then(
       answer => keepAnswer(batch, answer),
-      error => (isFinal(error) ? narrow(batch, error) : Promise.reject(error)),
+      error => narrow(batch, error),
     );
     return true;
   };

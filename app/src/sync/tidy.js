@@ -68,12 +68,17 @@ const dropOldJourneys = (tables, points) => {
     .flatMap(({ id }) => [...points.replace(id, []), drop('journeys', id)]);
 };
 
-/** Those of `items` that no write names, and no draft mentions anywhere. */
+/**
+ * Those of `items` that no write names, and no draft mentions anywhere: nor
+ * one that a refusal could bring back.
+ */
 const unusedMedia = (tables, items) => {
-  const named = new Set(
-    writesOf(tables).flatMap(({ record }) => mediaIdsOf(record)),
-  );
-  const drafts = JSON.stringify(allDrafts(tables));
+  const writes = writesOf(tables);
+  const named = new Set(writes.flatMap(({ record }) => mediaIdsOf(record)));
+  const drafts = JSON.stringify([
+    allDrafts(tables),
+    writes.map(write => write.draft),
+  ]);
   return items.filter(({ id }) => !named.has(id) && !drafts.includes(id));
 };
 
@@ -85,6 +90,12 @@ export const removeMedia = async ({ replica, files }, isCandidate) => {
     return unused.map(({ id }) => drop('media', id));
   });
   for (const { localUri } of unused) await files.remove(localUri);
+};
+
+/** Deletes the media that `discarded` mentions, unless something still uses it. */
+export const removeMediaOf = (account, discarded) => {
+  const text = JSON.stringify(discarded);
+  return removeMedia(account, item => text.includes(item.id));
 };
 
 const removeWithdrawnDocuments = async ({ replica, files }) => {

@@ -156,6 +156,21 @@ describe('clearing the phone', () => {
   });
 });
 
+/** Leave asked for and cancelled, a whole shift, and one whose clock-out is refused. */
+const changeOwnRecords = async phone => {
+  const leave = { id: 'l', startDate: '2030-06-03', endDate: '2030-06-04' };
+  const at = hour => `2024-05-01T${hour}:00:00.000Z`;
+  await submit(
+    phone,
+    { collection: 'leave', record: leave },
+    { collection: 'leave', record: { ...leave, status: 'cancelled' } },
+    work.timeEntry({ id: 'a', clockIn: at(10) }),
+    work.timeEntry({ id: 'a', clockIn: at(10), clockOut: at(12) }),
+    work.timeEntry({ id: 'b', clockIn: at(14) }),
+    work.timeEntry({ id: 'b', clockIn: at(14), clockOut: at(13) }),
+  );
+};
+
 describe('after the server is restored from a backup', () => {
   const TABLES = ['companies', 'records', 'feed', 'receipts'];
   let ticket;
@@ -172,6 +187,7 @@ describe('after the server is restored from a backup', () => {
     forgotten = await receiveTicket(world);
     const form = await signOffWithPhotos(phone, ticket, 1);
     await submit(phone, work.startTravel(ticket), form);
+    await changeOwnRecords(phone);
 
     for (const [index, table] of TABLES.entries()) {
       await db.deleteFrom(table).execute();
@@ -193,6 +209,16 @@ describe('after the server is restored from a backup', () => {
     expect(phone.select(selectRecord, 'tickets', forgotten.id)).toMatchObject({
       removed: true,
     });
+  });
+
+  test('records that changed are sent again in order, and a later refusal stays', async () => {
+    const { phone, server } = world;
+    await phone.sync();
+    expect(await server.office.list('leave')).toMatchObject([
+      { status: 'cancelled' },
+    ]);
+    expect(await server.office.list('timeEntries')).toHaveLength(2);
+    expect(pending()).toMatchObject({ refused: 1, total: 1 });
   });
 
   test('a new step is not judged ahead of the lost one', async () => {

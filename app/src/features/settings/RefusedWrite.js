@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { Banner, Button, ButtonRow, Column, Text } from '../../controls';
-import { retryWrite } from '../../store/outbox';
+import { retryWrite, selectCanRetry } from '../../store/outbox';
 import { DiscardButton } from '../shared/DiscardButton';
 import { useTicketName } from '../shared/useTicketName';
 
@@ -24,13 +24,13 @@ const PLACES = {
   leave: () => ['Leave'],
 };
 
-export const RefusedWrite = ({
-  write: { clientId, collection, record, problem },
-}) => {
+export const RefusedWrite = ({ write }) => {
+  const { clientId, collection, record, problem } = write;
   const { t } = useTranslation('settings', { keyPrefix: 'refused' });
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const ticketName = useTicketName(record.ticketId);
+  const canRetry = useSelector(state => selectCanRetry(state, write));
 
   const open = () => navigation.navigate(...PLACES[collection](record));
 
@@ -41,11 +41,13 @@ export const RefusedWrite = ({
         <Text>{problem.message}</Text>
         <Button title={t('open')} onPress={open} />
         <ButtonRow>
-          <Button
-            variant="outlined"
-            title={t('retry')}
-            onPress={() => dispatch(retryWrite(clientId))}
-          />
+          {canRetry ? (
+            <Button
+              variant="outlined"
+              title={t('retry')}
+              onPress={() => dispatch(retryWrite(clientId))}
+            />
+          ) : null}
           <DiscardButton clientId={clientId} />
         </ButtonRow>
       </Column>

@@ -16,9 +16,9 @@ import {
 
 const instant = clock => new Date(clock.now()).toISOString();
 
-const entryPlan = (state, record) => ({
+const entryPlan = (state, record, draft) => ({
   problems: checkTimeEntry(record, { entries: selectTimeEntries(state) }),
-  writes: [{ collection: 'timeEntries', record }],
+  writes: [{ collection: 'timeEntries', record, draft }],
 });
 
 // Whatever else changes, a note that has been typed goes with it.
@@ -30,10 +30,9 @@ const changeOpenEntry = changes =>
     const note = selectTypedNote(state, id)?.trim() ?? entry.note;
     const unsent = selectUnsentWrite(state, 'timeEntries', id);
     return {
-      ...entryPlan(state, { ...entry, note, ...changes }),
+      ...entryPlan(state, { ...entry, note, ...changes }, { kind: NOTE, id }),
       // A fix that came after this change would be lost to it.
       release: unsent ? [unsent.clientId] : [],
-      drafts: [{ kind: NOTE, id }],
       locals: changes.clockOut ? [{ kind: CONFIRMATION, id }] : [],
     };
   });

@@ -69,7 +69,8 @@ export async function engineerRoutes(app) {
     '/push/register',
     {
       schema: {
-        summary: "Note this phone's push token",
+        summary:
+          'Keep a push token for the office to read; nothing is sent to it',
         body: shape({ token: line(4096) }),
       },
     },

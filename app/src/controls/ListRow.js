@@ -22,23 +22,25 @@ export const ListRow = ({
   return (
     <Container style={[styles.row, style]} onPress={onPress} {...props}>
       {icon && <IconDisc name={icon} tone={tone} size={40} />}
-      <View style={styles.words}>
-        <Text variant="strong" color={tone === 'danger' ? 'danger' : 'text'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="secondary" color="muted">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.words}>
+          <Text variant="strong" color={tone === 'danger' ? 'danger' : 'text'}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="secondary" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
       {chevron && <Icon name="chevron-right" color="muted" />}
     </Container>
   );
 };
 
-const useStyles = makeStyles(({ spacing, target }) => ({
+const useStyles = makeStyles(({ spacing, target, textRoom }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -46,6 +48,14 @@ const useStyles = makeStyles(({ spacing, target }) => ({
     minHeight: target.main,
     paddingVertical: spacing.sm,
   },
-  words: { flex: 1 },
-  trailing: { maxWidth: '45%' },
+  // With large text, what trails drops beneath the words instead of splitting them.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(100) },
+  trailing: { maxWidth: '100%' },
 }));

@@ -22,7 +22,7 @@ export const LeaveCard = ({ request, onCancel }) => {
       <Row wrap>
         <Badge label={t(`status.${status}`)} tone={TONES[status]} />
         <Text variant="strong">{t('days', { count: days })}</Text>
-        <SyncBadge collection="leave" id={id} />
+        {!decidedAt && <SyncBadge collection="leave" id={id} />}
       </Row>
       {reason ? <Text>{reason}</Text> : null}
       {decidedAt && (

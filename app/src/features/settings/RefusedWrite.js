@@ -35,7 +35,12 @@ export const RefusedWrite = ({ write }) => {
   const open = () => navigation.navigate(...PLACES[collection](record));
 
   return (
-    <Banner tone="danger" title={t('title', { what: t(`kind.${collection}`) })}>
+    <Banner
+      tone="danger"
+      title={t('title', {
+        what: t(`kind.${collection}`, { context: record.status }),
+      })}
+    >
       <Column>
         {record.ticketId ? <Text variant="strong">{ticketName}</Text> : null}
         <Text>{problem.message}</Text>

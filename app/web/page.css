@@ -41,6 +41,11 @@ body {
   height: calc(100% + 1px);
 }
 
+/* Buttons clip whatever is drawn outside them. */
+[role='button']:focus-visible {
+  outline-offset: -2px;
+}
+
 @media (prefers-color-scheme: dark) {
   html {
     background: #22262b;

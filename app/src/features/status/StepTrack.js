@@ -1,9 +1,10 @@
+import { localDate } from '@fieldjob/domain/dates';
 import { STEPS } from '@fieldjob/domain/ticketStatus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { IconDisc, Row, Text } from '../../controls';
-import { formatTime } from '../../locales/format';
+import { formatDay, formatTime } from '../../locales/format';
 import { selectVisitEvents } from '../../store/status/selectors';
 import { makeStyles } from '../../theme';
 import { STEP_ICONS } from './steps';
@@ -22,6 +23,10 @@ export const StepTrack = ({ ticket }) => {
     state => selectStepTimes(state, ticket),
     shallowEqual,
   );
+  const spansDays =
+    new Set(Object.values(times).map(at => localDate(at))).size > 1;
+  const timeText = at =>
+    spansDays ? `${formatDay(at)}\n${formatTime(at)}` : formatTime(at);
   // An imported ticket has a status but no events, and a cancelled one the reverse.
   const isReached = step =>
     step in times || STEPS.indexOf(step) <= STEPS.indexOf(ticket.status);
@@ -34,7 +39,7 @@ export const StepTrack = ({ ticket }) => {
     <View role="list" aria-label={t('track.label')} style={styles.track}>
       {TRACK.map((step, index) => {
         const name = t(`track.${step}`);
-        const time = times[step] && formatTime(times[step]);
+        const time = times[step] && timeText(times[step]);
         const state = time ?? t(isReached(step) ? 'track.done' : 'track.toDo');
         return (
           <View

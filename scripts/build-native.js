@@ -1,8 +1,11 @@
-// Bundles the app for iOS and Android and compiles each with hermesc, as a
-// release build does. It needs neither platform's SDK.
+// Bundles the app for iOS and Android and compiles each with hermesc, to
+// prove that both build. It needs neither platform's SDK.
 import { mkdir, stat } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { bundle, packageFolder, root, runTool } from './lib/bundle.js';
+
+const PLATFORMS = ['ios', 'android'];
 
 const compilers = {
   darwin: 'osx-bin/hermesc',
@@ -15,7 +18,7 @@ const hermesc = path.join(
   compilers[process.platform],
 );
 
-for (const platform of ['ios', 'android']) {
+const build = async platform => {
   const folder = path.join(root, 'build', platform);
   const script = path.join(folder, 'main.jsbundle');
   const bytecode = path.join(folder, 'main.hbc');
@@ -24,13 +27,15 @@ for (const platform of ['ios', 'android']) {
   await bundle({
     platform,
     minify: false,
+    'max-workers': Math.ceil(availableParallelism() / PLATFORMS.length),
     'entry-file': 'index.js',
     'bundle-output': script,
     'assets-dest': folder,
   });
+  // Optimising takes six times as long, and Gradle and Xcode compile their own.
   await runTool(hermesc, [
     '-w',
-    '-O',
+    '-O0',
     '-emit-binary',
     '-out',
     bytecode,
@@ -39,4 +44,6 @@ for (const platform of ['ios', 'android']) {
 
   const megabytes = ((await stat(bytecode)).size / 1e6).toFixed(1);
   console.log(`Built ${path.relative(root, bytecode)} (${megabytes} MB)`);
-}
+};
+
+await Promise.all(PLATFORMS.map(build));

@@ -1,14 +1,29 @@
+/* global performance */
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { makeStyles } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useBrowserBack } from './useBrowserBack';
+import { ToastHost } from './Toast';
 
 const briskRise = { duration: 160, dampingRatio: 1 };
 const silentBackdrop = { 'aria-hidden': true, tabIndex: -1 };
+
+// iOS can refuse to present one sheet while it is dismissing another.
+const DISMISSAL_MS = Platform.OS === 'ios' ? 100 : 0;
+let dismissedAt = -Infinity;
+
+const present = sheet => {
+  const wait = dismissedAt + DISMISSAL_MS - performance.now();
+  const timer = wait > 0 ? setTimeout(sheet.show, wait) : sheet.show();
+  return () => {
+    clearTimeout(timer);
+    dismissedAt = performance.now();
+  };
+};
 
 const OpenSheet = ({ title, onClose, keepOpen, footer, children }) => {
   const { t } = useTranslation();
@@ -17,7 +32,9 @@ const OpenSheet = ({ title, onClose, keepOpen, footer, children }) => {
 
   useBrowserBack(() => keepOpen || onClose());
   useEffect(() => {
-    sheet.current.show();
+    // The sheet makes room only for a keyboard that opens after it.
+    Keyboard.dismiss();
+    return present(sheet.current);
   }, []);
 
   return (
@@ -29,6 +46,7 @@ const OpenSheet = ({ title, onClose, keepOpen, footer, children }) => {
       openAnimationConfig={briskRise}
       backdropProps={silentBackdrop}
       containerStyle={styles.sheet}
+      ExtraOverlayComponent={<ToastHost />}
     >
       <View style={styles.head}>
         <Text
@@ -58,7 +76,7 @@ const OpenSheet = ({ title, onClose, keepOpen, footer, children }) => {
   );
 };
 
-/** `keepOpen` ignores a stray tap outside it, as when it holds typed text. */
+/** `keepOpen` ignores Back and a tap outside it, while it holds unsaved text. */
 export const Sheet = ({ visible = true, ...props }) =>
   visible && <OpenSheet {...props} />;
 

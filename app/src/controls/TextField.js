@@ -40,8 +40,9 @@ export const TextField = ({
         aria-label={label}
         aria-required={required}
         aria-invalid={Boolean(error)}
-        accessibilityHint={error || hint}
         maxLength={TEXT_SCHEMA.maxLength}
+        // Android crashes on a hint that is not text, such as false.
+        accessibilityHint={error || hint || undefined}
         leading={leading}
         boxStyle={error ? styles.invalid : null}
         {...props}

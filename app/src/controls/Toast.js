@@ -1,3 +1,5 @@
+/* global performance */
+import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage from 'react-native-toast-message';
@@ -9,11 +11,22 @@ import { toneIcons } from './toneIcons';
 const SHOWN_MS = 3500;
 const FAILURE_SHOWN_MS = 7000;
 
+let latest = { endsAt: 0 };
+
+const showLatest = () => {
+  const visibilityTime = latest.endsAt - performance.now();
+  if (visibilityTime > 0) {
+    ToastMessage.show({ props: latest.props, visibilityTime });
+  }
+};
+
 export const showToast = (title, { message, tone = 'success' } = {}) => {
-  ToastMessage.show({
+  const shownMs = tone === 'danger' ? FAILURE_SHOWN_MS : SHOWN_MS;
+  latest = {
     props: { title, message, tone },
-    visibilityTime: tone === 'danger' ? FAILURE_SHOWN_MS : SHOWN_MS,
-  });
+    endsAt: performance.now() + shownMs,
+  };
+  showLatest();
   AccessibilityInfo.announceForAccessibility(
     [title, message].filter(Boolean).join('. '),
   );
@@ -45,10 +58,15 @@ const config = {
   notice: ({ isVisible, props }) => isVisible && <Notice {...props} />,
 };
 
-/** A toast drops to just beneath the header, and taps pass through it. */
+/**
+ * A toast drops to just beneath the header, and taps pass through it. A sheet
+ * covers the app's host, so it has its own, which hands a toast on as it closes.
+ */
 export const ToastHost = () => {
   const { top } = useSafeAreaInsets();
   const { spacing, target } = useTheme();
+
+  useEffect(() => showLatest, []);
 
   return (
     <ToastMessage

@@ -1,7 +1,15 @@
 import { AppState } from 'react-native';
 
-// iOS says "inactive" under a permission prompt, with the app still on screen.
-const isOnScreen = state => state !== 'background';
+let openPrompts = 0;
+
+// Under a permission prompt iOS says "inactive", and Android "background".
+const isOnScreen = state => state !== 'background' || openPrompts > 0;
+
+/** The app counts as on screen until the system prompt that `ask` shows is answered. */
+export const underPrompt = ask => {
+  openPrompts += 1;
+  return ask().finally(() => (openPrompts -= 1));
+};
 
 export const appState = {
   isActive: () => isOnScreen(AppState.currentState),

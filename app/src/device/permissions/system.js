@@ -1,6 +1,7 @@
 import { AppState, Linking, Platform } from 'react-native';
 import DeviceInfo from 'react-native-device-info';
 import Permissions, { PERMISSIONS, RESULTS } from 'react-native-permissions';
+import { underPrompt } from '../appState';
 
 const { ANDROID, IOS } = PERMISSIONS;
 const isAndroid = Platform.OS === 'android';
@@ -29,7 +30,8 @@ const iosLocation = async method => {
 const location = isAndroid
   ? {
       check: () => androidLocation(Permissions.checkMultiple),
-      ask: () => androidLocation(Permissions.requestMultiple),
+      ask: () =>
+        underPrompt(() => androidLocation(Permissions.requestMultiple)),
     }
   : {
       check: () => iosLocation(Permissions.check),
@@ -101,8 +103,10 @@ export const onSettingsChange = listener => {
     AppState.addEventListener('change', state => {
       if (state === 'active') listener();
     }),
-    // Closing Android's quick settings gives focus, but no change of state.
-    AppState.addEventListener('focus', () => listener()),
   ];
+  // Closing Android's quick settings gives focus, but no change of state.
+  if (isAndroid) {
+    subscriptions.push(AppState.addEventListener('focus', () => listener()));
+  }
   return () => subscriptions.forEach(subscription => subscription.remove());
 };

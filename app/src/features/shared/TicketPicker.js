@@ -1,7 +1,6 @@
 import { toMs } from '@fieldjob/domain/dates';
 import { useId, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Field, Icon, MenuSheet, Text, Touchable } from '../../controls';
 import { useNow } from '../../hooks/useNow';
@@ -58,10 +57,7 @@ export const TicketPicker = ({ value, onChange }) => {
   const nameId = useId();
   const [isOpen, setIsOpen] = useState(false);
 
-  const open = () => {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  };
+  const open = () => setIsOpen(true);
 
   return (
     <Field label={t('label')}>

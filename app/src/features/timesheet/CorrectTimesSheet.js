@@ -41,7 +41,7 @@ export const CorrectTimesSheet = ({ entry, firstProblems, onClose }) => {
 
   return (
     <ConfirmSheet
-      keepOpen
+      keepOpen={!start.exact || !end.exact}
       title={t('correct.title')}
       confirmLabel={t('save')}
       onConfirm={saveTimes}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Field, Row } from '../../controls';
 import { DateTimeInput } from '../../device/dateTime/DateTimeInput';
 import { makeStyles } from '../../theme';
@@ -30,6 +30,10 @@ export const InstantField = ({ label, value, error, onChange }) => {
 };
 
 const useStyles = makeStyles(({ textRoom }) => ({
-  date: { flexGrow: 2, flexShrink: 1, flexBasis: textRoom(190) },
+  date: {
+    flexGrow: 2,
+    flexShrink: 1, // iOS opens its calendar in place, and that needs the whole width.
+    flexBasis: Platform.OS === 'ios' ? '100%' : textRoom(190),
+  },
   time: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(110) },
 }));

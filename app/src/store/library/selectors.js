@@ -3,7 +3,8 @@ import Fuse from 'fuse.js';
 import { groupBy } from '../groupBy';
 import { selectRecords } from '../records';
 
-const byName = (a, b) => a.localeCompare(b, 'en-GB', { numeric: true });
+// On a phone, localeCompare builds a collator for every comparison.
+const byName = new Intl.Collator('en-GB', { numeric: true }).compare;
 
 const selectByTitle = collection =>
   createSelector([state => selectRecords(state, collection)], records =>

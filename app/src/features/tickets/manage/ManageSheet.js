@@ -1,7 +1,7 @@
 import { notesOnOffer } from '@fieldjob/domain/ticketNotes';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { ListRow, Rows, Sheet, showToast } from '../../../controls';
 import { selectDrafts } from '../../../store/drafts';
 import { selectVisitNotes } from '../../../store/ticketNotes/selectors';
@@ -16,7 +16,10 @@ const ONE_TAP = ['accepted', 'paused'];
 export const ManageSheet = ({ ticket, onClose }) => {
   const { t } = useTranslation('tickets', { keyPrefix: 'manage' });
   const dispatch = useDispatch();
-  const notes = useSelector(state => selectVisitNotes(state, ticket));
+  const notes = useSelector(
+    state => selectVisitNotes(state, ticket),
+    shallowEqual,
+  );
   const [writing, setWriting] = useState(null);
   const drafted = useSelector(state => selectDrafts(state, NOTE_DRAFT))
     .filter(draft => draft.ticketId === ticket.id)

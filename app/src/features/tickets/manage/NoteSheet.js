@@ -28,7 +28,6 @@ export const NoteSheet = ({ ticket, kind, onClose }) => {
 
   return (
     <ConfirmSheet
-      keepOpen
       title={t(`${kind}.title`)}
       message={isCannotFinish && t('withPosition')}
       confirmLabel={t(`${kind}.confirm`)}

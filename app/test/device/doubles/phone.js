@@ -6,6 +6,7 @@ export const startPhone = (os, { version = 35, granted = [] } = {}) => {
   jest.resetModules();
   const { AppState, Platform } = require('react-native');
   Platform.OS = os;
+  Platform.select = choices => choices[os] ?? choices.native ?? choices.default;
   Object.defineProperty(Platform, 'Version', {
     configurable: true,
     value: version,
@@ -18,6 +19,9 @@ export const startPhone = (os, { version = 35, granted = [] } = {}) => {
       .forEach(entry => entry.listener(value));
   AppState.currentState = 'active';
   AppState.addEventListener = (type, listener) => {
+    if (os === 'ios' && type === 'focus') {
+      console.error('`appStateFocusChange` is not a supported event type');
+    }
     const entry = { type, listener };
     appListeners.add(entry);
     return { remove: () => appListeners.delete(entry) };
@@ -56,6 +60,9 @@ export const startPhone = (os, { version = 35, granted = [] } = {}) => {
     const name = shortName(permission);
     if (phone.granted.has(name)) return 'granted';
     phone.prompts.push(name);
+    // The prompt pauses Android's activity, which React Native calls background.
+    await phone.moveTo(os === 'android' ? 'background' : 'inactive');
+    await phone.moveTo('active');
     const answer = phone.answers[name] ?? 'granted';
     if (answer === 'granted') phone.granted.add(name);
     if (answer === 'blocked') blocked.add(name);

@@ -1,5 +1,5 @@
 // Which tickets an engineer sees where, and in what order.
-import { localDate, toMs } from './dates.js';
+import { toMs } from './dates.js';
 import { metersFromSite } from './geo.js';
 import { isOpen, isUnderWay, PRIORITIES } from './ticketStatus.js';
 
@@ -49,14 +49,16 @@ export const orderDays = (days, filter, today) => {
  * begun ahead of its own. `earlier` has those still open from before.
  */
 export const workOfDay = (tickets, day) => {
-  const dawn = toMs(`${day}T00:00:00`);
+  // The server writes every instant in one form, so years of tickets compare as text, unparsed.
+  const [dawn, dusk] = ['00:00:00', '23:59:59.999'].map(time =>
+    new Date(`${day}T${time}`).toISOString(),
+  );
   const today = [];
   const earlier = [];
   for (const ticket of tickets) {
-    const start = toMs(ticket.scheduledStart);
-    if (start < dawn && toMs(ticket.scheduledEnd) <= dawn) {
+    if (ticket.scheduledStart < dawn && ticket.scheduledEnd <= dawn) {
       if (isOpen(ticket)) earlier.push(ticket);
-    } else if (localDate(start) <= day || isUnderWay(ticket)) {
+    } else if (ticket.scheduledStart <= dusk || isUnderWay(ticket)) {
       today.push(ticket);
     }
   }

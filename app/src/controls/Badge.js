@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
 
 /** A filled pill for a state; `soft` for the lesser ones beside it. */
-export const Badge = ({ label, tone = 'info', icon, soft }) => {
+export const Badge = memo(({ label, tone = 'info', icon, soft }) => {
   const styles = useStyles();
   const { onFill, text } = useTheme().tones[tone];
   const colours = useColours()[soft ? `${tone}Soft` : tone];
@@ -18,7 +19,7 @@ export const Badge = ({ label, tone = 'info', icon, soft }) => {
       <Text style={[styles.label, colours]}>{label}</Text>
     </View>
   );
-};
+});
 
 const useStyles = makeStyles(({ radius, spacing, type }) => ({
   pill: {

@@ -1,4 +1,4 @@
-import { Button as RneuiButton } from '@rneui/themed';
+import RneuiButton from '@rneui/themed/dist/Button';
 import { ActivityIndicator } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
 import { Icon } from './Icon';

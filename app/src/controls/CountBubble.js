@@ -1,4 +1,4 @@
-import { Badge } from '@rneui/themed';
+import Badge from '@rneui/themed/dist/Badge';
 import { makeStyles } from '../theme';
 
 const MOST_SHOWN = 99;

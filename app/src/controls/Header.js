@@ -1,4 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +8,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 /** `actions` are IconButton props: `{icon, label, onPress, count?}`. */
-export const Header = ({ title, subtitle, actions = [] }) => {
+export const Header = memo(({ title, subtitle, actions = [] }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -55,7 +56,7 @@ export const Header = ({ title, subtitle, actions = [] }) => {
       </View>
     </View>
   );
-};
+});
 
 const useStyles = makeStyles(({ colors, spacing, target }) => ({
   header: {

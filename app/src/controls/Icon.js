@@ -1,8 +1,9 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { useTheme } from '../theme';
 
 /** Decoration only: the words beside it carry the meaning. */
-export const Icon = ({ name, size = 22, color = 'accent', style }) => {
+export const Icon = memo(({ name, size = 22, color = 'accent', style }) => {
   const { colors } = useTheme();
 
   return (
@@ -14,4 +15,4 @@ export const Icon = ({ name, size = 22, color = 'accent', style }) => {
       style={style}
     />
   );
-};
+});

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
 
-export const IconDisc = ({ name, tone = 'info', size = 44, filled }) => {
+export const IconDisc = memo(({ name, tone = 'info', size = 44, filled }) => {
   const styles = useStyles();
   const { fill, onFill, tint, text } = useTheme().tones[tone];
   const disc = {
@@ -21,7 +22,7 @@ export const IconDisc = ({ name, tone = 'info', size = 44, filled }) => {
       />
     </View>
   );
-};
+});
 
 const useStyles = makeStyles(() => ({
   disc: { alignItems: 'center', justifyContent: 'center' },

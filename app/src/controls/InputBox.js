@@ -1,4 +1,4 @@
-import { Input } from '@rneui/themed';
+import Input from '@rneui/themed/dist/Input';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { makeStyles, useTheme } from '../theme';

@@ -1,4 +1,4 @@
-import { LinearProgress } from '@rneui/themed';
+import LinearProgress from '@rneui/themed/dist/LinearProgress';
 import { makeStyles, useTheme } from '../theme';
 
 /** `value` runs from 0 to 1. */

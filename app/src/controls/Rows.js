@@ -1,4 +1,4 @@
-import { Divider } from '@rneui/themed';
+import Divider from '@rneui/themed/dist/Divider';
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../theme';

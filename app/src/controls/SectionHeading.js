@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../theme';
 import { Text } from './Text';
 
-export const SectionHeading = ({ title, detail, style }) => {
+export const SectionHeading = memo(({ title, detail, style }) => {
   const styles = useStyles();
 
   return (
@@ -23,7 +24,7 @@ export const SectionHeading = ({ title, detail, style }) => {
       ) : null}
     </View>
   );
-};
+});
 
 const useStyles = makeStyles(({ colors, tones, radius, spacing }) => ({
   bar: {

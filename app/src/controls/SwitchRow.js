@@ -1,4 +1,4 @@
-import { Switch } from '@rneui/themed';
+import Switch from '@rneui/themed/dist/Switch';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme';
 import { ListRow } from './ListRow';

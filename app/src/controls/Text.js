@@ -1,14 +1,17 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { makeStyles } from '../theme';
 
-export const Text = ({ variant = 'body', color = 'text', style, ...props }) => {
-  const variants = useVariants();
-  const inks = useInks();
+export const Text = memo(
+  ({ variant = 'body', color = 'text', style, ...props }) => {
+    const variants = useVariants();
+    const inks = useInks();
 
-  return (
-    <NativeText style={[variants[variant], inks[color], style]} {...props} />
-  );
-};
+    return (
+      <NativeText style={[variants[variant], inks[color], style]} {...props} />
+    );
+  },
+);
 
 const useVariants = makeStyles(({ type }) => type);
 

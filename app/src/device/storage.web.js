@@ -20,6 +20,8 @@ const transact = async (name, mode, ask) => {
   if (!connections.has(name)) connections.set(name, connect(name));
   const transaction = (await connections.get(name)).transaction(STORE, mode);
   const requests = ask(transaction.objectStore(STORE));
+  // Left to itself, it would first wait for each reply to reach this thread.
+  transaction.commit();
   return new Promise((resolve, reject) => {
     transaction.oncomplete = () => resolve(requests.map(each => each.result));
     transaction.onabort = () => reject(transaction.error);

@@ -12,13 +12,15 @@ export const useNow = (intervalMs = 60_000) => {
 
   useEffect(() => {
     let timer;
+    const beatOf = time => Math.floor(time / intervalMs);
     const schedule = () => {
       clearTimeout(timer);
       timer = setTimeout(tick, intervalMs - (Date.now() % intervalMs));
     };
     const tick = () => {
       if (navigation && !navigation.isFocused()) return;
-      setNow(Date.now());
+      const time = Date.now();
+      setNow(last => (beatOf(last) === beatOf(time) ? last : time));
       schedule();
     };
 

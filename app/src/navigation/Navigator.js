@@ -11,6 +11,7 @@ import { navigationRef, openWaitingScreen } from './navigationRef';
 import { signedInRoutes, signedOutRoutes } from './routes';
 import { ScreenFrame } from './ScreenFrame';
 import { useNotificationTaps } from './useNotificationTaps';
+import { usePreloadedSheet } from './usePreloadedSheet';
 
 const Stack = createStackNavigator();
 const isBrowser = Platform.OS === 'web';
@@ -39,6 +40,7 @@ export const Navigator = ({ signedIn }) => {
   const routes = signedIn ? signedInRoutes : signedOutRoutes;
 
   useNotificationTaps();
+  usePreloadedSheet();
 
   return (
     <NavigationContainer

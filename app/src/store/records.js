@@ -38,6 +38,9 @@ const listView = weakMapMemoize((rows, overlay) =>
   overlay.length ? layOver(storedList(rows), rows, overlay) : storedList(rows),
 );
 
+// An id, unlike an object, is never collected, so this cache needs a limit.
+const RECENT_ONLY = { maxSize: 1000 };
+
 const ticketView = weakMapMemoize((rows, overlay, ticketId) => {
   const stored = inPushOrder(storedByTicket(rows).get(ticketId) ?? NONE);
   const records = layOver(stored, rows, overlay);
@@ -45,7 +48,7 @@ const ticketView = weakMapMemoize((rows, overlay, ticketId) => {
     'ticket',
     records.filter(record => record.ticketId === ticketId),
   );
-});
+}, RECENT_ONLY);
 
 const selectOverlay = (state, collection) =>
   overlayOf(

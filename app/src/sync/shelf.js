@@ -38,10 +38,11 @@ export const openShelf = async database => {
 
   const readTexts = async wanted => {
     const texts = new Map();
-    for (const group of inGroups(wanted, KEYS_PER_CALL)) {
-      const found = await database.getMany(group);
-      group.forEach(key => texts.set(key, found[key]));
-    }
+    const groups = inGroups(wanted, KEYS_PER_CALL);
+    const found = await Promise.all(groups.map(some => database.getMany(some)));
+    groups.forEach((group, index) =>
+      group.forEach(key => texts.set(key, found[index][key])),
+    );
     return texts;
   };
 

@@ -1,7 +1,7 @@
 import {
   ThemeProvider as RneuiThemeProvider,
   createTheme,
-} from '@rneui/themed';
+} from '@rneui/themed/dist/config';
 import { useColorScheme } from 'react-native';
 import { palettes } from './palettes';
 import { textRoom } from './textSize';

@@ -1,4 +1,4 @@
-import { useTheme as useRneuiTheme } from '@rneui/themed';
+import { useTheme as useRneuiTheme } from '@rneui/themed/dist/config';
 import { StyleSheet } from 'react-native';
 
 export const useTheme = () => useRneuiTheme().theme;

@@ -1,4 +1,5 @@
 import { metersFromSite, siteOf } from '@fieldjob/domain/geo';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { formatDuration, formatTime } from '../../locales/format';
@@ -12,6 +13,7 @@ export const OnTheWay = ({ ticket, position, eta, now }) => {
   const travelMs = useSelector(
     state => selectVisitTotals(state, ticket, now).travelMs,
   );
+  const site = useMemo(() => siteOf(ticket), [ticket]);
   const meters = metersFromSite(ticket, position);
 
   const figures = [
@@ -29,7 +31,7 @@ export const OnTheWay = ({ ticket, position, eta, now }) => {
   return (
     <>
       <Figures figures={figures.filter(Boolean)} />
-      <PlaceMap site={siteOf(ticket)} position={position} height={200} />
+      <PlaceMap site={site} position={position} height={200} />
     </>
   );
 };

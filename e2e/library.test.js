@@ -1,12 +1,28 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { test } from 'node:test';
 import { setUp } from './support/index.js';
 
-const page = words =>
-  `<h1>${words}</h1><script>document.body.append('Script ran')</script><img src="https://tracker.example/p.png">`;
+/** Another host, which counts whoever connects. */
+const startTracker = async t => {
+  const tracker = { connections: 0 };
+  const server = createServer(socket => {
+    tracker.connections += 1;
+    socket.destroy();
+  }).listen(0, '127.0.0.1');
+  t.after(() => server.close());
+  await once(server, 'listening');
+  return Object.assign(tracker, {
+    url: `http://127.0.0.1:${server.address().port}/p.png`,
+  });
+};
 
 test('a document opens offline once viewed, and is fetched again when it changes', async t => {
   const { office, openPhone } = await setUp(t);
+  const tracker = await startTracker(t);
+  const page = words =>
+    `<h1>${words}</h1><script>document.body.append('Script ran')</script><img src="${tracker.url}">`;
   const upload = html =>
     office.request('PUT', '/office/documents/rules/file', html, {
       'content-type': 'text/html',
@@ -48,6 +64,10 @@ test('a document opens offline once viewed, and is fetched again when it changes
   await phone.screenshot('document-offline');
   await phone.goOnline();
   await phone.see('No file yet');
+
+  assert.equal(tracker.connections, 0);
+  // The browser may list the picture that it blocked.
+  assert.ok(phone.foreignRequests.splice(0).every(url => url === tracker.url));
 });
 
 test('articles are searched and read offline, and can neither run script nor call out', async t => {

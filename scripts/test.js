@@ -6,11 +6,14 @@ import {
   readFileSync,
   rmSync,
 } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { prepare } from './lib/prepare.js';
 import { root } from './lib/bundle.js';
 import { fail, node, npm, run } from './lib/run.js';
 
+// Each test file brings a server or a browser of its own, which needs a core too.
+const workers = Math.min(4, Math.max(2, availableParallelism() - 1));
 const resultsFile = path.join(root, 'build', 'test-results');
 
 const ensureBrowser = async () => {
@@ -42,7 +45,7 @@ const nodeSuite = folder => ({
   start: () =>
     node(
       '--test',
-      '--test-concurrency=2',
+      `--test-concurrency=${workers}`,
       '--test-reporter=spec',
       '--test-reporter-destination=stdout',
       '--test-reporter=tap',
@@ -68,7 +71,7 @@ const jestSuite = {
       '-w',
       'app',
       '--',
-      '--maxWorkers=2',
+      `--maxWorkers=${workers}`,
       '--json',
       `--outputFile=${resultsFile}`,
     ),

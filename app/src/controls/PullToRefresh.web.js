@@ -6,7 +6,7 @@ import { useRefreshing } from './useRefreshing';
 
 const PULL_TO_START = 96;
 
-const fingerY = event => event.nativeEvent.touches[0].pageY;
+const fingerY = event => event.nativeEvent.changedTouches[0].pageY;
 
 /** react-native-web's RefreshControl does nothing. `children` is the scroller. */
 export const PullToRefresh = ({ onRefresh, children }) => {
@@ -22,13 +22,14 @@ export const PullToRefresh = ({ onRefresh, children }) => {
     const atTop = event.currentTarget.firstElementChild.scrollTop <= 0;
     startY.current = atTop && !refreshing ? fingerY(event) : null;
   };
-  const move = event => {
-    if (startY.current === null) return;
-    const share = (fingerY(event) - startY.current) / PULL_TO_START;
-    setPulled(Math.min(Math.max(share, 0), 1));
-  };
-  const release = () => {
-    if (pulled === 1) refresh();
+  const sharePulled = event =>
+    startY.current === null
+      ? 0
+      : (fingerY(event) - startY.current) / PULL_TO_START;
+  const move = event => setPulled(Math.min(Math.max(sharePulled(event), 0), 1));
+  // Measured afresh, since a quick flick ends before its moves are drawn.
+  const release = event => {
+    if (sharePulled(event) >= 1) refresh();
     setPulled(0);
   };
 

@@ -8,8 +8,8 @@ const historyDepth = () => history.state?.depth ?? 0;
 
 const matchHistory = () => {
   if (isRewinding) return;
-  while (historyDepth() < layers.length) {
-    history.pushState({ depth: historyDepth() + 1 }, '');
+  for (let depth = historyDepth() + 1; depth <= layers.length; depth += 1) {
+    history.pushState({ depth }, '');
   }
   if (historyDepth() > layers.length) {
     isRewinding = true;

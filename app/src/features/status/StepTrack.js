@@ -86,5 +86,5 @@ const useStyles = makeStyles(({ colors, spacing, textRoom }) => ({
   link: { flex: 1, height: 3 },
   behind: { backgroundColor: colors.primary },
   ahead: { backgroundColor: colors.border },
-  words: { textAlign: 'center' },
+  words: { paddingHorizontal: spacing.xs, textAlign: 'center' },
 }));

@@ -62,6 +62,10 @@ describe.each(['ios', 'android'])('on %s', os => {
 
   const see = words => expect(app.view.getAllByText(words)).not.toEqual([]);
 
+  const modal = () => app.view.UNSAFE_getByType('Modal');
+
+  const pressBack = () => app.perform(() => modal().props.onRequestClose());
+
   const sign = () =>
     app.perform(() => {
       const { GestureDetector } = require('react-native-gesture-handler');
@@ -191,23 +195,23 @@ describe.each(['ios', 'android'])('on %s', os => {
     );
   });
 
-  test('a receipt from the library goes on to be cropped', async () => {
+  test('a receipt from the library goes on to be cropped, and outlives a stray Back', async () => {
     await app.open('Expense');
     await app.tap('Library');
+    await pressBack();
     await app.tap('Use photo');
     expect(app.view.getByRole('button', { name: 'Photo 1 of 1' })).toBeTruthy();
   });
 
   test('one sheet leads to the next, shows toasts, and closes on Back', async () => {
     const { showToast } = require('../../src/controls');
-    const sheet = () => app.view.UNSAFE_getByType('Modal');
     await app.open('Ticket', { ticketId: 'NF-1005' });
     await app.tap('Manage');
     await app.tap(/^Add a work note/);
     await app.perform(() => showToast('Not saved'));
-    expect(app.within(sheet()).getByText('Not saved')).toBeTruthy();
+    expect(app.within(modal()).getByText('Not saved')).toBeTruthy();
 
-    await app.perform(() => sheet().props.onRequestClose());
+    await pressBack();
     expect(app.view.UNSAFE_queryByType('Modal')).toBeNull();
     see('Not saved');
   });

@@ -19,6 +19,7 @@ export const CaptureModal = ({ kind, picked, crop, onUse, onClose }) => {
   return (
     <MediaModal
       title={t(file ? reviewTitle : `${kind}.capture`)}
+      keepOpen={Boolean(file)}
       onClose={onClose}
     >
       {file ? (

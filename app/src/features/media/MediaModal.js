@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Row, Text, useBrowserBack } from '../../controls';
 import { makeStyles, ThemeProvider } from '../../theme';
 
-const Frame = ({ title, onClose, children }) => {
+const Frame = ({ title, onClose, onBack, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
 
-  useBrowserBack(onClose);
+  useBrowserBack(onBack);
 
   // On Android a modal is a window of its own, outside the app's gesture root.
   return (
@@ -33,19 +33,26 @@ const Frame = ({ title, onClose, children }) => {
   );
 };
 
-/** A black page over everything. It is no route, so it can open from a sheet. */
-export const MediaModal = props => (
-  <Modal
-    statusBarTranslucent
-    navigationBarTranslucent
-    aria-label={props.title}
-    onRequestClose={props.onClose}
-  >
-    <ThemeProvider appearance="dark">
-      <Frame {...props} />
-    </ThemeProvider>
-  </Modal>
-);
+/**
+ * A black page over everything. It is no route, so it can open from a sheet.
+ * `keepOpen` ignores Back, which on Android is any swipe from the screen's edge.
+ */
+export const MediaModal = ({ keepOpen, ...frame }) => {
+  const back = () => keepOpen || frame.onClose();
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={frame.title}
+      onRequestClose={back}
+    >
+      <ThemeProvider appearance="dark">
+        <Frame {...frame} onBack={back} />
+      </ThemeProvider>
+    </Modal>
+  );
+};
 
 /** A MediaModal's content: the picture, with its controls at the foot. */
 export const Stage = ({ footer, children }) => {

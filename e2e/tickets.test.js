@@ -43,6 +43,7 @@ test('a ticket shows its site and contact, and hands off to maps, the dialler an
     const urls = [];
     window.open = url => urls.push(url);
     window.navigation.addEventListener('navigate', event => {
+      if (event.destination.sameDocument) return;
       urls.push(event.destination.url);
       event.preventDefault();
     });

@@ -20,13 +20,12 @@ test("the browser's Back closes a sheet, then a screen, and leaves only from Tod
   await phone.page.goBack();
   await phone.button('Sort').waitFor();
   await phone.tap('Back');
-  await atDepth(phone, 0);
 
   await phone.tap('Settings');
-  await atDepth(phone, 1);
+  await phone.tap('Sign out');
+  await atDepth(phone, 2);
   await phone.reload();
   await phone.button('Clock in').waitFor();
-  await atDepth(phone, 0);
   await phone.page.goBack();
   await phone.page.waitForURL('about:blank');
 });

@@ -1,33 +1,27 @@
 import { useEffect, useRef } from 'react';
 
-// The browser's history holds one entry for each open screen or sheet.
+// The browser's history holds at least one entry for each open screen or sheet.
+// Spare ones are left there, since rewinding would abort a reload.
 const layers = [];
-let isRewinding = false;
 
 const historyDepth = () => history.state?.depth ?? 0;
+let depth = historyDepth();
 
-const matchHistory = () => {
-  if (isRewinding) return;
-  for (let depth = historyDepth() + 1; depth <= layers.length; depth += 1) {
-    history.pushState({ depth }, '');
-  }
-  if (historyDepth() > layers.length) {
-    isRewinding = true;
-    history.go(layers.length - historyDepth());
-  }
+const fillHistory = () => {
+  while (depth < layers.length) history.pushState({ depth: ++depth }, '');
 };
 
-// Waits, so that a sheet that gives way to a screen leaves the history alone.
-const matchHistorySoon = () => setTimeout(matchHistory);
+// Waits, so that a layer that is closing is not counted.
+const fillHistorySoon = () => setTimeout(fillHistory);
 
 window.addEventListener('popstate', () => {
-  if (!isRewinding && historyDepth() < layers.length) layers.at(-1).current();
-  isRewinding = false;
-  matchHistorySoon();
+  const wentBack = historyDepth() < depth;
+  depth = historyDepth();
+  if (!wentBack) return;
+  if (layers.length > 0) layers.at(-1).current();
+  else history.go(-depth - 1);
+  fillHistorySoon();
 });
-
-// A reload keeps the entries, but opens the first screen.
-matchHistorySoon();
 
 /** Has the browser's Back call `onBack` while this is on top. Screens lie beneath all sheets. */
 export const useBrowserBack = (onBack, { isScreen = false } = {}) => {
@@ -41,10 +35,9 @@ export const useBrowserBack = (onBack, { isScreen = false } = {}) => {
   useEffect(() => {
     if (!isActive) return undefined;
     layers.splice(isScreen ? 0 : layers.length, 0, layer);
-    matchHistorySoon();
+    fillHistorySoon();
     return () => {
       layers.splice(layers.indexOf(layer), 1);
-      matchHistorySoon();
     };
   }, [isActive, isScreen]);
 };

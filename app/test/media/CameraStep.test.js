@@ -25,10 +25,11 @@ jest.mock('../../src/device/media/Viewfinder', () => {
   };
 });
 
+const onBusy = jest.fn();
 const open = async (kind, statuses, onCapture) => {
   check.mockImplementation(async name => statuses[name]);
   ask.mockImplementation(check);
-  render(<CameraStep kind={kind} onCapture={onCapture} />, {
+  render(<CameraStep kind={kind} onBusy={onBusy} onCapture={onCapture} />, {
     wrapper: ThemeProvider,
   });
   await act(async () => {});
@@ -69,4 +70,5 @@ test('a photo that fails can be taken again, with the torch still on', async () 
 
   expect(mockCamera.torch).toBe(true);
   expect(onCapture.mock.calls).toEqual([[photo]]);
+  expect(onBusy.mock.calls.flat()).toEqual([true, false, true, false]);
 });

@@ -17,7 +17,7 @@ const askFor = async kind => {
 };
 
 /** The camera once it is allowed and working, or else how to make it so. */
-export const CameraStep = ({ kind, onCapture }) => {
+export const CameraStep = ({ kind, onBusy, onCapture }) => {
   const { t } = useTranslation('media');
   const camera = usePermission('camera');
   const microphone = usePermission('microphone');
@@ -46,6 +46,7 @@ export const CameraStep = ({ kind, onCapture }) => {
       <LiveCamera
         kind={kind}
         sound={microphone.allowed}
+        onBusy={onBusy}
         onCapture={onCapture}
         onError={() => setIsBroken(true)}
       />

@@ -8,6 +8,7 @@ import { ReviewStep } from './ReviewStep';
 export const CaptureModal = ({ kind, picked, crop, onUse, onClose }) => {
   const { t } = useTranslation('media');
   const [file, setFile] = useState(picked);
+  const [isCapturing, setCapturing] = useState(false);
   const reviewTitle = crop ? 'crop.title' : `${kind}.review`;
 
   const use = async finished => {
@@ -19,7 +20,7 @@ export const CaptureModal = ({ kind, picked, crop, onUse, onClose }) => {
   return (
     <MediaModal
       title={t(file ? reviewTitle : `${kind}.capture`)}
-      keepOpen={Boolean(file)}
+      keepOpen={isCapturing || Boolean(file)}
       onClose={onClose}
     >
       {file ? (
@@ -31,7 +32,7 @@ export const CaptureModal = ({ kind, picked, crop, onUse, onClose }) => {
           onUse={use}
         />
       ) : (
-        <CameraStep kind={kind} onCapture={setFile} />
+        <CameraStep kind={kind} onBusy={setCapturing} onCapture={setFile} />
       )}
     </MediaModal>
   );

@@ -8,7 +8,7 @@ import { Stage } from './MediaModal';
 import { RecordingClock } from './RecordingClock';
 import { Shutter } from './Shutter';
 
-export const LiveCamera = ({ kind, sound, onCapture, onError }) => {
+export const LiveCamera = ({ kind, sound, onBusy, onCapture, onError }) => {
   const { t } = useTranslation('media');
   const styles = useStyles();
   const viewfinder = useRef(null);
@@ -25,12 +25,14 @@ export const LiveCamera = ({ kind, sound, onCapture, onError }) => {
     const { takePhoto, startRecording } = viewfinder.current;
     setHasFailed(false);
     setStartedAt(Date.now());
+    onBusy(true);
     try {
       onCapture(await (isVideo ? startRecording() : takePhoto()));
     } catch {
       setHasFailed(true);
       setStartedAt(null);
     }
+    onBusy(false);
   };
   const stop = () => viewfinder.current.stopRecording();
 

@@ -17,23 +17,34 @@ export const Card = ({
   const styles = useStyles();
   const edge = useEdges()[tone];
   const Body = onPress ? Touchable : View;
+  const frame = [styles.card, edge, style];
 
+  // Lists are full of cards, so one with no footer is its own frame.
+  const body = (
+    <Body
+      style={[!flush && styles.body, !footer && frame]}
+      onPress={onPress}
+      {...props}
+    >
+      {title ? (
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="title"
+          style={flush && styles.flushTitle}
+        >
+          {title}
+        </Text>
+      ) : null}
+      {children}
+    </Body>
+  );
+
+  if (!footer) return body;
   return (
-    <View style={[styles.card, edge, style]}>
-      <Body style={!flush && styles.body} onPress={onPress} {...props}>
-        {title ? (
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="title"
-            style={flush && styles.flushTitle}
-          >
-            {title}
-          </Text>
-        ) : null}
-        {children}
-      </Body>
-      {footer && <View style={[styles.body, styles.footer]}>{footer}</View>}
+    <View style={frame}>
+      {body}
+      <View style={[styles.body, styles.footer]}>{footer}</View>
     </View>
   );
 };

@@ -3,7 +3,7 @@ import { STEPS } from '@fieldjob/domain/ticketStatus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { IconDisc, Row, Text } from '../../controls';
+import { IconDisc, Later, Row, Text } from '../../controls';
 import { formatDay, formatTime } from '../../locales/format';
 import { selectVisitEvents } from '../../store/status/selectors';
 import { makeStyles } from '../../theme';
@@ -16,13 +16,9 @@ const selectStepTimes = (state, ticket) =>
     selectVisitEvents(state, ticket).map(({ to, at }) => [to, at]),
   );
 
-export const StepTrack = ({ ticket }) => {
+const Steps = ({ ticket, times }) => {
   const { t } = useTranslation('status');
   const styles = useStyles();
-  const times = useSelector(
-    state => selectStepTimes(state, ticket),
-    shallowEqual,
-  );
   const spansDays =
     new Set(Object.values(times).map(at => localDate(at))).size > 1;
   const timeText = at =>
@@ -75,6 +71,19 @@ export const StepTrack = ({ ticket }) => {
         );
       })}
     </View>
+  );
+};
+
+export const StepTrack = ({ ticket }) => {
+  const times = useSelector(
+    state => selectStepTimes(state, ticket),
+    shallowEqual,
+  );
+
+  return (
+    <Later>
+      <Steps ticket={ticket} times={times} />
+    </Later>
   );
 };
 

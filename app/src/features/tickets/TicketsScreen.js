@@ -1,20 +1,13 @@
-import { TICKET_SORTS } from '@fieldjob/domain/schedule';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import {
-  FilterChips,
-  Loading,
-  MenuSheet,
-  Screen,
-  SearchBar,
-  Text,
-} from '../../controls';
+import { FilterChips, Loading, Screen, SearchBar, Text } from '../../controls';
 import { selectTicketNotices } from '../../store/notices';
 import { byFilter } from '../../store/tickets/listing';
 import { selectListedTickets } from '../../store/tickets/selectors';
 import { LocationNotice } from '../location/LocationNotice';
 import { NoTickets } from './list/NoTickets';
+import { SortSheet } from './list/SortSheet';
 import { TicketList } from './list/TicketList';
 import { useSteadyPosition } from './useSteadyPosition';
 import { useTicketSearch } from './list/useTicketSearch';
@@ -37,11 +30,16 @@ export const TicketsScreen = () => {
     label: t(`filter.${value}`),
     count: list.length,
   }));
-  const sorts = TICKET_SORTS.map(value => ({
-    label: t(`sort.${value}`),
-    selected: value === sort,
-    onPress: () => setSort(value),
-  }));
+  const actions = useMemo(
+    () => [
+      {
+        icon: 'sort',
+        label: t('sortBy'),
+        onPress: () => setIsChoosingSort(true),
+      },
+    ],
+    [t],
+  );
 
   const toolbar = (
     <>
@@ -85,13 +83,7 @@ export const TicketsScreen = () => {
     <Screen
       title={t('title')}
       subtitle={sort !== 'time' && t(`sorted.${sort}`)}
-      actions={[
-        {
-          icon: 'sort',
-          label: t('sortBy'),
-          onPress: () => setIsChoosingSort(true),
-        },
-      ]}
+      actions={actions}
       toolbar={toolbar}
       scroll={false}
     >
@@ -104,12 +96,13 @@ export const TicketsScreen = () => {
         header={header}
         empty={empty}
       />
-      <MenuSheet
-        visible={isChoosingSort}
-        title={t('sortBy')}
-        items={sorts}
-        onClose={() => setIsChoosingSort(false)}
-      />
+      {isChoosingSort && (
+        <SortSheet
+          sort={sort}
+          onChoose={setSort}
+          onClose={() => setIsChoosingSort(false)}
+        />
+      )}
     </Screen>
   );
 };

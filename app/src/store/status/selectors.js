@@ -1,5 +1,6 @@
 import { unexplainedArrival } from '@fieldjob/domain/arrival';
 import { isUnderWay, onCurrentVisit } from '@fieldjob/domain/ticketStatus';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { selectIsHeld } from '../outbox';
 import { selectRecord, selectRecords, selectTicketRecords } from '../records';
 import { selectHold, selectVisitNotes } from '../ticketNotes/selectors';
@@ -28,9 +29,11 @@ export const selectIsDrivingTo = (state, ticketId) => {
   return ticket?.status === 'travelling' && isInHand(state, ticket);
 };
 
+const underWay = weakMapMemoize(tickets => tickets.filter(isUnderWay));
+
 /** The tickets that setting off for this one, or resuming it, would pause. */
 export const selectOthersInHand = (state, ticket) =>
-  selectRecords(state, 'tickets').filter(
+  underWay(selectRecords(state, 'tickets')).filter(
     other => other.id !== ticket.id && isInHand(state, other),
   );
 

@@ -7,7 +7,7 @@ import {
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { groupBy } from '../groupBy';
 
-const dayOf = weakMapMemoize(ticket => localDate(ticket.scheduledStart));
+export const dayOf = weakMapMemoize(ticket => localDate(ticket.scheduledStart));
 
 /** The tickets that pass each filter, by the filter's name. */
 export const byFilter = weakMapMemoize(tickets =>

@@ -1,6 +1,7 @@
 import { squash } from '@fieldjob/domain/text';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import Fuse from 'fuse.js';
+import { dayOf } from './listing';
 
 const SHORTEST_TYPO = 4;
 const LONGEST_TYPO = 32;
@@ -55,9 +56,14 @@ const inSlices = async (items, size, signal, work) => {
   }
 };
 
-/** Reads the tickets' text ahead of the first keystroke. */
+/** Reads the tickets' text and days ahead of the first keystroke or filter. */
 export const prepareSearch = (tickets, signal) =>
-  inSlices(tickets, TICKETS_AT_A_TIME, signal, some => some.forEach(entryOf));
+  inSlices(tickets, TICKETS_AT_A_TIME, signal, some =>
+    some.forEach(ticket => {
+      entryOf(ticket);
+      dayOf(ticket);
+    }),
+  );
 
 /** The tickets nearest to a mistyped query. Fuse is slow, so it reads each distinct text once. */
 export const findNear = async (tickets, query, signal) => {

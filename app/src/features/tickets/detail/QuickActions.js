@@ -1,7 +1,7 @@
 import { isPosition, siteOf } from '@fieldjob/domain/geo';
 import { ticketThreadId } from '@fieldjob/domain/messages';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -31,7 +31,7 @@ const Action = ({ icon, label, count, onPress }) => {
   );
 };
 
-export const QuickActions = ({ ticket }) => {
+export const QuickActions = memo(({ ticket }) => {
   const { t } = useTranslation('tickets', { keyPrefix: 'action' });
   const styles = useStyles();
   const navigation = useNavigation();
@@ -73,7 +73,7 @@ export const QuickActions = ({ ticket }) => {
       )}
     </View>
   );
-};
+});
 
 const useStyles = makeStyles(({ tones, radius, spacing, textRoom }) => ({
   actions: {

@@ -1,4 +1,5 @@
 import { visitOf } from '@fieldjob/domain/ticketStatus';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Row, Text } from '../../../controls';
 import { useNow } from '../../../hooks/useNow';
@@ -10,6 +11,8 @@ import { QuickActions } from './QuickActions';
 export const Summary = ({ ticket }) => {
   const { t } = useTranslation('tickets');
   const now = useNow();
+  // The actions look the same after a step, so they need not hold up its paint.
+  const deferredTicket = useDeferredValue(ticket);
   const visit = visitOf(ticket);
 
   return (
@@ -31,7 +34,7 @@ export const Summary = ({ ticket }) => {
         now={now}
         caption={visit > 1 && t('visit', { visit })}
       />
-      <QuickActions ticket={ticket} />
+      <QuickActions ticket={deferredTicket} />
     </Card>
   );
 };

@@ -1,9 +1,10 @@
 import { localDate } from '@fieldjob/domain/dates';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { List } from '../../../controls';
 import { useNow } from '../../../hooks/useNow';
 import { formatRelativeDay } from '../../../locales/format';
+import { i18n } from '../../../locales/i18n';
 import { listDays } from '../../../store/tickets/listing';
 import { TicketCard } from '../TicketCard';
 import { useRefresh } from '../useRefresh';
@@ -12,12 +13,14 @@ const FIRST_ROWS = 40;
 // Each row drawn out of sight is redrawn on every keystroke.
 const DRAW_AHEAD = 120;
 
+// A keystroke lists dozens of days, and a plural is slow to look up.
+const countText = weakMapMemoize(count => i18n.t('tickets:count', { count }));
+
 /**
  * Tickets under their days. The list is given more rows as its end nears, so a
  * keystroke costs the same with 20,000 tickets as with 40.
  */
 export const TicketList = ({ tickets, query, filter, sort, here, ...list }) => {
-  const { t } = useTranslation('tickets');
   const now = useNow();
   const refresh = useRefresh();
   const listRef = useRef(null);
@@ -32,11 +35,11 @@ export const TicketList = ({ tickets, query, filter, sort, here, ...list }) => {
         ({ day, total, data }) => ({
           key: day,
           title: formatRelativeDay(day, today),
-          detail: t('count', { count: total }),
+          detail: countText(total),
           data,
         }),
       ),
-    [tickets, filter, sort, here, today, limit, t],
+    [tickets, filter, sort, here, today, limit],
   );
 
   const reachFurther = () => {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Screen } from '../../controls';
+import { Later, Screen } from '../../controls';
 import { useNow } from '../../hooks/useNow';
 import { makeStyles } from '../../theme';
 import { JourneyChip } from '../mileage/JourneyChip';
@@ -30,7 +30,9 @@ export const TodayScreen = () => {
       <TicketNotices />
       <JourneyChip />
       <DayPlan now={now} />
-      <Shortcuts />
+      <Later>
+        <Shortcuts />
+      </Later>
     </Screen>
   );
 };

@@ -37,13 +37,6 @@ function watchForFaults(context, serverUrl) {
     if (protocol.startsWith('http') && origin !== serverUrl)
       foreignRequests.push(request.url());
   });
-  // What a document's own policy blocks is reported too, though it is never sent.
-  context.on('requestfailed', request => {
-    const index = foreignRequests.indexOf(request.url());
-    const isBlocked = request.failure().errorText === 'csp';
-    if (index >= 0 && isBlocked && request.frame().parentFrame())
-      foreignRequests.splice(index, 1);
-  });
   return { pageErrors, foreignRequests };
 }
 

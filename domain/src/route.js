@@ -66,7 +66,7 @@ export const routePoints = route => {
   return points.reverse();
 };
 
-// The spec's sum, for points that are already chosen.
+// The length of points that are already chosen, less rough ones and impossible jumps.
 export const pathMeters = points => {
   const accurate = points.filter(isAccurate);
   let total = 0;

@@ -91,7 +91,7 @@ test('drift on the spot is no distance', () => {
   assert.equal(routeMeters(routeOf(parked)), 0);
 });
 
-test("the spec's sum leaves out rough points and impossible jumps", () => {
+test('the length of a path leaves out rough points and impossible jumps', () => {
   assert.equal(
     pathMeters([
       fixAt(0, 0),

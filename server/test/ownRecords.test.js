@@ -21,7 +21,7 @@ async function verdicts(engineer, collection, records) {
 }
 
 onEachServer('expenses, journeys, time and leave', server => {
-  test("an expense keeps the spec's rules, cannot approve itself and is read-only", async () => {
+  test('an expense keeps the rules, cannot approve itself and is read-only', async () => {
     const { office, ann } = await setScene(server);
     const expense = anExpense({ state: 'approved' });
     assert.deepEqual(

@@ -4,7 +4,6 @@ import { sessionEnded } from './session/slice';
 
 const initialState = {
   online: true,
-  syncing: false,
   error: null,
   upload: null,
   clockSkewMs: 0,
@@ -33,7 +32,6 @@ export const syncStatusReducer = slice.reducer;
 export const { syncReported, saveFailed } = slice.actions;
 
 export const selectIsOnline = state => state.syncStatus.online;
-export const selectIsSyncing = state => state.syncStatus.syncing;
 export const selectSyncError = state => state.syncStatus.error;
 export const selectUpload = state => state.syncStatus.upload;
 export const selectClockSkewMs = state => state.syncStatus.clockSkewMs;

@@ -59,16 +59,15 @@ export const createEngine = context => {
 
   const records = createWorker({
     clock,
-    onError: ({ code = 'storage' }) => report({ syncing: false, error: code }),
+    onError: ({ code = 'storage' }) => report({ error: code }),
     async job() {
       cancelPoll();
-      report({ syncing: true });
       await exchange();
       if (isStopped) return;
       transfers.run();
       cancelPoll = clock.after(POLL_MS, refresh);
       await tidyDaily();
-      report({ syncing: false, error: null });
+      report({ error: null });
     },
   });
 

@@ -5,7 +5,7 @@ import { answerOf, hasAnswer, shownFields } from './answers.js';
 export const RISK_LEVELS = [1, 2, 3, 4, 5];
 export const RISK_BAND_NAMES = ['low', 'medium', 'high', 'stop'];
 
-export const DEFAULT_RISK_BANDS = [
+const DEFAULT_RISK_BANDS = [
   { band: 'low', min: 1, max: 4 },
   { band: 'medium', min: 5, max: 9 },
   { band: 'high', min: 10, max: 14 },

@@ -29,7 +29,7 @@ function start(args, env) {
 export const runCommand = (args, env) => start(args, env).ended;
 
 /** `fieldjob serve` as a process. `stop(signal)` gives what `runCommand` would. */
-export async function spawnServer(env, args = []) {
+async function spawnServer(env, args = []) {
   const { child, output, ended } = start(
     ['serve', '--port', '0', ...args],
     env,

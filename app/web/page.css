@@ -41,6 +41,10 @@ body {
   height: calc(100% + 1px);
 }
 
+[data-touchable]:active:not([aria-disabled]) {
+  opacity: 0.65;
+}
+
 /* Buttons clip whatever is drawn outside them. */
 [role='button']:focus-visible {
   outline-offset: -2px;

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { useTapGuard } from './useTapGuard';
 
 const inks = {
@@ -36,6 +37,9 @@ export const Button = ({
       aria-label={title}
       aria-busy={busy}
       type="clear"
+      TouchableComponent={Touchable}
+      // Touchable does the dimming.
+      style={null}
       disabled={disabled}
       onPress={busy ? undefined : press}
       containerStyle={[styles.container, resting && styles.resting, style]}

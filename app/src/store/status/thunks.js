@@ -32,14 +32,12 @@ const eventFields = (fix, failure = 'timeout') => ({
   noFixReason: fix ? undefined : failure,
 });
 
-/** The buttons rest from the tap until just after they have changed. */
-const withRest =
-  saveThunk =>
-  async (dispatch, getState, { clock }) => {
+/** The buttons rest just after they change, so a double tap cannot take the next step. */
+const rest =
+  () =>
+  (dispatch, getState, { clock }) => {
     dispatch(restBegan());
-    const result = await dispatch(saveThunk);
     clock.after(REST_MS, () => dispatch(restEnded()));
-    return result;
   };
 
 const isUnchanged = (seen, current) =>
@@ -103,6 +101,7 @@ export const takeStep = (seen, to) => (dispatch, getState, deps) => {
   };
 
   const onSaved = clientIds => {
+    dispatch(rest());
     dispatch(
       stepTaken({
         id: stepId,
@@ -118,19 +117,17 @@ export const takeStep = (seen, to) => (dispatch, getState, deps) => {
   };
 
   return dispatch(
-    withRest(
-      saveWithFix(decide, {
-        toFields: eventFields,
-        onSaved,
-        holdWhile: selectIsUndoOpen,
-      }),
-    ),
+    saveWithFix(decide, {
+      toFields: eventFields,
+      onSaved,
+      holdWhile: selectIsUndoOpen,
+    }),
   );
 };
 
 /** Takes back all that the last step's tap did, if it is not too late. */
-export const undoStep = () =>
-  withRest(
+export const undoStep = () => async dispatch => {
+  const result = await dispatch(
     save(state => {
       const step = selectUndoableStep(state);
       return (
@@ -139,6 +136,9 @@ export const undoStep = () =>
       );
     }),
   );
+  if (result.saved) dispatch(rest());
+  return result;
+};
 
 /** Starts or stops recording the drive to a ticket, and does the same in future. */
 export const chooseToRecordDrives =

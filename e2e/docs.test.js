@@ -61,7 +61,7 @@ test('the README leads to every page of the docs', () => {
 
 test('every test that the test map names exists', () => {
   const map = read('docs/test-map.md');
-  const named = captures(map, /\| `([^`]+)` \| (.+) \|$/gm);
+  const named = captures(map, /\| `([^`]+)` \| ([^|]+) \|$/gm);
 
   assert.equal(named.length, map.match(/^\| (?!What \||---)/gm).length);
   assert.deepEqual(

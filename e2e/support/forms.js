@@ -1,7 +1,7 @@
 // Steps for filling in forms, on a phone that has the form open.
 import { STARTER_ASSESSMENT } from '#domain/forms/starterAssessment';
 
-const ROUTINE_ANSWERS = {
+export const ROUTINE_ANSWERS = {
   rightPlace: 'Yes',
   trainedAndFit: 'Yes',
   equipmentSound: 'Yes',

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE_MS } from '#domain/dates';
+import { MINUTE_MS, SECOND_MS } from '#domain/dates';
 import { fromNow, setUp, SITE } from './support/index.js';
 import { openTicket } from './support/tickets.js';
 
@@ -150,11 +150,11 @@ test('with no fix, a step outlives the app and can be corrected', async t => {
   assert.equal(note.body, 'Left at 08:10');
 });
 
-test('a stale fix from the depot is not where the engineer arrived', async t => {
-  const coords = { latitude: away(9000).lat, longitude: SITE.lng, accuracy: 5 };
+test('a fix from 31 s before the tap is not where the engineer arrived', async t => {
+  const coords = { latitude: away(900).lat, longitude: SITE.lng, accuracy: 5 };
   const { phone, wait, officeSees } = await onATicket(t, {
     prepare: receiverOffering([
-      { coords, timestamp: Date.now() - 40 * MINUTE_MS },
+      { coords, timestamp: Date.now() - 31 * SECOND_MS },
     ]),
   });
   await phone.tap('Already here');

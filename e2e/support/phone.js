@@ -22,6 +22,15 @@ const coordinates = ({ lat, lng, accuracy = 10 }) => ({
   accuracy,
 });
 
+// Runs in the page. A receiver dates each fix as it takes it, by the phone's
+// clock, where Playwright's position keeps the real time at which it was set.
+function dateFixesLikeGps() {
+  const { geolocation } = navigator;
+  const watch = geolocation.watchPosition.bind(geolocation);
+  geolocation.watchPosition = (report, ...rest) =>
+    watch(({ coords }) => report({ coords, timestamp: Date.now() }), ...rest);
+}
+
 /** Collects what must never happen: an error in the page, or a call to another host. */
 function watchForFaults(context, serverUrl) {
   const pageErrors = [];
@@ -52,6 +61,7 @@ export async function newPhone(
     ...options,
   });
   context.setDefaultTimeout(PATIENCE_MS);
+  await context.addInitScript(dateFixesLikeGps);
   const faults = watchForFaults(context, serverUrl);
   const page = await context.newPage();
 

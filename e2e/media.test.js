@@ -52,6 +52,11 @@ test('photos end at 2000 px, stop at ten, open full screen and can be removed', 
 
   await pickFiles(phone, NOT_MEDIA, photos);
   await phone.see('That file could not be read as a photo');
+  await phone.tap('Take photo');
+  await phone.tap('Shutter');
+  await phone.tap('Close');
+  await phone.see('Discard this photo?');
+  await phone.tap('Discard');
   await takePhoto(phone, photos);
   await pickFiles(
     phone,
@@ -75,7 +80,7 @@ test('photos end at 2000 px, stop at ten, open full screen and can be removed', 
   assert.deepEqual([width, height], [2000, 800]);
 });
 
-test('a video is ended at 60 s, plays back and uploads; a longer one is refused', async t => {
+test('a video outlasts a stray Close, is ended at 60 s, plays back and uploads; a longer one is refused', async t => {
   const scene = await setUp(t);
   const { phone, clips, submit } = await openEvidenceForm(scene, {
     prepare: async ({ context }) => {
@@ -91,6 +96,9 @@ test('a video is ended at 60 s, plays back and uploads; a longer one is refused'
   await phone.tap('Record video');
   await phone.tap('Start recording');
   await phone.page.waitForFunction(() => window.hasFootage);
+  await phone.tap('Close');
+  await phone.see('Discard this video?');
+  await phone.tap('Cancel');
   await phone.context.clock.fastForward(30_000);
   await phone.see(/00:[3-5]\d \/ 01:00/);
   await phone.context.clock.fastForward(30_000);

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../controls';
 import { CameraStep } from './CameraStep';
 import { MediaModal } from './MediaModal';
 import { ReviewStep } from './ReviewStep';
@@ -9,6 +10,8 @@ export const CaptureModal = ({ kind, picked, crop, onUse, onClose }) => {
   const { t } = useTranslation('media');
   const [file, setFile] = useState(picked);
   const [isCapturing, setCapturing] = useState(false);
+  const [isAsking, setAsking] = useState(false);
+  const hasWork = isCapturing || Boolean(file);
   const reviewTitle = crop ? 'crop.title' : `${kind}.review`;
 
   const use = async finished => {
@@ -20,8 +23,8 @@ export const CaptureModal = ({ kind, picked, crop, onUse, onClose }) => {
   return (
     <MediaModal
       title={t(file ? reviewTitle : `${kind}.capture`)}
-      keepOpen={isCapturing || Boolean(file)}
-      onClose={onClose}
+      keepOpen={hasWork}
+      onClose={hasWork ? () => setAsking(true) : onClose}
     >
       {file ? (
         <ReviewStep
@@ -34,6 +37,14 @@ export const CaptureModal = ({ kind, picked, crop, onUse, onClose }) => {
       ) : (
         <CameraStep kind={kind} onBusy={setCapturing} onCapture={setFile} />
       )}
+      <ConfirmSheet
+        danger
+        visible={isAsking}
+        title={t(`${kind}.confirmDiscard`)}
+        confirmLabel={t('common:discard')}
+        onConfirm={onClose}
+        onClose={() => setAsking(false)}
+      />
     </MediaModal>
   );
 };

@@ -140,8 +140,8 @@ test('a stop made offline names its cause and blocks Start work until a reassess
   await phone.goOnline();
   await phone.see('The office has been told');
   await officeSees('submissions', form => form.flags.includes('stop'));
-  await phone.tap('Start work');
-  await phone.see('This job is stopped');
+  assert.equal(await phone.button('Start work').count(), 0);
+  await phone.button('Reassess').last().tap();
   await passAssessment(phone);
   await phone.tap('Start work');
 
@@ -153,7 +153,7 @@ test('a stop made offline names its cause and blocks Start work until a reassess
   );
 });
 
-test('Stop the job needs only a reason, and blocks Complete', async t => {
+test('Stop the job needs only a reason, and puts Reassess in place of Complete', async t => {
   const { phone, officeSees } = await withJobOpen(t, {
     status: 'in_progress',
     requiredTemplateIds: [],
@@ -166,6 +166,6 @@ test('Stop the job needs only a reason, and blocks Complete', async t => {
   await phone.tap('Stop the job');
 
   await officeSees('submissions', form => form.stopReason === 'Gas or fumes');
-  await phone.tap('Complete');
-  await phone.see('This job is stopped');
+  await phone.button('Reassess').last().waitFor();
+  assert.equal(await phone.button('Complete').count(), 0);
 });

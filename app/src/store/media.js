@@ -13,11 +13,12 @@ export const selectUploadProgress = (state, id) => {
   return upload?.id === id ? upload.progress : null;
 };
 
-/** pending, uploading, done or failed. Media that is not here is on the server. */
-export const selectUploadState = (state, id) =>
-  selectUploadProgress(state, id) === null
-    ? (selectMedia(state, id)?.uploadState ?? 'done')
-    : 'uploading';
+/** pending, uploading, done, failed or discarded. Media that is not here is on the server. */
+export const selectUploadState = (state, id) => {
+  if (selectUploadProgress(state, id) !== null) return 'uploading';
+  const { discarded, uploadState = 'done' } = selectMedia(state, id) ?? {};
+  return discarded ? 'discarded' : uploadState;
+};
 
 /** Keeps a captured `{uri, mime, bytes}`. Resolves with its media id, or null. */
 export const keepMedia = (file, owner) =>
@@ -36,6 +37,19 @@ export const retryUpload = id =>
         : [];
     });
     engine.uploadNow();
+  });
+
+/** Gives up an upload that no later try would get through, and deletes its file. */
+export const discardUpload = id =>
+  saving(async ({ replica, files }) => {
+    await replica.commit(() => {
+      const item = replica.row('media', id);
+      return item?.problem?.final
+        ? [put('media', id, { ...item, discarded: true })]
+        : [];
+    });
+    const { discarded, localUri } = replica.row('media', id) ?? {};
+    if (discarded) await files.remove(localUri);
   });
 
 /** Resolves with a URI to display, downloading the file if need be. May reject. */

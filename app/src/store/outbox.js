@@ -11,7 +11,7 @@ import {
 } from '../sync/outbox';
 import { draftTable, dropDraft } from '../sync/tables';
 import { removeMediaOf } from '../sync/tidy';
-import { isUploaded, mediaOf } from '../sync/uploads';
+import { isAwaited, mediaOf } from '../sync/uploads';
 import { stable } from './memo';
 import { saving } from './save';
 import { selectRows } from './tables';
@@ -50,14 +50,11 @@ export const selectSyncState = (state, collection, id) =>
 export const selectIsHeld = (state, clientId) =>
   selectOutbox(state).get(clientId)?.state === 'held';
 
-/** The files of submitted records that have not reached the server. */
+/** The files of submitted records that have yet to reach the server. */
 export const selectUnsentMedia = createSelector(
   [selectOutbox, selectMediaRows],
   (outbox, media) =>
-    stable(
-      'unsent',
-      mediaOf({ media }, inOrder(outbox)).filter(item => !isUploaded(item)),
-    ),
+    stable('unsent', mediaOf({ media }, inOrder(outbox)).filter(isAwaited)),
 );
 
 // The office is told of these, but they are not work that the engineer did.
@@ -72,7 +69,7 @@ const selectTicketSyncStates = createSelector(
     for (const write of inOrder(outbox).filter(each => !isReceipt(each))) {
       const { ticketId } = write.record;
       const isWaiting =
-        isUnsent(write) || !mediaOf({ media }, [write]).every(isUploaded);
+        isUnsent(write) || mediaOf({ media }, [write]).some(isAwaited);
       if (isWaiting && states.get(ticketId) !== 'refused') {
         states.set(ticketId, isRefused(write) ? 'refused' : 'pending');
       }

@@ -2,7 +2,7 @@ import { mediaIdsOf } from './collections';
 import { TICKET_NOTICE } from './notices';
 import { dropWrite, isHeld, putWrite, released, writesOf } from './outbox';
 import { allDrafts, cursorOf, drop, localTable, valuesOf } from './tables';
-import { isUploaded, mediaOf } from './uploads';
+import { isAwaited, isUploaded, mediaOf } from './uploads';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const KEEP_SENT_DAYS = 7;
@@ -26,7 +26,7 @@ const expiredWrites = tables => {
     write =>
       write.settled &&
       write.acknowledgedAt < limit &&
-      mediaOf(tables, [write]).every(isUploaded),
+      !mediaOf(tables, [write]).some(isAwaited),
   );
 };
 
@@ -120,7 +120,8 @@ export const recover = async ({ replica, files, folder }) => {
   await replica.commit(tables =>
     writesOf(tables).filter(isHeld).map(released).map(putWrite),
   );
-  await removeMedia({ replica, files }, () => true);
+  // A discarded upload's row stays, or its record would show it as sent.
+  await removeMedia({ replica, files }, item => !item.discarded);
   const owned = new Set([
     ...valuesOf(replica.tables(), 'media').map(item => item.localUri),
     ...valuesOf(replica.tables(), 'downloads').map(copy => copy.path),

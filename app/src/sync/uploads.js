@@ -10,6 +10,7 @@ export const mediaOf = (tables, writes) =>
     .filter(Boolean);
 
 export const isUploaded = item => item.uploadState === 'done';
+export const isAwaited = item => !isUploaded(item) && !item.discarded;
 
 // Records go ahead of files, and small files ahead of large ones.
 const nextDue = (tables, tried) =>

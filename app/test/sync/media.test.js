@@ -1,9 +1,11 @@
 import { putDraft } from '../../src/store/drafts';
 import {
+  discardUpload,
   loadDocumentUri,
   loadMediaUri,
   retryUpload,
   selectDownload,
+  selectMedia,
   selectUploadState,
 } from '../../src/store/media';
 import { selectPendingCounts, selectSyncState } from '../../src/store/outbox';
@@ -93,6 +95,22 @@ test('an upload that is turned away waits for Retry, and the others go', async (
   await phone.dispatch(retryUpload(form.record.mediaIds[0]));
   await phone.settle();
   expect(uploadStates(form)).toEqual(['done', 'done']);
+});
+
+test('an upload whose file has gone can be discarded, and never shows as sent', async () => {
+  const { phone, server } = world;
+  const form = await signOffWithPhotos(phone, await receiveTicket(world), 2);
+  const [gone, delayed] = form.record.mediaIds;
+  phone.disk.files.delete(phone.select(selectMedia, gone).localUri);
+  server.fail('/media', timeOut);
+  await submit(phone, form);
+  expect(uploadStates(form)).toEqual(['failed', 'failed']);
+
+  await phone.dispatch(discardUpload(gone));
+  await phone.dispatch(discardUpload(delayed));
+  await phone.restart();
+  expect(uploadStates(form)).toEqual(['discarded', 'done']);
+  expect(phone.select(selectPendingCounts).total).toBe(0);
 });
 
 test('a photo that is not on this phone is downloaded to be shown', async () => {

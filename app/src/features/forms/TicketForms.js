@@ -16,11 +16,7 @@ export const TicketForms = ({ ticket }) => {
   const { groups, others, canStart } = useSelector(state =>
     selectTicketForms(state, ticket),
   );
-  // After a stop, the stop's own banner offers this.
-  const reassessable = groups.filter(
-    ({ canReassess, attempts }) =>
-      canReassess && attempts.at(-1).outcome === 'go',
-  );
+  const reassessable = groups.filter(group => group.canReassess);
   const lock = lockOf(ticket);
 
   const start = ({ id }) =>

@@ -12,6 +12,7 @@ const LOOKS = {
   uploading: { tone: 'info' },
   done: { tone: 'success', icon: 'check' },
   failed: { tone: 'danger', icon: 'alert-circle' },
+  discarded: { tone: 'neutral', icon: 'cancel' },
 };
 
 export const UploadStatus = ({ id }) => {

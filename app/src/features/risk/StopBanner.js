@@ -1,7 +1,5 @@
-import { lockOf } from '@fieldjob/domain/forms/filling';
 import { stopCauses } from '@fieldjob/domain/forms/risk';
 import { isOpen } from '@fieldjob/domain/ticketStatus';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Banner, Icon, Row, Text } from '../../controls';
@@ -13,10 +11,9 @@ import { selectSyncState } from '../../store/outbox';
 import { makeStyles } from '../../theme';
 import { causeText } from './causeText';
 
-const Stop = ({ ticket, stop }) => {
+const Stop = ({ stop }) => {
   const { t } = useTranslation('risk');
   const styles = useStyles();
-  const navigation = useNavigation();
   const template = useSelector(state => selectTemplateOf(state, stop));
   const isTold = useSelector(
     state => selectSyncState(state, 'submissions', stop.id) === 'synced',
@@ -25,19 +22,12 @@ const Stop = ({ ticket, stop }) => {
     ? stopCauses(template, stop).map(causeText)
     : stop.stopCauses;
 
-  const reassess = () =>
-    navigation.navigate('Form', {
-      templateId: stop.templateId,
-      ticketId: ticket.id,
-    });
-
   return (
     <Banner
       tone="danger"
       icon="hand-back-right"
       title={t('stopped.title')}
       message={causes.join('\n')}
-      action={!lockOf(ticket) && { title: t('reassess'), onPress: reassess }}
     >
       <Row style={styles.office}>
         <Icon
@@ -58,8 +48,7 @@ export const StopBanner = ({ ticket }) => {
   const stops = useSelector(state => selectStandingStops(state, ticket));
 
   return (
-    isOpen(ticket) &&
-    stops.map(stop => <Stop key={stop.id} ticket={ticket} stop={stop} />)
+    isOpen(ticket) && stops.map(stop => <Stop key={stop.id} stop={stop} />)
   );
 };
 

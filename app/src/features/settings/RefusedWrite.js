@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner, Button, ButtonRow, Column, Text } from '../../controls';
-import { retryWrite, selectCanRetry } from '../../store/outbox';
+import { discardWrite, retryWrite, selectCanRetry } from '../../store/outbox';
 import { DiscardButton } from '../shared/DiscardButton';
 import { useTicketName } from '../shared/useTicketName';
 
@@ -53,7 +53,7 @@ export const RefusedWrite = ({ write }) => {
               onPress={() => dispatch(retryWrite(clientId))}
             />
           ) : null}
-          <DiscardButton clientId={clientId} />
+          <DiscardButton onDiscard={() => dispatch(discardWrite(clientId))} />
         </ButtonRow>
       </Column>
     </Banner>

@@ -1,13 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import { Button, ConfirmSheet } from '../../controls';
-import { discardWrite } from '../../store/outbox';
 
-/** Deletes a write that the server refused, after asking. */
-export const DiscardButton = ({ clientId, ...button }) => {
+/** Gives up something that could not be sent, after asking. */
+export const DiscardButton = ({ onDiscard }) => {
   const { t } = useTranslation('settings');
-  const dispatch = useDispatch();
   const [isConfirming, setConfirming] = useState(false);
 
   return (
@@ -16,7 +13,6 @@ export const DiscardButton = ({ clientId, ...button }) => {
         variant="dangerOutlined"
         title={t('common:discard')}
         onPress={() => setConfirming(true)}
-        {...button}
       />
       <ConfirmSheet
         danger
@@ -24,7 +20,7 @@ export const DiscardButton = ({ clientId, ...button }) => {
         title={t('refused.confirm.title')}
         message={t('refused.confirm.message')}
         confirmLabel={t('common:discard')}
-        onConfirm={() => dispatch(discardWrite(clientId))}
+        onConfirm={onDiscard}
         onClose={() => setConfirming(false)}
       />
     </>

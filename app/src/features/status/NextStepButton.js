@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Column } from '../../controls';
+import { selectStoppedOn } from '../../store/forms/selectors';
 import { selectHold } from '../../store/ticketNotes/selectors';
 import { addTicketNote } from '../../store/ticketNotes/thunks';
+import { ReassessButton } from '../risk/ReassessButton';
 import { ActionButton } from './ActionButton';
 import { ArrivalOffer } from './ArrivalOffer';
 import { FarArrivalPrompt } from './FarArrivalPrompt';
@@ -13,18 +15,40 @@ import { JourneyOffer } from './JourneyOffer';
 import { StepButton } from './StepButton';
 import { UndoBar } from './UndoBar';
 
+const MainAction = ({ ticket, to, isHeld }) => {
+  const { t } = useTranslation('status');
+  const dispatch = useDispatch();
+  const stoppedOn = useSelector(state => selectStoppedOn(state, ticket, to));
+
+  const resume = () =>
+    dispatch(addTicketNote({ ticketId: ticket.id, kind: 'resumed' }));
+
+  if (isHeld) {
+    return (
+      <ActionButton
+        large
+        ticket={ticket}
+        pausesOthers={isUnderWay(ticket)}
+        icon="play"
+        title={t('resume')}
+        onPress={resume}
+      />
+    );
+  }
+  return stoppedOn ? (
+    <ReassessButton large ticket={ticket} templateId={stoppedOn} />
+  ) : (
+    <StepButton large ticket={ticket} to={to} title={t(`action.${to}`)} />
+  );
+};
+
 /**
  * The one main action, and what a tap leads to. Those go above it at the foot
  * of a screen and below it `inCard`, so that the button stays under the thumb.
  */
 export const NextStepButton = ({ ticket, inCard }) => {
-  const { t } = useTranslation('status');
-  const dispatch = useDispatch();
   const isHeld = useSelector(state => Boolean(selectHold(state, ticket)));
   const to = !ticket.removed && nextStatus(ticket);
-
-  const resume = () =>
-    dispatch(addTicketNote({ ticketId: ticket.id, kind: 'resumed' }));
 
   return (
     <Column style={inCard && styles.buttonFirst}>
@@ -36,20 +60,7 @@ export const NextStepButton = ({ ticket, inCard }) => {
       )}
       <FarArrivalPrompt ticket={ticket} />
       <UndoBar ticket={ticket} />
-      {to && isHeld && (
-        <ActionButton
-          large
-          ticket={ticket}
-          pausesOthers={isUnderWay(ticket)}
-          icon="play"
-          title={t('resume')}
-          onPress={resume}
-        />
-      )}
-      {to && !isHeld && (
-        <StepButton large ticket={ticket} to={to} title={t(`action.${to}`)} />
-      )}
-
+      {to && <MainAction ticket={ticket} to={to} isHeld={isHeld} />}
       <FirstLocationAsk />
     </Column>
   );

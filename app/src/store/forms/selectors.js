@@ -45,6 +45,12 @@ export const selectStandingStops = createSelector(
   standingStops,
 );
 
+/** The id of the template whose stop blocks the step `to`, if one does. */
+export const selectStoppedOn = (state, ticket, to) =>
+  selectStepProblems(state, ticket, to).find(
+    ({ code }) => code === 'job_stopped',
+  )?.params.templateId;
+
 /** The drafts of a ticket, on any visit, or of a vehicle. */
 export const selectDraftsFor = (state, { ticketId, vehicleId }) =>
   stable(
@@ -82,6 +88,7 @@ export const selectHasDraft = (state, form) =>
 export const selectDelivery = (state, { id, mediaIds }) => {
   if (selectSyncState(state, 'submissions', id) !== 'synced') return 'waiting';
   const uploads = mediaIds.map(mediaId => selectUploadState(state, mediaId));
-  if (uploads.includes('failed')) return 'uploadFailed';
+  if (uploads.includes('failed') || uploads.includes('discarded'))
+    return 'uploadFailed';
   return uploads.every(upload => upload === 'done') ? 'received' : 'uploading';
 };

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import PDFDocument from 'pdfkit';
+import { createStandIns } from './standIns.js';
 
 export const COLOURS = {
   primary: '#085CA7',
@@ -32,15 +33,18 @@ export const FONTS = { regular: fontFile('Regular'), bold: fontFile('Bold') };
 // pdfkit takes minutes to wrap one very long word, so such a run is given places to break.
 const UNBROKEN_RUN = /(?:(?![\p{L}\p{N}.,;] [\p{L}\p{N}]).){60}/gu;
 
-const printable = text =>
+const ORIGINALS_FILE = 'original-text.txt';
+
+const tidied = text =>
   String(text)
     .normalize('NFC')
     .replace(/\r\n?/g, '\n')
-    .replace(/[^\P{Cc}\n]/gu, ' ')
-    .replace(UNBROKEN_RUN, '$&\u200b');
+    .replace(/[^\P{Cc}\n]/gu, ' ');
 
 /** A4 pages of headings and rows that flow from one page to the next. */
 export class Sheet {
+  #standIns;
+
   constructor(info) {
     this.pdf = new PDFDocument({
       size: 'A4',
@@ -57,6 +61,15 @@ export class Sheet {
       info,
     });
     this.width = this.pdf.page.width - 2 * MARGIN;
+    // pdfkit has no public way to ask what a font covers.
+    const { font } = this.pdf._font;
+    this.#standIns = createStandIns(code => font.hasGlyphForCodePoint(code));
+  }
+
+  #printable(text) {
+    return this.#standIns
+      .replace(tidied(text))
+      .replace(UNBROKEN_RUN, '$&\u200b');
   }
 
   #styled({ bold = false, size = 9.5, colour = COLOURS.ink }) {
@@ -67,11 +80,11 @@ export class Sheet {
   }
 
   write({ text, ...style }, x, y, options) {
-    this.#styled(style).text(printable(text), x, y, options);
+    this.#styled(style).text(this.#printable(text), x, y, options);
   }
 
   heightOf({ text, ...style }, width) {
-    return this.#styled(style).heightOfString(printable(text), { width });
+    return this.#styled(style).heightOfString(this.#printable(text), { width });
   }
 
   /** Turns the page unless `height` fits on this one, and gives the place to draw at. */
@@ -154,8 +167,24 @@ export class Sheet {
     this.pdf.y = y;
   }
 
+  #attachOriginals() {
+    const lines = [...this.#standIns.originals].map(
+      ([original, standIn]) => `${standIn}\t${original}\n`,
+    );
+    if (lines.length === 0) return;
+    this.pdf.file(Buffer.from(lines.join('')), { name: ORIGINALS_FILE });
+    this.row([
+      {
+        text: `Emoji and scripts that this report cannot print are spelt in Latin letters, in square brackets. They are given as typed in ${ORIGINALS_FILE}, which is attached to this PDF.`,
+        size: 8.5,
+        colour: COLOURS.muted,
+      },
+    ]);
+  }
+
   /** Numbers the pages and gives the PDF as a stream. */
   finish(footer) {
+    this.#attachOriginals();
     const { count } = this.pdf.bufferedPageRange();
     const style = { size: 8, colour: COLOURS.muted };
     for (let index = 0; index < count; index++) {

@@ -152,6 +152,24 @@ onEachServer('the visit report', server => {
     }
   });
 
+  test('spells out emoji and other scripts, and attaches them as typed', async t => {
+    const scene = await setScene(server, { customerName: '王伟' });
+    await scene.ann.send(
+      'ticketNotes',
+      aNote({ ticketId: scene.ticketId, body: '⚠️ Hot, ask ਸਿੰਘ or Siân 👍' }),
+    );
+    const attach = t.mock.method(PDFDocument.prototype, 'file');
+    const { text } = await reportOf(t, scene);
+    assert.match(
+      text,
+      /\[WangWei\].*\[:warning:\] Hot, ask \[simgh\] or Siân \[:thumbsup:\].*original-text\.txt/s,
+    );
+    assert.match(
+      String(attach.mock.calls[0].arguments[0]),
+      /^\[WangWei\]\t王伟\n.*\t⚠️\n.*\tਸਿੰਘ\n.*\t👍\n$/,
+    );
+  });
+
   test('survives bad and missing photos, and runs a long note over the page', async t => {
     const scene = await setScene(server);
     const { ann, ticketId } = scene;

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { STARTER_TEMPLATES } from '#domain/forms/starterTemplates';
 import { name as nameSchema } from '#domain/schemas/parts';
-import { newSecret, sha256 } from './auth/secrets.js';
+import { newOfficeKey, sha256 } from './auth/secrets.js';
 import { notFound } from './errors.js';
 import { applyRecords } from './office/put.js';
 import { applyChanges } from './store/write.js';
 import { parse } from './validation.js';
-
-const newOfficeKey = () => newSecret('fjk');
 
 export async function addCompany(store, companyName) {
   const name = parse(nameSchema, companyName.trim(), 'name');

@@ -221,6 +221,19 @@ describe('after the server is restored from a backup', () => {
     expect(pending()).toMatchObject({ refused: 1, total: 1 });
   });
 
+  test('an engineer whom it signed out signs in, and neither sent nor unsent work is lost', async () => {
+    const { phone, server } = world;
+    await server.store.db.deleteFrom('sessions').execute();
+    await submit(phone, work.arrive(ticket));
+    expect(await server.office.list('statusEvents')).toEqual([]);
+    await phone.signIn(server.engineer);
+    expect(await server.office.list('statusEvents')).toMatchObject([
+      { to: 'travelling', applied: true },
+      { to: 'on_site', applied: true },
+    ]);
+    expect(await server.office.list('media')).toHaveLength(1);
+  });
+
   test('a new step is not judged ahead of the lost one', async () => {
     const { phone } = world;
     await submit(phone, work.arrive(ticket));

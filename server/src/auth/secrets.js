@@ -6,5 +6,7 @@ export const sha256 = text => createHash('sha256').update(text).digest('hex');
 export const newSecret = prefix =>
   `${prefix}_${randomBytes(32).toString('base64url')}`;
 
+export const newOfficeKey = () => newSecret('fjk');
+
 export const bearerOf = request =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1] ?? '';

@@ -4,6 +4,7 @@ import { dirname, join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { extract } from 'tar';
 import { renewEpoch, TABLE_KEYS } from '../store/tables.js';
+import { reviseAccess } from './access.js';
 import {
   FILES_FOLDER,
   holdsCompanies,
@@ -51,24 +52,29 @@ async function unpack(file, folder) {
   }
 }
 
-async function loadTable(db, table, file) {
+/** Stores what `revise` makes of each row in `file`, and gives how many it read. */
+async function loadTable(db, table, file, revise = row => row) {
   let count = 0;
-  let rows = [];
+  const rows = [];
   const insert = async () => {
-    if (rows.length > 0) await db.insertInto(table).values(rows).execute();
-    count += rows.length;
-    rows = [];
+    const kept = rows.splice(0).map(revise).filter(Boolean);
+    if (kept.length > 0) await db.insertInto(table).values(kept).execute();
   };
   await db.deleteFrom(table).execute();
   for await (const line of createInterface({ input: createReadStream(file) })) {
+    count += 1;
     if (rows.push(JSON.parse(line)) === ROWS_AT_ONCE) await insert();
   }
   await insert();
   return count;
 }
 
-/** Brings back a backup, all or nothing, under a new epoch. Gives its manifest. */
-export async function restore({ db, files, announce }, file, { replace }) {
+/** Brings back a backup, all or nothing, under a new epoch. Gives its manifest, with any `newKeys`. */
+export async function restore(
+  { db, files, announce },
+  file,
+  { replace, keepAccess },
+) {
   if (!replace && (await holdsCompanies(db))) {
     throw new Error(
       'This server already holds a company. Restore into an empty --data folder or database, or add --replace to discard what is here.',
@@ -90,20 +96,23 @@ export async function restore({ db, files, announce }, file, { replace }) {
         join(files.root, upload),
       );
     }
-    await db.transaction().execute(async transaction => {
+    const newKeys = await db.transaction().execute(async transaction => {
+      const access = keepAccess ? undefined : await reviseAccess(transaction);
       for (const table of TABLES) {
         const count = await loadTable(
           transaction,
           table,
           join(folder, tableFile(table)),
+          access?.revisers[table],
         );
         if (count !== manifest.rows[table])
           throw damaged(file, `rows of ${table} are missing`);
       }
       await renewEpoch(transaction);
+      return access?.newKeys ?? [];
     });
     await announce({});
-    return manifest;
+    return { ...manifest, newKeys };
   } finally {
     await rm(folder, { recursive: true, force: true });
   }

@@ -19,16 +19,24 @@ async function makeBackup(file, options) {
   }
 }
 
+const describeKey = ({ name, officeKey }) =>
+  `${name} has a new office key, which cannot be shown again: ${officeKey}
+Its engineers must sign in again. Repeat any password reset or lock-out made since the backup.`;
+
+const describeRestore = ({ madeAt, rows, files, newKeys }) =>
+  [
+    `Restored the backup of ${madeAt}. Records: ${rows.records}. Files: ${files}.`,
+    'Phones will send again what it missed when they next connect.',
+    ...newKeys.map(describeKey),
+  ].join('\n');
+
 async function restoreBackup(file, options) {
   if (!existsSync(file)) throw new Error(`The file ${file} does not exist.`);
   const { restore } = await import('../backup/restore.js');
-  const { madeAt, rows, files } = await withStore(options, store =>
+  const result = await withStore(options, store =>
     restore(store, file, options),
   );
-  console.log(
-    `Restored the backup of ${madeAt}. Records: ${rows.records}. Files: ${files}.`,
-  );
-  console.log('Phones will send again what it missed when they next connect.');
+  console.log(options.json ? JSON.stringify(result) : describeRestore(result));
 }
 
 export function addBackupCommands(program) {
@@ -41,5 +49,12 @@ export function addBackupCommands(program) {
     .description('bring back a backup, into SQLite or PostgreSQL')
     .argument('<file>', 'the backup to read')
     .addOption(option('--replace', 'discard the companies that are there now'))
+    .addOption(
+      option(
+        '--keep-access',
+        "trust the backup's sessions and office keys, as when moving a stopped server",
+      ),
+    )
+    .addOption(option('--json', 'print the result as JSON'))
     .action(restoreBackup);
 }

@@ -4,8 +4,14 @@ import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { backUp } from '../../src/backup/backUp.js';
 import { restore } from '../../src/backup/restore.js';
+import { renewOfficeKey } from '../../src/companies.js';
 import { TABLE_KEYS } from '../../src/store/tables.js';
-import { aWrite, engineerClient, officeClient } from '../support/clients.js';
+import {
+  aWrite,
+  engineerClient,
+  officeClient,
+  signIn,
+} from '../support/clients.js';
 import { runCommand } from '../support/command.js';
 import { onEachDatabase, onPostgres, SQLITE } from '../support/databases.js';
 import { setDesk } from '../support/desk.js';
@@ -69,7 +75,7 @@ onEachDatabase('backup and restore', database => {
     assert.equal(backup.code, 0, backup.stderr);
 
     const copy = await serverFor(t, database);
-    await restore(copy.store, file, {});
+    await restore(copy.store, file, { keepAccess: true });
     const { length } = await officeClient(copy.url, officeKey).list('expenses');
     const receipts = await copy.store.db
       .selectFrom('receipts')
@@ -126,6 +132,42 @@ onEachDatabase('backup and restore', database => {
       [4, 1, 1, 2],
     );
   });
+
+  test('a restore to a new store ends every session, and gives a new office key', async t => {
+    const { server, file, ann, officeKey } = await busyServer(t, database);
+    await backUp(server.store, file);
+    const copy = await serverFor(t, database);
+    const { stdout } = await fieldjobOn(copy, 'restore', file);
+    const [newKey] = stdout.match(/fjk_\S+/);
+
+    await assert.rejects(engineerClient(copy.url, ann.token).pull(), /401/);
+    await assert.rejects(
+      officeClient(copy.url, officeKey).list('media'),
+      /401/,
+    );
+    assert.equal(await photoOn(copy, newKey), 'the boiler');
+    assert.equal((await signIn(copy.url, ann)).id, ann.id);
+  });
+
+  test('a restore over a store revives nothing that was revoked there', async t => {
+    const { server, file, id, office, ann, bob } = await busyServer(
+      t,
+      database,
+    );
+    await backUp(server.store, file);
+    await office.patch('engineers', ann.id, { password: 'a-new-password' });
+    await office.patch('engineers', bob.id, { disabled: true });
+    const { officeKey } = await renewOfficeKey(server.store, id);
+    await restore(server.store, file, { replace: true });
+
+    for (const engineer of [ann, bob]) {
+      await assert.rejects(engineer.pull(), /401/);
+      await assert.rejects(signIn(server.url, engineer), /401/);
+    }
+    await assert.rejects(office.list('media'), /401/);
+    assert.equal(await photoOn(server, officeKey), 'the boiler');
+    await signIn(server.url, { ...ann, password: 'a-new-password' });
+  });
 });
 
 onPostgres('moving a server', postgres => {
@@ -135,7 +177,7 @@ onPostgres('moving a server', postgres => {
     for (const database of [postgres, SQLITE]) {
       const to = await serverFor(t, database);
       await backUp(from.store, file);
-      await restore(to.store, file, {});
+      await restore(to.store, file, { keepAccess: true });
       assert.deepEqual(await rowsOf(to), await rowsOf(server));
       assert.equal(await photoOn(to, officeKey), 'the boiler');
       from = to;

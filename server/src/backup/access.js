@@ -1,0 +1,63 @@
+// A backup cannot know what was revoked after it was made. So its sessions and
+// office keys are not believed, and the store that it replaces has the last word.
+import { newOfficeKey, sha256 } from '../auth/secrets.js';
+import { withOwners } from '../auth/sessions.js';
+
+const ownerKey = (companyId, engineerId) => `${companyId}/${engineerId}`;
+
+async function readAccess(db) {
+  const companies = await db.selectFrom('companies').selectAll().execute();
+  const sessions = await db.selectFrom('sessions').selectAll().execute();
+  const accounts = await withOwners(db, 'accounts')
+    .select(['owned.engineerId', 'passwordHash'])
+    .execute();
+  return {
+    companies: new Map(companies.map(row => [row.id, row])),
+    tokenHashes: new Set(sessions.map(row => row.tokenHash)),
+    accounts: new Map(
+      accounts.map(row => [ownerKey(row.companyId, row.engineerId), row]),
+    ),
+  };
+}
+
+/**
+ * Reads who has access now. Gives, for each table, a function from a backup's
+ * row to the row to store, if any; and `newKeys`, which fills as they are called.
+ */
+export async function reviseAccess(db) {
+  const { companies, tokenHashes, accounts } = await readAccess(db);
+  const newKeys = [];
+
+  function company(row) {
+    const { officeKeyHash, status } = companies.get(row.id) ?? {};
+    if (officeKeyHash) return { ...row, officeKeyHash, status };
+    const officeKey = newOfficeKey();
+    newKeys.push({ id: row.id, name: row.name, officeKey });
+    return { ...row, officeKeyHash: sha256(officeKey) };
+  }
+
+  function account(row) {
+    const { passwordHash } =
+      accounts.get(ownerKey(row.companyId, row.engineerId)) ?? row;
+    return { ...row, passwordHash };
+  }
+
+  function record(row) {
+    const present =
+      row.collection === 'engineers' &&
+      accounts.get(ownerKey(row.companyId, row.id));
+    if (!present || !JSON.parse(present.body).disabled) return row;
+    const body = JSON.stringify({ ...JSON.parse(row.body), disabled: true });
+    return { ...row, body };
+  }
+
+  return {
+    newKeys,
+    revisers: {
+      companies: company,
+      accounts: account,
+      sessions: row => tokenHashes.has(row.tokenHash) && row,
+      records: record,
+    },
+  };
+}

@@ -55,13 +55,11 @@ test('a document opens offline once viewed, and is fetched again when it changes
   await phone.reload();
   await openFolder();
   await phone.see('Available offline');
-  await phone.screenshot('folder');
   await phone.text('Site rules').tap();
   await viewer.getByText('Wear a hard hat').waitFor();
   await phone.tap('Back');
   await phone.text('Ladder guide').tap();
   await phone.see('Not downloaded yet');
-  await phone.screenshot('document-offline');
   await phone.goOnline();
   await phone.see('No file yet');
 
@@ -98,7 +96,6 @@ test('articles are searched and read offline, and can neither run script nor cal
   const phone = await openPhone();
   await phone.tap('Knowledge base');
   await phone.see('Testing an RCD');
-  await phone.screenshot('knowledge');
   await phone.goOffline();
 
   await phone.role('tab', /Electrical/).tap();
@@ -124,5 +121,4 @@ test('articles are searched and read offline, and can neither run script nor cal
   assert.equal(await phone.page.getByRole('link').count(), 0);
   assert.equal(await phone.text('document.title').count(), 0);
   assert.notEqual(await phone.page.title(), 'ran');
-  await phone.screenshot('article');
 });

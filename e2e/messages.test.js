@@ -12,7 +12,6 @@ test('a thread is read and answered, offline too, and an unsent reply survives a
   const phone = await openPhone();
   await phone.tap('Messages, 1');
   await phone.see('1 unread');
-  await phone.screenshot('messages');
 
   await phone.goOffline();
   await phone.text('Gate code is <b>4471</b>').tap();
@@ -22,8 +21,7 @@ test('a thread is read and answered, offline too, and an unsent reply survives a
   await phone.field('Reply').fill('x'.repeat(2001));
   await phone.see('2,001 of 2,000 characters');
   await phone.tap('Send');
-  await phone.see('A reply can have at most 2000 characters');
-  await phone.screenshot('thread-too-long');
+  await phone.see('A reply can have at most 2,000 characters');
   await phone.field('Reply').fill('Thanks, I am in 👍');
   await phone.seeNo('characters');
 
@@ -33,7 +31,6 @@ test('a thread is read and answered, offline too, and an unsent reply survives a
   assert.equal(await phone.field('Reply').inputValue(), 'Thanks, I am in 👍');
   await phone.tap('Send');
   await phone.see('Waiting to sync');
-  await phone.screenshot('thread');
 
   await phone.goOnline();
   const reply = await officeSees(

@@ -21,12 +21,10 @@ test('Settings shows what is unsent, warns before signing out, and keeps the wor
   }
   await phone.tap('Sync now');
   await phone.see('Could not sync just now');
-  await phone.screenshot('settings');
 
   await phone.role('radio', 'Dark').tap();
   await phone.tap('Sign out');
   await phone.see('1 item has not reached the office');
-  await phone.screenshot('sign-out');
   await phone.tap('Sign out');
   await phone.field('Work e-mail').waitFor();
   await phone.goOnline();
@@ -52,7 +50,6 @@ test('a refused write is listed with its reason, until it is discarded', async t
   await phone.tap('1 item was not accepted. See why');
   await phone.see('Time entry not accepted');
   await phone.see('You are already clocked in');
-  await phone.screenshot('settings-refused');
   await phone.tap('Discard');
   await phone.see('Discard this for good?');
   await phone.tap('Discard');

@@ -1,4 +1,5 @@
 import { LIMITS } from './limits.js';
+import { groupThousands } from './money.js';
 import { found, problem } from './problems.js';
 import { isBlank } from './text.js';
 
@@ -26,6 +27,6 @@ export const checkReply = ({ body }) =>
     : found(
         characterCount(body) > LIMITS.messageCharacters &&
           problem('message_too_long', 'body', {
-            max: LIMITS.messageCharacters,
+            max: groupThousands(LIMITS.messageCharacters),
           }),
       );

@@ -1,6 +1,7 @@
 // A `when` is an ISO instant, milliseconds, a Date or a YYYY-MM-DD day, and is
 // shown in the phone's own time. Rows call these, so they avoid moment and Intl.
 import { DAY_MS } from '@fieldjob/domain/dates';
+import { groupThousands } from '@fieldjob/domain/money';
 import { i18n } from './i18n';
 
 const calendar = i18n.t('calendar', { returnObjects: true });
@@ -101,6 +102,4 @@ export const formatStopwatch = milliseconds => {
 
 /** 42,000 */
 export const formatNumber = (number, decimals = 0) =>
-  number
-    .toFixed(decimals)
-    .replace(/\d+/, whole => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+  number.toFixed(decimals).replace(/\d+/, groupThousands);

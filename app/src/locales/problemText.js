@@ -1,10 +1,8 @@
 import { i18n } from './i18n';
 
-/** A code that only a newer server knows falls back on the server's words. */
+/** A refusal has no `params`, and comes in the server's own words. */
 export const problemText = ({ code, params, message }) =>
-  i18n.exists(code, { ns: 'rules', ...params })
-    ? i18n.t(code, { ns: 'rules', ...params })
-    : message;
+  params ? i18n.t(code, { ns: 'rules', ...params }) : message;
 
 /** The first problem of each field, as `{field: text}`. */
 export const problemsByField = problems =>

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { Card, EmptyState, List, ListRow, Screen } from '../../controls';
+import { useRefresh } from '../../hooks/useRefresh';
 import { selectFolders } from '../../store/library/selectors';
-import { syncNow } from '../../store/syncStatus';
 
 const nameOf = folder => folder.name;
 
 export const DocumentsScreen = ({ navigation }) => {
   const { t } = useTranslation('documents');
-  const dispatch = useDispatch();
+  const refresh = useRefresh();
   const folders = useSelector(selectFolders);
 
   const renderFolder = ({ item: { name, items } }) => (
@@ -28,7 +28,7 @@ export const DocumentsScreen = ({ navigation }) => {
         data={folders}
         keyExtractor={nameOf}
         renderItem={renderFolder}
-        onRefresh={() => dispatch(syncNow())}
+        onRefresh={refresh}
         empty={
           <EmptyState
             icon="folder-outline"

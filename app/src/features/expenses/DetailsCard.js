@@ -1,9 +1,9 @@
 import { localDate } from '@fieldjob/domain/dates';
 import { EXPENSE_CATEGORIES } from '@fieldjob/domain/expenses';
 import { useTranslation } from 'react-i18next';
-import { Card, ChoiceGroup, Column, Field, TextField } from '../../controls';
-import { DateTimeInput } from '../../device/dateTime/DateTimeInput';
+import { Card, ChoiceGroup, Column, TextField } from '../../controls';
 import { useNow } from '../../hooks/useNow';
+import { DateField } from '../shared/DateField';
 import { TicketPicker } from '../shared/TicketPicker';
 
 export const DetailsCard = ({ draft, errors, onChange }) => {
@@ -25,16 +25,13 @@ export const DetailsCard = ({ draft, errors, onChange }) => {
           error={errors.category}
           onChange={category => onChange({ category })}
         />
-        <Field required label={t('field.date')} error={errors.date}>
-          <DateTimeInput
-            label={t('field.date')}
-            placeholder={t('chooseDate')}
-            value={draft.date}
-            max={today}
-            invalid={Boolean(errors.date)}
-            onChange={date => onChange({ date })}
-          />
-        </Field>
+        <DateField
+          label={t('field.date')}
+          value={draft.date}
+          max={today}
+          error={errors.date}
+          onChange={date => onChange({ date })}
+        />
         <TextField
           label={t('field.merchant')}
           autoCapitalize="words"

@@ -2,23 +2,16 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  Banner,
-  Button,
-  ButtonRow,
-  ConfirmSheet,
-  Screen,
-  showToast,
-  Text,
-} from '../../controls';
-import { problemsByField, problemText } from '../../locales/problemText';
+import { Button, ButtonRow, Screen, showToast, Text } from '../../controls';
+import { problemsByField } from '../../locales/problemText';
 import { checkDraft, selectExpenseDraft } from '../../store/expenses/selectors';
 import {
   deleteExpense,
   editExpense,
   submitExpense,
 } from '../../store/expenses/thunks';
-import { selectUnsentWrite } from '../../store/outbox';
+import { RefusalBanner } from '../shared/RefusalBanner';
+import { useDeleteAction } from '../shared/useDeleteAction';
 import { COST_FIELDS, CostCard } from './CostCard';
 import { DetailsCard } from './DetailsCard';
 
@@ -27,11 +20,7 @@ export const ExpenseEditor = ({ blank, isNew, onDone }) => {
   const { t } = useTranslation('expenses');
   const dispatch = useDispatch();
   const stored = useSelector(state => selectExpenseDraft(state, blank.id));
-  const refusal = useSelector(
-    state => selectUnsentWrite(state, 'expenses', blank.id)?.problem,
-  );
   const [showsErrors, setShowsErrors] = useState(!isNew);
-  const [isDeleting, setIsDeleting] = useState(false);
   const scroller = useRef(null);
   const detailsTop = useRef(0);
   const draft = stored ?? blank;
@@ -57,16 +46,16 @@ export const ExpenseEditor = ({ blank, isNew, onDone }) => {
     const { saved } = await dispatch(submitExpense(draft.id));
     if (saved) leaveWith('submitted');
   };
-  const remove = async () => {
-    setIsDeleting(false);
-    if (await dispatch(deleteExpense(draft.id))) leaveWith('deleted');
-  };
-
-  const deleteAction = {
-    icon: 'delete-outline',
+  const deletion = useDeleteAction({
+    enabled: Boolean(stored),
     label: t('deleteDraft'),
-    onPress: () => setIsDeleting(true),
-  };
+    title: t('confirmDelete.title'),
+    message: t('confirmDelete.message'),
+    onDelete: async () => {
+      if (await dispatch(deleteExpense(draft.id))) leaveWith('deleted');
+    },
+  });
+
   const buttons = (
     <ButtonRow>
       <Button
@@ -82,19 +71,16 @@ export const ExpenseEditor = ({ blank, isNew, onDone }) => {
   return (
     <Screen
       title={t(isNew ? 'add' : 'edit')}
-      actions={stored && [deleteAction]}
+      actions={deletion.actions}
       footer={buttons}
       scrollRef={scroller}
     >
-      {refusal && (
-        <Banner
-          tone="danger"
-          title={t('refused.title')}
-          message={problemText(refusal)}
-        >
-          <Text>{t('refused.next')}</Text>
-        </Banner>
-      )}
+      <RefusalBanner
+        collection="expenses"
+        id={draft.id}
+        title={t('refused.title')}
+        advice={t('refused.next')}
+      />
       <CostCard draft={draft} errors={errors} onChange={change} />
       <View
         onLayout={event => (detailsTop.current = event.nativeEvent.layout.y)}
@@ -104,15 +90,7 @@ export const ExpenseEditor = ({ blank, isNew, onDone }) => {
       <Text variant="secondary" color="muted">
         {t('finalHint')}
       </Text>
-      <ConfirmSheet
-        danger
-        visible={isDeleting}
-        title={t('confirmDelete.title')}
-        message={t('confirmDelete.message')}
-        confirmLabel={t('delete')}
-        onConfirm={remove}
-        onClose={() => setIsDeleting(false)}
-      />
+      {deletion.sheet}
     </Screen>
   );
 };

@@ -1,11 +1,11 @@
 import { formatMoney } from '@fieldjob/domain/money';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { Button, Card, EmptyState, List, Screen } from '../../controls';
+import { useRefresh } from '../../hooks/useRefresh';
 import { formatMonth } from '../../locales/format';
 import { selectExpenseMonths } from '../../store/expenses/selectors';
-import { syncNow } from '../../store/syncStatus';
 import { makeStyles } from '../../theme';
 import { ExpenseRow } from './ExpenseRow';
 
@@ -23,7 +23,7 @@ const renderExpense = ({ item }) => <ExpenseCard expense={item} />;
 
 export const ExpensesScreen = ({ navigation }) => {
   const { t } = useTranslation('expenses');
-  const dispatch = useDispatch();
+  const refresh = useRefresh();
   const { unfinished, months } = useSelector(selectExpenseMonths);
   const sections = useMemo(
     () =>
@@ -56,7 +56,7 @@ export const ExpensesScreen = ({ navigation }) => {
             message={t('empty.message')}
           />
         }
-        onRefresh={() => dispatch(syncNow())}
+        onRefresh={refresh}
       />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import {
   Card,
   EmptyState,
@@ -10,18 +10,18 @@ import {
   Screen,
   SearchBar,
 } from '../../controls';
+import { useRefresh } from '../../hooks/useRefresh';
 import {
   searchArticles,
   selectArticles,
   selectCategories,
 } from '../../store/library/selectors';
-import { syncNow } from '../../store/syncStatus';
 
 const EVERY_CATEGORY = -1;
 
 export const KnowledgeScreen = ({ navigation }) => {
   const { t } = useTranslation('knowledge');
-  const dispatch = useDispatch();
+  const refresh = useRefresh();
   const articles = useSelector(selectArticles);
   const categories = useSelector(selectCategories);
   const [query, setQuery] = useState('');
@@ -81,7 +81,7 @@ export const KnowledgeScreen = ({ navigation }) => {
       <List
         data={found}
         renderItem={renderArticle}
-        onRefresh={() => dispatch(syncNow())}
+        onRefresh={refresh}
         empty={
           <EmptyState
             icon="book-search-outline"

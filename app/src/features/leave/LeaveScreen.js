@@ -11,10 +11,10 @@ import {
   showToast,
 } from '../../controls';
 import { useNow } from '../../hooks/useNow';
+import { useRefresh } from '../../hooks/useRefresh';
 import { problemText } from '../../locales/problemText';
 import { selectLeaveRequests } from '../../store/leave/selectors';
 import { cancelLeave } from '../../store/leave/thunks';
-import { syncNow } from '../../store/syncStatus';
 import { RefusedWrites } from '../shared/RefusedWrites';
 import { LeaveCard } from './LeaveCard';
 import { leaveDates } from './leaveDates';
@@ -22,6 +22,7 @@ import { leaveDates } from './leaveDates';
 export const LeaveScreen = ({ navigation }) => {
   const { t } = useTranslation('leave');
   const dispatch = useDispatch();
+  const refresh = useRefresh();
   const requests = useSelector(selectLeaveRequests);
   const today = localDate(useNow());
   const [toCancel, setToCancel] = useState(null);
@@ -72,7 +73,7 @@ export const LeaveScreen = ({ navigation }) => {
             message={t('empty.message')}
           />
         }
-        onRefresh={() => dispatch(syncNow())}
+        onRefresh={refresh}
       />
       {toCancel && (
         <ConfirmSheet

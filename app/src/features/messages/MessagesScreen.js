@@ -1,18 +1,18 @@
 import { generalThreadId } from '@fieldjob/domain/messages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { Button, EmptyState, FilterChips, List, Screen } from '../../controls';
+import { useRefresh } from '../../hooks/useRefresh';
 import { selectThreads } from '../../store/messages/selectors';
 import { selectEngineerId } from '../../store/session/selectors';
-import { syncNow } from '../../store/syncStatus';
 import { ThreadCard } from './ThreadCard';
 
 const renderThread = ({ item }) => <ThreadCard thread={item} />;
 
 export const MessagesScreen = ({ navigation }) => {
   const { t } = useTranslation('messages');
-  const dispatch = useDispatch();
+  const refresh = useRefresh();
   const engineerId = useSelector(selectEngineerId);
   const threads = useSelector(selectThreads);
   const [filter, setFilter] = useState('all');
@@ -52,7 +52,7 @@ export const MessagesScreen = ({ navigation }) => {
       <List
         data={lists[filter]}
         renderItem={renderThread}
-        onRefresh={() => dispatch(syncNow())}
+        onRefresh={refresh}
         empty={
           <EmptyState
             icon="message-text-outline"

@@ -1,12 +1,9 @@
 import { journeyDurationMs } from '@fieldjob/domain/journeys';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import {
-  Banner,
   Button,
   Card,
-  ConfirmSheet,
   Row,
   Screen,
   showToast,
@@ -24,7 +21,8 @@ import {
   editJourney,
   submitJourney,
 } from '../../store/journeys/thunks';
-import { selectUnsentWrite } from '../../store/outbox';
+import { RefusalBanner } from '../shared/RefusalBanner';
+import { useDeleteAction } from '../shared/useDeleteAction';
 import { JourneyBadges } from './JourneyBadges';
 import { JourneyFields } from './JourneyFields';
 import { milesText } from './journeyText';
@@ -36,11 +34,8 @@ export const JourneyScreen = ({ navigation, route }) => {
   const { t } = useTranslation('mileage');
   const dispatch = useDispatch();
   const journey = useSelector(state => selectJourney(state, id));
-  const refusal = useSelector(
-    state => selectUnsentWrite(state, 'journeys', id)?.problem,
-  );
   const title = useJourneyTitle(journey ?? { type: 'work' });
-  const [isDeleting, setDeleting] = useState(false);
+  const canEdit = isSaved(journey);
 
   const edit = changes => dispatch(editJourney(id, changes));
 
@@ -50,29 +45,26 @@ export const JourneyScreen = ({ navigation, route }) => {
     navigation.goBack();
   };
 
-  const remove = async () => {
-    setDeleting(false);
-    if (await dispatch(deleteJourney(id))) navigation.goBack();
-  };
+  const deletion = useDeleteAction({
+    enabled: canEdit,
+    label: t('deleting.action'),
+    title: t('deleting.title'),
+    message: t('deleting.message'),
+    onDelete: async () => {
+      if (await dispatch(deleteJourney(id))) navigation.goBack();
+    },
+  });
 
   if (!journey) return <Screen title={t('title')} />;
   const { startedAt, endedAt = startedAt, purpose } = journey;
-  const canEdit = isSaved(journey);
-  const deleteAction = {
-    icon: 'trash-can-outline',
-    label: t('deleting.action'),
-    onPress: () => setDeleting(true),
-  };
 
   return (
     <Screen
       title={title}
-      actions={canEdit ? [deleteAction] : []}
+      actions={deletion.actions}
       footer={canEdit && <Button large title={t('submit')} onPress={submit} />}
     >
-      {refusal && (
-        <Banner tone="danger" title={t('refused')} message={refusal.message} />
-      )}
+      <RefusalBanner collection="journeys" id={id} title={t('refused')} />
       <Card>
         <Row wrap spread>
           <Text variant="hero">{milesText(journey.distanceMeters)}</Text>
@@ -99,15 +91,7 @@ export const JourneyScreen = ({ navigation, route }) => {
           <JourneyFields journey={journey} onChange={edit} />
         </Card>
       )}
-      <ConfirmSheet
-        danger
-        visible={isDeleting}
-        title={t('deleting.title')}
-        message={t('deleting.message')}
-        confirmLabel={t('delete')}
-        onConfirm={remove}
-        onClose={() => setDeleting(false)}
-      />
+      {deletion.sheet}
     </Screen>
   );
 };

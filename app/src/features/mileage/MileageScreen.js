@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, Card, EmptyState, List, Screen } from '../../controls';
+import { useRefresh } from '../../hooks/useRefresh';
 import { formatMonth } from '../../locales/format';
 import {
   selectActiveJourney,
@@ -10,7 +11,6 @@ import {
   selectSavedJourneys,
 } from '../../store/journeys/selectors';
 import { stopJourney } from '../../store/journeys/thunks';
-import { syncNow } from '../../store/syncStatus';
 import { JourneyRow } from './JourneyRow';
 import { LiveJourney } from './LiveJourney';
 import { SubmitAll } from './SubmitAll';
@@ -24,6 +24,7 @@ const renderJourney = ({ item }) => (
 export const MileageScreen = ({ navigation }) => {
   const { t } = useTranslation('mileage');
   const dispatch = useDispatch();
+  const refresh = useRefresh();
   const active = useSelector(selectActiveJourney);
   const saved = useSelector(selectSavedJourneys);
   const months = useSelector(selectJourneyMonths);
@@ -80,7 +81,7 @@ export const MileageScreen = ({ navigation }) => {
             />
           )
         }
-        onRefresh={() => dispatch(syncNow())}
+        onRefresh={refresh}
       />
     </Screen>
   );

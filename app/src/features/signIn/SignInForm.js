@@ -2,7 +2,8 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, IconButton, TextField } from '../../controls';
 import { ownServerUrl } from '../../device/ownServerUrl';
-import { useDemoSignIn, useSignIn } from './useSignIn';
+import { useDemoSignIn } from './useDemoSignIn';
+import { useSignIn } from './useSignIn';
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false };
 

@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { ownServerUrl } from '../../device/ownServerUrl';
 import { selectPreferences } from '../../store/preferences';
 import { selectSignOutReason } from '../../store/session/selectors';
-import { findDemoSignIn, signIn } from '../../store/session/thunks';
+import { signIn } from '../../store/session/thunks';
 
 // A failure that is not one field's fault shows above the form.
 const fieldOfFailure = {
@@ -12,25 +12,6 @@ const fieldOfFailure = {
   insecure_address: 'serverUrl',
   not_a_server: 'serverUrl',
   wrong_password: 'password',
-};
-
-/** The demo's sign-in, when the server at this address is a demo. */
-export const useDemoSignIn = serverUrl => {
-  const dispatch = useDispatch();
-  const [found, setFound] = useState(null);
-
-  useEffect(() => {
-    if (!serverUrl) return;
-    let current = true;
-    dispatch(findDemoSignIn(serverUrl)).then(
-      demo => current && setFound(demo && { ...demo, serverUrl }),
-    );
-    return () => {
-      current = false;
-    };
-  }, [dispatch, serverUrl]);
-
-  return found?.serverUrl === serverUrl ? found : null;
 };
 
 export const useSignIn = () => {

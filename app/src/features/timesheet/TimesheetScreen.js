@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { Screen } from '../../controls';
 import { useNow } from '../../hooks/useNow';
+import { useRefresh } from '../../hooks/useRefresh';
 import { formatDateTime } from '../../locales/format';
-import { syncNow } from '../../store/syncStatus';
 import {
   selectOpenEntry,
   selectTimeEntries,
@@ -17,13 +17,13 @@ import { WeekCard } from './WeekCard';
 
 export const TimesheetScreen = () => {
   const { t } = useTranslation('timesheet');
-  const dispatch = useDispatch();
+  const refresh = useRefresh();
   const entries = useSelector(selectTimeEntries);
   const openEntry = useSelector(selectOpenEntry);
   const now = useNow();
 
   return (
-    <Screen title={t('title')} onRefresh={() => dispatch(syncNow())}>
+    <Screen title={t('title')} onRefresh={refresh}>
       <RefusedWrites
         collection="timeEntries"
         titleOf={entry => t('refused', { when: formatDateTime(entry.clockIn) })}

@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { Card, EmptyState, Screen } from '../../controls';
+import { useRefresh } from '../../hooks/useRefresh';
 import { selectStrandedChecks } from '../../store/forms/vehicles';
 import { selectRecords } from '../../store/records';
-import { syncNow } from '../../store/syncStatus';
 import { DraftRow } from '../forms/FormRow';
 import { VehicleCard } from './VehicleCard';
 
 export const VehiclesScreen = () => {
   const { t } = useTranslation('vehicles');
-  const dispatch = useDispatch();
+  const refresh = useRefresh();
   const vehicles = useSelector(state => selectRecords(state, 'vehicles'));
   const stranded = useSelector(selectStrandedChecks);
 
   return (
-    <Screen title={t('title')} onRefresh={() => dispatch(syncNow())}>
+    <Screen title={t('title')} onRefresh={refresh}>
       {vehicles.map(vehicle => (
         <VehicleCard key={vehicle.id} vehicle={vehicle} />
       ))}

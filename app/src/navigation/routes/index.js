@@ -4,7 +4,6 @@ import { messageRoutes } from './messages';
 import { mileageRoutes } from './mileage';
 import { moneyRoutes } from './money';
 import { settingsRoutes } from './settings';
-import { statusRoutes } from './status';
 import { ticketRoutes } from './tickets';
 import { timeRoutes } from './time';
 
@@ -12,7 +11,6 @@ import { timeRoutes } from './time';
 // use. The stack starts at the first route.
 export const signedInRoutes = {
   ...ticketRoutes,
-  ...statusRoutes,
   ...formRoutes,
   ...moneyRoutes,
   ...mileageRoutes,

@@ -3,11 +3,11 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { List } from '../../../controls';
 import { useNow } from '../../../hooks/useNow';
+import { useRefresh } from '../../../hooks/useRefresh';
 import { formatRelativeDay } from '../../../locales/format';
 import { i18n } from '../../../locales/i18n';
 import { listDays } from '../../../store/tickets/listing';
 import { TicketCard } from '../TicketCard';
-import { useRefresh } from '../useRefresh';
 
 const FIRST_ROWS = 40;
 // Each row drawn out of sight is redrawn on every keystroke.

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { showToast } from '../../controls';
-import { syncNow } from '../../store/syncStatus';
+import { showToast } from '../controls';
+import { syncNow } from '../store/syncStatus';
 
 /** Pull to refresh, which says so when it could not. */
 export const useRefresh = () => {
-  const { t } = useTranslation('tickets', { keyPrefix: 'refreshFailed' });
+  const { t } = useTranslation('common', { keyPrefix: 'refreshFailed' });
   const dispatch = useDispatch();
 
   return async () => {

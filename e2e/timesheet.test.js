@@ -52,5 +52,8 @@ test('an entry left open overnight is corrected, across the night the clocks go 
     [clockIn, clockOut],
     ['2026-10-24T21:00:00.000Z', '2026-10-25T06:00:00.000Z'],
   );
-  assert.equal(await phone.page.getByTestId('weekly-total').innerText(), '9 h');
+  assert.match(
+    await phone.role('group', 'This week').innerText(),
+    /^This week\s+9 h\n/,
+  );
 });

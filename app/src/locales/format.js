@@ -40,6 +40,9 @@ export const formatDay = (when, now = Date.now()) => {
   return year === toDate(now).getFullYear() ? day : `${day} ${year}`;
 };
 
+/** Wednesday */
+export const formatWeekday = when => weekdayOf(toDate(when));
+
 /** Wednesday 6 January */
 export const formatLongDay = when => {
   const date = toDate(when);

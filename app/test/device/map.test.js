@@ -44,6 +44,15 @@ test('a round trip has its labels on opposite sides', () => {
   expect(end.label.y).toBeLessThan(end.y);
 });
 
+test('a label keeps off the route', () => {
+  const route = Array.from({ length: 50 }, (_, i) => ({
+    ...site,
+    lat: site.lat + i / 1000,
+  }));
+  const [, end] = draw({ route }).markers;
+  expect(end.label.y).toBeLessThan(end.y);
+});
+
 test('a site at 0,0 is not drawn', () => {
   expect(buildScene({ site: { lat: 0, lng: 0 } })).toBeNull();
 });

@@ -18,8 +18,9 @@ const DOT_LABEL_OFFSETS = [25, -25];
 const collide = (a, b) =>
   Math.abs(a.x - b.x) < LABEL.width / 2 && Math.abs(a.y - b.y) < LABEL.height;
 
-/** Gives each marker the first free place for its label, or none. */
-const placeLabels = markers => {
+/** Gives each marker's label the free place that hides least of the path, or none. */
+const placeLabels = (markers, path) => {
+  const hidden = place => path.filter(point => collide(place, point)).length;
   const taken = markers.map(({ kind, x, y }) => ({
     x,
     y: kind === 'site' ? y - 20 : y,
@@ -29,6 +30,7 @@ const placeLabels = markers => {
       marker.kind === 'site' ? PIN_LABEL_OFFSETS : DOT_LABEL_OFFSETS
     )
       .map(offset => ({ x: marker.x, y: marker.y + offset }))
+      .sort((a, b) => hidden(a) - hidden(b))
       .find(place => !taken.some(other => collide(place, other)));
     if (label) taken.push(label);
     return { ...marker, label };
@@ -52,15 +54,17 @@ export const layOut = (scene, { width, height }) => {
   const meters =
     ROUND_DISTANCES.findLast(d => d * pixelsPerMeter <= MAX_SCALE_BAR) ??
     ROUND_DISTANCES[0];
+  const path = scene.path.map(project);
 
   return {
-    path: scene.path.map(project),
+    path,
     markers: placeLabels(
       scene.markers.map(({ kind, point }) => ({
         kind,
         ...project(point),
         accuracy: (point.accuracy ?? 0) * pixelsPerMeter,
       })),
+      path,
     ),
     scale: { meters, pixels: meters * pixelsPerMeter },
   };

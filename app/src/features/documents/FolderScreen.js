@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { EmptyState, List, Screen } from '../../controls';
+import { List, Screen } from '../../controls';
+import { useRefresh } from '../../hooks/useRefresh';
 import { selectFolders } from '../../store/library/selectors';
 import { DocumentCard } from './DocumentCard';
+import { NoDocuments } from './NoDocuments';
 
 const renderDocument = ({ item }) => <DocumentCard document={item} />;
 
 export const FolderScreen = ({ route }) => {
   const { name } = route.params;
   const { t } = useTranslation('documents');
+  const refresh = useRefresh();
   const folder = useSelector(selectFolders).find(each => each.name === name);
 
   return (
@@ -16,13 +19,8 @@ export const FolderScreen = ({ route }) => {
       <List
         data={folder?.items ?? []}
         renderItem={renderDocument}
-        empty={
-          <EmptyState
-            icon="folder-outline"
-            title={t('empty')}
-            message={t('emptyHint')}
-          />
-        }
+        empty={<NoDocuments />}
+        onRefresh={refresh}
       />
     </Screen>
   );

@@ -18,17 +18,23 @@ export const LeaveCard = ({ request, onCancel }) => {
   const canCancel = checkLeaveCancellation(request).length === 0;
 
   return (
-    <Card title={leaveDates(request)} tone={TONES[status]}>
-      <Row wrap>
+    <Card tone={TONES[status]}>
+      <Row wrap spread gap="xs">
+        <Text variant="label" color="accent">
+          {t('days', { count: days })}
+        </Text>
         <Badge label={t(`status.${status}`)} tone={TONES[status]} />
-        <Text variant="strong">{t('days', { count: days })}</Text>
-        {!decidedAt && <SyncBadge collection="leave" id={id} />}
       </Row>
+      <Text role="heading" aria-level={2} variant="title">
+        {leaveDates(request)}
+      </Text>
       {reason ? <Text>{reason}</Text> : null}
-      {decidedAt && (
+      {decidedAt ? (
         <Text variant="secondary" color="muted">
           {t('decided', { day: formatDay(decidedAt) })}
         </Text>
+      ) : (
+        <SyncBadge collection="leave" id={id} />
       )}
       {canCancel && (
         <Button

@@ -1,13 +1,13 @@
-import { checkLeave, leaveDays } from '@fieldjob/domain/leave';
+import { checkLeave } from '@fieldjob/domain/leave';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import {
-  Banner,
   Button,
   Card,
   Screen,
   showToast,
+  SwitchRow,
   TextField,
 } from '../../controls';
 import { problemsByField } from '../../locales/problemText';
@@ -16,7 +16,8 @@ import {
   selectLeaveRequests,
 } from '../../store/leave/selectors';
 import { editLeaveDraft, submitLeave } from '../../store/leave/thunks';
-import { LeaveDay } from './LeaveDay';
+import { DateField } from '../shared/DateField';
+import { LeaveSummary } from './LeaveSummary';
 
 export const LeaveRequestScreen = ({ navigation }) => {
   const { t } = useTranslation('leave');
@@ -26,7 +27,6 @@ export const LeaveRequestScreen = ({ navigation }) => {
   const [wasRefused, setRefused] = useState(false);
   const scroller = useRef(null);
   const { startDate, endDate } = draft;
-  const days = leaveDays(draft);
   const showsErrors = wasRefused || (startDate && endDate);
   const errors = problemsByField(
     showsErrors ? checkLeave(draft, { requests }) : [],
@@ -54,33 +54,31 @@ export const LeaveRequestScreen = ({ navigation }) => {
       scrollRef={scroller}
       footer={<Button large title={t('submit')} onPress={submit} />}
     >
+      <LeaveSummary request={draft} />
       <Card>
-        <LeaveDay
-          edge="start"
-          date={startDate}
-          isHalf={draft.startHalf}
+        <DateField
+          label={t('start.date')}
+          value={startDate}
           error={errors.startDate}
-          onDateChange={setStart}
-          onHalfChange={startHalf => edit({ startHalf })}
+          onChange={setStart}
         />
-        <LeaveDay
-          edge="end"
-          date={endDate}
+        <SwitchRow
+          label={t('start.half')}
+          value={draft.startHalf}
+          onChange={startHalf => edit({ startHalf })}
+        />
+        <DateField
+          label={t('end.date')}
+          value={endDate}
           min={startDate}
-          isHalf={draft.endHalf}
           error={errors.endDate}
-          onDateChange={date => edit({ endDate: date })}
-          onHalfChange={endHalf => edit({ endHalf })}
+          onChange={date => edit({ endDate: date })}
         />
-      </Card>
-      {days > 0 && (
-        <Banner
-          icon="calendar-check"
-          title={t('days', { count: days })}
-          message={t('counted')}
+        <SwitchRow
+          label={t('end.half')}
+          value={draft.endHalf}
+          onChange={endHalf => edit({ endHalf })}
         />
-      )}
-      <Card>
         <TextField
           multiline
           label={t('reason')}

@@ -15,6 +15,7 @@ import { useRefresh } from '../../hooks/useRefresh';
 import { problemText } from '../../locales/problemText';
 import { selectLeaveRequests } from '../../store/leave/selectors';
 import { cancelLeave } from '../../store/leave/thunks';
+import { selectRefusedWrites } from '../../store/outbox';
 import { RefusedWrites } from '../shared/RefusedWrites';
 import { LeaveCard } from './LeaveCard';
 import { leaveDates } from './leaveDates';
@@ -24,6 +25,9 @@ export const LeaveScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const refresh = useRefresh();
   const requests = useSelector(selectLeaveRequests);
+  const hasRefusals = useSelector(state =>
+    selectRefusedWrites(state).some(write => write.collection === 'leave'),
+  );
   const today = localDate(useNow());
   const [toCancel, setToCancel] = useState(null);
   const sections = [
@@ -59,12 +63,14 @@ export const LeaveScreen = ({ navigation }) => {
           <LeaveCard request={item} onCancel={setToCancel} />
         )}
         header={
-          <RefusedWrites
-            collection="leave"
-            titleOf={request =>
-              t(`refused.${request.status}`, { dates: leaveDates(request) })
-            }
-          />
+          hasRefusals && (
+            <RefusedWrites
+              collection="leave"
+              titleOf={request =>
+                t(`refused.${request.status}`, { dates: leaveDates(request) })
+              }
+            />
+          )
         }
         empty={
           <EmptyState

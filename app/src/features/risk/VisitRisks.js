@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Banner, Column } from '../../controls';
+import { Banner, Column, Text } from '../../controls';
 import { formatDateTime } from '../../locales/format';
 import { HazardSummary } from './HazardSummary';
 
@@ -11,8 +11,12 @@ export const EarlierStop = ({ stop }) => {
       tone="serious"
       icon="hand-back-right"
       title={t('stopped.earlier')}
-      message={`${formatDateTime(stop.at)}: ${stop.reason}`}
-    />
+      message={stop.reason}
+    >
+      <Text variant="secondary" color="muted">
+        {formatDateTime(stop.at)}
+      </Text>
+    </Banner>
   );
 };
 

@@ -1,10 +1,34 @@
 import { entryDurationMs, touchesDay } from '@fieldjob/domain/timeEntries';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card, Column, ListRow, Rows, Text } from '../../controls';
+import { Card, Text } from '../../controls';
 import { formatDuration } from '../../locales/format';
 import { SyncBadge } from '../shared/SyncBadge';
-import { entryTimes } from './entryTimes';
+import { Figures } from '../status/Figures';
+import { timeSeenFrom } from './entryTimes';
+
+const Entry = ({ entry, now }) => {
+  const { t } = useTranslation('timesheet');
+  const { id, clockIn, clockOut, note } = entry;
+  const figures = [
+    { label: t('entry.in'), value: timeSeenFrom(now, clockIn) },
+    {
+      label: t('entry.out'),
+      value: clockOut ? timeSeenFrom(now, clockOut) : t('entry.open'),
+    },
+    {
+      label: t('entry.worked'),
+      value: formatDuration(entryDurationMs(entry, now)),
+    },
+  ];
+
+  return (
+    <>
+      <Figures figures={figures} />
+      {note ? <Text color="muted">{note}</Text> : null}
+      <SyncBadge collection="timeEntries" id={id} />
+    </>
+  );
+};
 
 export const TodayEntries = ({ entries, now }) => {
   const { t } = useTranslation('timesheet');
@@ -13,25 +37,9 @@ export const TodayEntries = ({ entries, now }) => {
   return (
     <Card title={t('today')}>
       {todays.length === 0 && <Text color="muted">{t('noneToday')}</Text>}
-      <Rows>
-        {todays.map(entry => (
-          <ListRow
-            key={entry.id}
-            title={entryTimes(entry, now)}
-            subtitle={entry.note}
-            trailing={
-              <Column gap="xs">
-                <Text variant="strong" style={styles.duration}>
-                  {formatDuration(entryDurationMs(entry, now))}
-                </Text>
-                <SyncBadge collection="timeEntries" id={entry.id} />
-              </Column>
-            }
-          />
-        ))}
-      </Rows>
+      {todays.map(entry => (
+        <Entry key={entry.id} entry={entry} now={now} />
+      ))}
     </Card>
   );
 };
-
-const styles = StyleSheet.create({ duration: { textAlign: 'right' } });

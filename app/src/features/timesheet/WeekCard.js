@@ -1,3 +1,4 @@
+import { localDate } from '@fieldjob/domain/dates';
 import { timesheetWeek } from '@fieldjob/domain/timeEntries';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import {
 } from '../../controls';
 import { formatDay, formatDuration } from '../../locales/format';
 import { entryTimes } from './entryTimes';
+import { WeekBars } from './WeekBars';
 
 export const WeekCard = ({ entries, now }) => {
   const { t } = useTranslation('timesheet');
@@ -21,17 +23,19 @@ export const WeekCard = ({ entries, now }) => {
     [entries, now, weeksAgo],
   );
   const workedDays = days.filter(day => day.entries.length > 0);
+  const title =
+    weeksAgo === 0
+      ? t('week.this')
+      : t('week.from', { day: formatDay(days[0].date, now) });
 
   return (
-    <Card>
+    <Card role="group" aria-label={title}>
       <Row gap="none">
         <Column grow gap="none">
           <Text role="heading" aria-level={2} variant="title">
-            {weeksAgo === 0
-              ? t('week.this')
-              : t('week.from', { day: formatDay(days[0].date, now) })}
+            {title}
           </Text>
-          <Text variant="hero" color="accent" testID="weekly-total">
+          <Text variant="hero" color="accent">
             {formatDuration(totalMs)}
           </Text>
         </Column>
@@ -43,21 +47,20 @@ export const WeekCard = ({ entries, now }) => {
         />
         <IconButton
           icon="chevron-right"
-          color={weeksAgo === 0 ? 'border' : 'accent'}
+          color={weeksAgo === 0 ? 'muted' : 'accent'}
           label={t('week.next')}
           disabled={weeksAgo === 0}
           onPress={() => setWeeksAgo(weeksAgo - 1)}
         />
       </Row>
+      <WeekBars days={days} today={localDate(now)} />
       {workedDays.length === 0 && <Text color="muted">{t('week.empty')}</Text>}
       <Rows>
         {workedDays.map(day => (
           <ListRow
             key={day.date}
             title={formatDay(day.date, now)}
-            subtitle={day.entries
-              .map(entry => entryTimes(entry, entry.clockIn))
-              .join('\n')}
+            subtitle={day.entries.map(entryTimes).join('\n')}
             trailing={
               <Text variant="strong">{formatDuration(day.totalMs)}</Text>
             }

@@ -8,8 +8,8 @@ export const timeSeenFrom = (day, when) =>
     ? formatTime(when)
     : `${formatDay(when)}, ${formatTime(when)}`;
 
-export const entryTimes = ({ clockIn, clockOut }, day) =>
+export const entryTimes = ({ clockIn, clockOut }) =>
   i18n.t('timesheet:range', {
-    from: timeSeenFrom(day, clockIn),
-    to: clockOut ? timeSeenFrom(day, clockOut) : i18n.t('timesheet:now'),
+    from: formatTime(clockIn),
+    to: clockOut ? timeSeenFrom(clockIn, clockOut) : i18n.t('timesheet:now'),
   });

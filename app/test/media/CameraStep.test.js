@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ask, check, openSettings } from '../../src/device/permissions/system';
-import { CameraStep } from '../../src/features/media/CameraStep';
+import { CameraStep } from '../../src/features/media/capture/CameraStep';
 import '../../src/locales/i18n';
 import { ThemeProvider } from '../../src/theme';
 

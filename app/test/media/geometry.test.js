@@ -1,5 +1,8 @@
 import { extendStroke, SHEET } from '../../src/controls/signatureInk';
-import { dragFrame, edgesAt } from '../../src/features/media/cropGeometry';
+import {
+  dragFrame,
+  edgesAt,
+} from '../../src/features/media/capture/cropGeometry';
 
 describe('the crop frame', () => {
   const photo = { width: 300, height: 400 };

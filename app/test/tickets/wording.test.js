@@ -1,5 +1,5 @@
 import { changeText } from '../../src/features/tickets/detail/changeText';
-import { pendingText } from '../../src/features/today/pendingText';
+import { pendingText } from '../../src/features/shared/pendingText';
 
 test('a small change in a long text is shown with a few words either side', () => {
   const around = word =>

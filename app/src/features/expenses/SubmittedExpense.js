@@ -26,7 +26,7 @@ const Outcome = ({ expense: { id, state: decision, decidedAt } }) => {
     <Banner
       tone="warning"
       icon="clock-outline"
-      title={t('media:sync.waiting')}
+      title={t('syncState.waiting')}
       message={t('outcome.waiting')}
     />
   );

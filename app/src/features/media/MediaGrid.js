@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Column, FieldError } from '../../controls';
 import { selectMedia } from '../../store/media';
-import { Gallery } from './Gallery';
 import { UploadStatus } from './UploadStatus';
+import { Gallery } from './view/Gallery';
 
 const renderStatus = id => <UploadStatus id={id} />;
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Row, Text, useBrowserBack } from '../../controls';
@@ -54,22 +54,8 @@ export const MediaModal = ({ keepOpen, ...frame }) => {
   );
 };
 
-/** A MediaModal's content: the picture, with its controls at the foot. */
-export const Stage = ({ footer, children }) => {
-  const styles = useStyles();
-
-  return (
-    <>
-      <View style={styles.picture}>{children}</View>
-      {footer && <View style={styles.footer}>{footer}</View>}
-    </>
-  );
-};
-
 const useStyles = makeStyles(({ colors, spacing, target }) => ({
   frame: { flex: 1, backgroundColor: colors.page },
   bar: { minHeight: target.main, paddingHorizontal: spacing.xs },
   title: { flex: 1, marginRight: target.main, textAlign: 'center' },
-  picture: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
-  footer: { gap: spacing.md, padding: spacing.lg },
 }));

@@ -6,10 +6,10 @@ import { Keyboard } from 'react-native';
 import { Button, ButtonRow, Column, FieldError, Text } from '../../controls';
 import { pickPhotos, pickVideo } from '../../device/media/picker';
 import { problemText } from '../../locales/problemText';
-import { CaptureModal } from './CaptureModal';
-import { Gallery } from './Gallery';
+import { CaptureModal } from './capture/CaptureModal';
 import { RemoveButton } from './RemoveButton';
 import { useMediaList } from './useMediaList';
+import { Gallery } from './view/Gallery';
 
 const pickFiles = async (kind, room) =>
   kind === 'video' ? [await pickVideo()].filter(Boolean) : pickPhotos(room);

@@ -8,7 +8,7 @@ import {
 } from '../../store/journeys/selectors';
 import { selectPendingCounts } from '../../store/outbox';
 import { signOut } from '../../store/session/thunks';
-import { pendingText } from '../today/pendingText';
+import { pendingText } from '../shared/pendingText';
 
 export const SignOutButton = () => {
   const { t } = useTranslation('settings', { keyPrefix: 'signOut' });

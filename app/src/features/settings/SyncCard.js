@@ -17,7 +17,7 @@ import {
   selectSyncError,
   syncNow,
 } from '../../store/syncStatus';
-import { pendingText } from '../today/pendingText';
+import { pendingText } from '../shared/pendingText';
 
 export const SyncCard = () => {
   const { t } = useTranslation('settings', { keyPrefix: 'sync' });

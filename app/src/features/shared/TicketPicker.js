@@ -19,7 +19,7 @@ const nearestInTime = (tickets, now) =>
     .map(([, ticket]) => ticket);
 
 const TicketMenu = ({ value, onChange, onClose }) => {
-  const { t } = useTranslation('media', { keyPrefix: 'ticketPicker' });
+  const { t } = useTranslation('tickets', { keyPrefix: 'picker' });
   const tickets = useSelector(state => selectRecords(state, 'tickets'));
   const now = useNow();
   const offered = useMemo(() => nearestInTime(tickets, now), [tickets, now]);
@@ -51,7 +51,7 @@ const TicketMenu = ({ value, onChange, onClose }) => {
 
 /** A labelled field for one of the engineer's tickets. No ticket is `undefined`. */
 export const TicketPicker = ({ value, onChange }) => {
-  const { t } = useTranslation('media', { keyPrefix: 'ticketPicker' });
+  const { t } = useTranslation('tickets', { keyPrefix: 'picker' });
   const styles = useStyles();
   const name = useTicketName(value);
   const nameId = useId();

@@ -4,7 +4,7 @@ import { selectRecord } from '../../store/records';
 
 /** "T-1001 · Calder Foods", or words for no ticket or one that has left the phone. */
 export const useTicketName = ticketId => {
-  const { t } = useTranslation('media', { keyPrefix: 'ticketPicker' });
+  const { t } = useTranslation('tickets', { keyPrefix: 'picker' });
   const ticket = useSelector(state => selectRecord(state, 'tickets', ticketId));
 
   if (!ticketId) return t('none');

@@ -6,7 +6,7 @@ import { Icon, Text, Touchable } from '../../controls';
 import { selectPendingCounts } from '../../store/outbox';
 import { selectIsOnline, selectSyncError } from '../../store/syncStatus';
 import { makeStyles, useTheme } from '../../theme';
-import { pendingText } from './pendingText';
+import { pendingText } from '../shared/pendingText';
 
 const LOOKS = {
   refused: { icon: 'alert-circle', tone: 'danger' },

@@ -2,9 +2,9 @@ import { SECOND_MS } from '@fieldjob/domain/dates';
 import { LIMITS } from '@fieldjob/domain/limits';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, ProgressBar, Text } from '../../controls';
-import { useNow } from '../../hooks/useNow';
-import { formatStopwatch } from '../../locales/format';
+import { Column, ProgressBar, Text } from '../../../controls';
+import { useNow } from '../../../hooks/useNow';
+import { formatStopwatch } from '../../../locales/format';
 
 const LIMIT_MS = LIMITS.videoSeconds * SECOND_MS;
 const TICK_MS = 250;

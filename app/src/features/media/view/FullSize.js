@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { VideoPlayer } from '../../device/viewers/VideoPlayer';
+import { VideoPlayer } from '../../../device/viewers/VideoPlayer';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 export const FullSize = ({ kind, ...file }) =>

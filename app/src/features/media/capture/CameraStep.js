@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../controls';
+import { EmptyState } from '../../../controls';
 import {
   canOpenSettings,
   isAllowed,
   openSettings,
   requestPermission,
-} from '../../device/permissions';
-import { usePermission } from '../../hooks/usePermission';
+} from '../../../device/permissions';
+import { usePermission } from '../../../hooks/usePermission';
+import { Stage } from '../Stage';
 import { LiveCamera } from './LiveCamera';
-import { Stage } from './MediaModal';
 
 const askFor = async kind => {
   const isOpen = isAllowed(await requestPermission('camera'));

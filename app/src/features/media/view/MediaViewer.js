@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, EmptyState, Loading } from '../../controls';
+import { Button, ButtonRow, EmptyState, Loading } from '../../../controls';
+import { MediaModal } from '../MediaModal';
+import { Stage } from '../Stage';
 import { FullSize } from './FullSize';
-import { MediaModal, Stage } from './MediaModal';
 import { useMediaUri } from './useMediaUri';
 
 const StoredMedia = ({ id, kind, label }) => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { makeStyles } from '../../theme';
+import { makeStyles } from '../../../theme';
 import { MediaViewer } from './MediaViewer';
 import { Thumbnail } from './Thumbnail';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, ButtonRow, FieldError, Text } from '../../controls';
-import { cropPhoto } from '../../device/media/images';
+import { Button, ButtonRow, FieldError, Text } from '../../../controls';
+import { cropPhoto } from '../../../device/media/images';
+import { Stage } from '../Stage';
+import { FullSize } from '../view/FullSize';
 import { CropFrame } from './CropFrame';
-import { FullSize } from './FullSize';
-import { Stage } from './MediaModal';
 
 /** `onUse` resolves with whether the file was kept. If not, it stays here. */
 export const ReviewStep = ({ kind, file, crop, onRetake, onUse }) => {

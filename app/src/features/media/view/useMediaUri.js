@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { loadMediaUri } from '../../store/media';
-import { selectIsOnline } from '../../store/syncStatus';
+import { loadMediaUri } from '../../../store/media';
+import { selectIsOnline } from '../../../store/syncStatus';
 
 const MIMES = { photo: 'image/jpeg', video: 'video/mp4' };
 

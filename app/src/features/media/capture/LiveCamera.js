@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, FieldError, IconButton, Row } from '../../controls';
-import { Viewfinder } from '../../device/media/Viewfinder';
-import { makeStyles } from '../../theme';
-import { Stage } from './MediaModal';
+import { Banner, FieldError, IconButton, Row } from '../../../controls';
+import { Viewfinder } from '../../../device/media/Viewfinder';
+import { makeStyles } from '../../../theme';
+import { Stage } from '../Stage';
 import { RecordingClock } from './RecordingClock';
 import { Shutter } from './Shutter';
 

@@ -1,6 +1,6 @@
 import { Image, StyleSheet } from 'react-native';
-import { Icon, IconDisc, Touchable } from '../../controls';
-import { makeStyles } from '../../theme';
+import { Icon, IconDisc, Touchable } from '../../../controls';
+import { makeStyles } from '../../../theme';
 import { useMediaUri } from './useMediaUri';
 
 const SmallPhoto = ({ id }) => {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../controls';
+import { ConfirmSheet } from '../../../controls';
+import { MediaModal } from '../MediaModal';
 import { CameraStep } from './CameraStep';
-import { MediaModal } from './MediaModal';
 import { ReviewStep } from './ReviewStep';
 
 /** The camera, then a look at what it took. A `picked` file starts at the look. */

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import Svg, { G, Path } from 'react-native-svg';
-import { DragArea } from '../../controls';
-import { useTheme } from '../../theme';
+import { DragArea } from '../../../controls';
+import { useTheme } from '../../../theme';
 import { areaOf, dragFrame, edgesAt, wholeOf } from './cropGeometry';
 
 // Keeps the corners clear of the screen's edges, where a drag means "back".

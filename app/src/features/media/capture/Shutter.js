@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Touchable } from '../../controls';
-import { makeStyles } from '../../theme';
+import { Touchable } from '../../../controls';
+import { makeStyles } from '../../../theme';
 
 /** White for a photo, red for a video, and a red square while recording. */
 export const Shutter = ({ label, isVideo, isRecording, ...props }) => {

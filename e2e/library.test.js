@@ -68,6 +68,22 @@ test('a document opens offline once viewed, and is fetched again when it changes
   assert.ok(phone.foreignRequests.splice(0).every(url => url === tracker.url));
 });
 
+test('a file that cannot be shown is offered to another app', async t => {
+  const { office, openPhone } = await setUp(t);
+  await office.put('documents', [{ id: 'plans', title: 'plans.zip' }]);
+  await office.request('PUT', '/office/documents/plans/file', 'PK', {
+    'content-type': 'application/zip',
+  });
+  const phone = await openPhone();
+  await phone.tap('Documents');
+  await phone.tap('Other documents');
+  await phone.text('plans.zip').tap();
+
+  const download = phone.page.waitForEvent('download');
+  await phone.tap('Open in another app');
+  assert.equal((await download).suggestedFilename(), 'plans.zip');
+});
+
 test('articles are searched and read offline, and can neither run script nor call out', async t => {
   const { office, openPhone } = await setUp(t);
   const bodyMarkdown = [

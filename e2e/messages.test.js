@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually, setUp } from './support/index.js';
+import { dragOver } from './support/media.js';
 import { tapNotification } from './support/notifications.js';
 
 test('a thread is read and answered, offline too, and an unsent reply survives a reload', async t => {
@@ -62,6 +63,32 @@ test('acceptance check 12: a message notifies in the background, and opens read'
   await phone.field('Reply').waitFor();
   await phone.see('Bring the van in on Friday');
   await officeSees('messages', ({ readBy }) => readBy.includes(engineer.id));
+});
+
+test('with notifications denied and no push, a pull brings messages or says that it could not', async t => {
+  const { office, engineer, openPhone } = await setUp(t);
+  const phone = await openPhone({
+    permissions: [],
+    prepare: ({ context }) => context.routeWebSocket(/push/, () => {}),
+  });
+  await phone.see('No tickets assigned');
+  await phone.tap('Inbox');
+  const pullFrom = words =>
+    dragOver(phone, phone.text(words).first(), [
+      [0.5, 0.5],
+      [0.5, 3],
+      [0.5, 8],
+    ]);
+
+  await office.put('messages', [
+    { id: 'van', engineerId: engineer.id, body: 'Bring the van in' },
+  ]);
+  await pullFrom('No messages');
+  await phone.see('1 unread');
+
+  await phone.goOffline();
+  await pullFrom('Bring the van in');
+  await phone.see('The office could not be reached');
 });
 
 test('a long thread opens at its end, and follows what is added', async t => {

@@ -15,7 +15,7 @@ const SCENES = {
   'portrait-orientation-6.jpg': PORTRAIT,
 };
 
-test('photos stored turned or mirrored reach the office upright', async t => {
+test('photos stored turned or mirrored reach the office upright, without their tags', async t => {
   const scene = await setUp(t);
   const { phone, photos, submit } = await openEvidenceForm(scene);
   const names = Object.keys(SCENES);
@@ -32,6 +32,7 @@ test('photos stored turned or mirrored reach the office upright', async t => {
     const { size, light, dark } = SCENES[name];
     const photo = await officePhoto(scene.office, values.photos[index]);
     assert.deepEqual([photo.width, photo.height], size, name);
+    assert.equal(photo.hasTags, false, name);
     assert.ok(photo.brightnessAt(light) > 160, name);
     assert.ok(photo.brightnessAt(dark) < 100, name);
   }

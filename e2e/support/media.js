@@ -47,13 +47,13 @@ export function aPhoto(width = 400, height = 300) {
 /** A photo as the office gets it, with the brightness (0 to 255) at any spot. */
 export async function officePhoto(office, id) {
   const { body } = await office.request('GET', `/office/media/${id}/file`);
-  const { width, height, data } = jpeg.decode(body);
+  const { width, height, data, exifBuffer } = jpeg.decode(body);
   const brightnessAt = ([across, down]) => {
     const at =
       4 * (Math.floor(height * down) * width + Math.floor(width * across));
     return Math.max(...data.subarray(at, at + 3));
   };
-  return { width, height, brightnessAt };
+  return { width, height, brightnessAt, hasTags: Boolean(exifBuffer) };
 }
 
 const EVIDENCE = {

@@ -8,16 +8,12 @@ import { startJourney, stopJourney } from '../../src/store/journeys/thunks';
 import { readPoints } from '../../src/store/points';
 import { save } from '../../src/store/save';
 import { signOut } from '../../src/store/session/thunks';
+import { act } from '../status/support';
 import { drive, reach, setOff } from '../support/driving';
 import { withPhone } from '../support/withPhone';
 
 const world = withPhone();
 
-const act = async thunk => {
-  const result = await world.phone.dispatch(thunk);
-  await world.phone.settle();
-  return result;
-};
 const journey = id => world.phone.select(selectJourneyDraft, id);
 const isTracking = () => {
   const { location, foregroundService } = world.phone.device;
@@ -32,15 +28,15 @@ test('a journey is tracked from Start to the last fix before Stop, and no longer
   expect(phone.select(selectActiveJourney).distanceMeters).toBe(500);
 
   await reach(phone, 540, 4);
-  await act(stopJourney());
+  await act(phone, stopJourney());
   expect(journey(id)).toMatchObject({ state: 'saved', distanceMeters: 540 });
   expect(isTracking()).toEqual([false, false]);
 });
 
 test('only one journey records at a time, even on a double tap', async () => {
   const results = await Promise.all([
-    act(startJourney({ type: 'work' })),
-    act(startJourney({ type: 'private' })),
+    act(world.phone, startJourney({ type: 'work' })),
+    act(world.phone, startJourney({ type: 'private' })),
   ]);
   expect(results.map(({ saved }) => saved)).toEqual([true, false]);
   expect(world.phone.device.location.watchers.size).toBe(1);
@@ -60,16 +56,16 @@ test('a stop can be undone, and so can a start', async () => {
   const { phone } = world;
   const id = await setOff(phone);
   await drive(phone, 0, 300);
-  await act(stopJourney());
-  await act(save(resumePlan(journey(id))));
+  await act(phone, stopJourney());
+  await act(phone, save(resumePlan(journey(id))));
   await drive(phone, 400, 600);
   expect(journey(id).distanceMeters).toBe(600);
   expect(journey(id).endedAt).toBeUndefined();
 
   await reach(phone, 630, 3);
-  await act(save(discardPlan(id)));
+  await act(phone, save(discardPlan(id)));
   expect(journey(id)).toBeUndefined();
-  expect(await act(readPoints(id))).toEqual([]);
+  expect(await act(phone, readPoints(id))).toEqual([]);
   expect(isTracking()).toEqual([false, false]);
 });
 
@@ -78,7 +74,7 @@ test('signing out ends the journey and keeps it', async () => {
   const id = await setOff(phone);
   await drive(phone, 0, 300);
   await reach(phone, 330, 3);
-  await act(signOut());
+  await act(phone, signOut());
   expect(isTracking()).toEqual([false, false]);
 
   await phone.signIn(server.engineer);
@@ -99,7 +95,7 @@ test('a clock put back on the way loses no distance', async () => {
   await drive(phone, 0, 500);
   phone.clock.jump(-2 * DAY_MS);
   await drive(phone, 600, 900);
-  await act(stopJourney());
+  await act(phone, stopJourney());
   const { distanceMeters, startedAt, endedAt } = journey(id);
   expect([distanceMeters, endedAt]).toEqual([900, startedAt]);
 });

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@fieldjob/domain/dates';
 import { isOpenEntry } from '@fieldjob/domain/timeEntries';
 import { nextStatus } from '@fieldjob/domain/ticketStatus';
 import fc from 'fast-check';
@@ -14,7 +15,6 @@ import * as work from '../support/work';
 // An action gets the world, one of its phones, and a number to choose with.
 
 const choose = (items, n) => items[n % items.length];
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const onTicket = act => (world, phone, n) => {
   const ticket = choose(phone.select(selectRecords, 'tickets'), n);

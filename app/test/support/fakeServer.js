@@ -2,14 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { HOUR_MS } from '@fieldjob/domain/dates';
 import { buildApp } from '../../../server/src/buildApp';
 import { addCompany, setCompanyStatus } from '../../../server/src/companies';
 import { openStore } from '../../../server/src/store/openStore';
 
 export const SERVER_URL = 'https://fieldjob.test';
 export const PASSWORD = 'correct horse battery';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 const createOffice = (app, officeKey) => {
   const call = async (method, path, payload, headers) => {

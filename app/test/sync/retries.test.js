@@ -1,3 +1,4 @@
+import { DAY_MS } from '@fieldjob/domain/dates';
 import { selectPendingCounts, selectSyncState } from '../../src/store/outbox';
 import { selectRecords } from '../../src/store/records';
 import { selectSyncError } from '../../src/store/syncStatus';
@@ -6,7 +7,6 @@ import { withPhone } from '../support/withPhone';
 import { expense, idsOf, recordIdsOf, submit } from '../support/work';
 
 const world = withPhone();
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const pushes = () => world.server.requests.filter(r => r.url === '/sync/push');
 const pending = () => world.phone.select(selectPendingCounts).total;

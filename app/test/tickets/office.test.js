@@ -10,6 +10,7 @@ import {
   selectTicketMarks,
 } from '../../src/store/tickets/selectors';
 import { markChangesRead, markSeen } from '../../src/store/tickets/thunks';
+import { act, officeChanges } from '../status/support';
 import { startPhone } from '../support/startPhone';
 import { withPhone } from '../support/withPhone';
 import { idsOf, note, receiveTicket, submit } from '../support/work';
@@ -26,14 +27,7 @@ const notifications = (phone = world.phone) => [
 const noticeIds = () =>
   world.phone.select(selectTicketNotices).map(notice => notice.ticketId);
 
-const officeChanges = async ({ id }, fields) => {
-  await world.server.office.patch('tickets', id, fields);
-  await world.phone.sync();
-};
-const open = async ({ id }) => {
-  await world.phone.dispatch(markSeen(id));
-  await world.phone.settle();
-};
+const open = ({ id }) => act(world.phone, markSeen(id));
 
 test('a new ticket notifies, and is new until it is opened, which the office hears once', async () => {
   const ticket = await receiveTicket(world, { priority: 'urgent' });
@@ -57,14 +51,17 @@ test('a new ticket notifies, and is new until it is opened, which the office hea
 test('changes add up from the last look, and outlast a restart', async () => {
   const ticket = await receiveTicket(world);
   await open(ticket);
-  await officeChanges(ticket, { priority: 'high', accessNotes: 'Side door' });
+  await officeChanges(world, ticket, {
+    priority: 'high',
+    accessNotes: 'Side door',
+  });
   expect(notifications()).toMatchObject([
     {
       title: 'Ticket T-1001 changed',
       body: 'Calder Dental: new priority, access notes',
     },
   ]);
-  await officeChanges(ticket, { priority: 'urgent' });
+  await officeChanges(world, ticket, { priority: 'urgent' });
   await world.phone.restart();
 
   expect(marksOf(ticket).news).toBe('changed');
@@ -75,17 +72,17 @@ test('changes add up from the last look, and outlast a restart', async () => {
 
 test('a change that came after the last look is not cleared with it', async () => {
   const ticket = await receiveTicket(world);
-  await officeChanges(ticket, { priority: 'high' });
+  await officeChanges(world, ticket, { priority: 'high' });
   const shown = onPhone(ticket);
-  await officeChanges(ticket, { priority: 'urgent' });
+  await officeChanges(world, ticket, { priority: 'urgent' });
   await world.phone.dispatch(markChangesRead(shown));
   expect(formerOf(ticket).priority).toBe('high');
 });
 
 test('a cancellation raises a notice that stays until it is dismissed', async () => {
   const ticket = await receiveTicket(world);
-  await officeChanges(ticket, { priority: 'high' });
-  await officeChanges(ticket, { status: 'cancelled' });
+  await officeChanges(world, ticket, { priority: 'high' });
+  await officeChanges(world, ticket, { status: 'cancelled' });
   expect(notifications()).toMatchObject([{ title: 'Ticket T-1001 cancelled' }]);
   expect(formerOf(ticket)).toBeUndefined();
 
@@ -104,8 +101,8 @@ test('a reassigned ticket leaves with a notice, but is listed while it holds a d
   ];
   await phone.dispatch(putDraft('ticketNote', 'd', { ticketId: drafted.id }));
   const { id: assignedEngineerId } = await server.addEngineer();
-  await officeChanges(plain, { assignedEngineerId });
-  await officeChanges(drafted, { assignedEngineerId });
+  await officeChanges(world, plain, { assignedEngineerId });
+  await officeChanges(world, drafted, { assignedEngineerId });
 
   expect(noticeIds()).toEqual([plain.id, drafted.id]);
   expect(notifications()[0].title).toBe('Ticket T-1001 reassigned');
@@ -124,7 +121,7 @@ test('a held ticket is marked until the office reissues it', async () => {
   expect(marksOf(ticket)).toMatchObject({ hold: 'no_access', sync: 'pending' });
 
   await world.phone.setOnline(true);
-  await officeChanges(ticket, { status: 'assigned' });
+  await officeChanges(world, ticket, { status: 'assigned' });
   expect(marksOf(ticket)).toMatchObject({
     hold: undefined,
     news: 'new',

@@ -3,7 +3,20 @@ import { useLayoutEffect, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Provider, useStore } from 'react-redux';
 import { ErrorBoundary, useBrowserBack } from '../controls';
+import { AfterPast } from '../features/shared/FromStorage';
 import { navigationRef } from './navigationRef';
+
+// Any other screen that shows finished work is reached through one of these.
+const SHOWS_THE_PAST = [
+  'Tickets',
+  'Ticket',
+  'Messages',
+  'Thread',
+  'Expenses',
+  'Mileage',
+  'Timesheet',
+  'Vehicles',
+];
 
 /** A view of the store whose subscribers hear nothing while it is paused. */
 const pausable = store => {
@@ -44,7 +57,13 @@ export const ScreenFrame = ({ navigation, route, children }) => {
   return (
     <Provider store={screenStore}>
       <View style={[styles.frame, !focused && styles.covered]}>
-        <ErrorBoundary onBack={goBack}>{children}</ErrorBoundary>
+        <ErrorBoundary onBack={goBack}>
+          {SHOWS_THE_PAST.includes(route.name) ? (
+            <AfterPast ticketId={route.params?.ticketId}>{children}</AfterPast>
+          ) : (
+            children
+          )}
+        </ErrorBoundary>
       </View>
     </Provider>
   );

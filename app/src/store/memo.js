@@ -17,3 +17,7 @@ export const stable = (scope, list) => {
 };
 
 export const listOf = weakMapMemoize(rows => [...rows.values()]);
+
+export const byId = weakMapMemoize(
+  records => new Map(records.map(record => [record.id, record])),
+);

@@ -1,8 +1,13 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { templateKey } from '../sync/collections';
 import { groupBy } from './groupBy';
-import { listOf, NONE, stable } from './memo';
+import { byId, listOf, NONE, stable } from './memo';
 import { overlayOf } from './overlay';
+import {
+  selectPastOfTicket,
+  selectPastRecord,
+  selectPastRecords,
+} from './past';
 import { selectEngineerId } from './session/selectors';
 import { selectRows } from './tables';
 
@@ -11,16 +16,12 @@ import { selectRows } from './tables';
 const inPushOrder = records =>
   [...records].sort((a, b) => (a.sequence ?? 0) - (b.sequence ?? 0));
 
-const storedList = weakMapMemoize(rows =>
-  inPushOrder(listOf(rows).filter(record => !record.removed)),
+const storedList = weakMapMemoize((rows, past) =>
+  inPushOrder(past.concat(listOf(rows).filter(record => !record.removed))),
 );
 
-const storedByTicket = weakMapMemoize(rows =>
-  groupBy(listOf(rows), record => record.ticketId),
-);
-
-const byId = weakMapMemoize(
-  records => new Map(records.map(record => [record.id, record])),
+const storedBy = weakMapMemoize((rows, field) =>
+  groupBy(listOf(rows), record => record[field]),
 );
 
 const layOver = (stored, rows, overlay) => {
@@ -34,20 +35,25 @@ const layOver = (stored, rows, overlay) => {
   return records;
 };
 
-const listView = weakMapMemoize((rows, overlay) =>
-  overlay.length ? layOver(storedList(rows), rows, overlay) : storedList(rows),
-);
+const listView = weakMapMemoize((rows, past, overlay) => {
+  const stored = storedList(rows, past);
+  return overlay.length ? layOver(stored, rows, overlay) : stored;
+});
 
-// An id, unlike an object, is never collected, so this cache needs a limit.
+// An id, unlike an object, is never collected, so these caches need a limit.
 const RECENT_ONLY = { maxSize: 1000 };
 
-const ticketView = weakMapMemoize((rows, overlay, ticketId) => {
-  const stored = inPushOrder(storedByTicket(rows).get(ticketId) ?? NONE);
-  const records = layOver(stored, rows, overlay);
-  return stable(
-    'ticket',
-    records.filter(record => record.ticketId === ticketId),
-  );
+const having = (records, field, value) =>
+  records.filter(record => record[field] === value);
+
+const pastHaving = weakMapMemoize(having, RECENT_ONLY);
+
+const groupView = weakMapMemoize((rows, past, overlay, field, value) => {
+  const stored = inPushOrder([
+    ...pastHaving(past, field, value),
+    ...(storedBy(rows, field).get(value) ?? NONE),
+  ]);
+  return stable(field, having(layOver(stored, rows, overlay), field, value));
 }, RECENT_ONLY);
 
 const selectOverlay = (state, collection) =>
@@ -58,19 +64,51 @@ const selectOverlay = (state, collection) =>
     selectEngineerId(state),
   );
 
+const selectList = (state, collection, past) =>
+  listView(
+    selectRows(state, collection),
+    past,
+    selectOverlay(state, collection),
+  );
+
+const selectGroup = (state, collection, past, ...match) =>
+  groupView(
+    selectRows(state, collection),
+    past,
+    selectOverlay(state, collection),
+    ...match,
+  );
+
 /** A whole collection, in push order with unsent records last. */
 export const selectRecords = (state, collection) =>
-  listView(selectRows(state, collection), selectOverlay(state, collection));
+  selectList(state, collection, selectPastRecords(state, collection));
+
+/** The same without the past. All that is open, unread, unsent or due today is here. */
+export const selectCurrentRecords = (state, collection) =>
+  selectList(state, collection, NONE);
 
 /** One record. A ticket that has left the list is still found, with `removed`. */
 export const selectRecord = (state, collection, id) =>
   byId(selectOverlay(state, collection)).get(id) ??
-  selectRows(state, collection).get(id);
+  selectRows(state, collection).get(id) ??
+  (id ? selectPastRecord(state, collection, id) : undefined);
+
+/** The records whose `field` has that value. */
+export const selectRecordsBy = (state, collection, field, value) =>
+  selectGroup(
+    state,
+    collection,
+    selectPastRecords(state, collection),
+    field,
+    value,
+  );
 
 export const selectTicketRecords = (state, collection, ticketId) =>
-  ticketView(
-    selectRows(state, collection),
-    selectOverlay(state, collection),
+  selectGroup(
+    state,
+    collection,
+    selectPastOfTicket(state, collection, ticketId),
+    'ticketId',
     ticketId,
   );
 

@@ -4,6 +4,7 @@ import { sessionEnded } from './session/slice';
 
 const initialState = {
   online: true,
+  hasPast: false,
   error: null,
   upload: null,
   clockSkewMs: 0,

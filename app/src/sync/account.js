@@ -1,3 +1,4 @@
+import { createArchive } from './archive';
 import { createEngine } from './engine';
 import { createLibrary } from './library';
 import { openReplica } from './replica';
@@ -23,6 +24,7 @@ export const openAccount = async ({ session, folder, device, listeners }) => {
   // A full disk must not keep the engineer from reading their tickets.
   await recover(context).catch(() => {});
   const library = createLibrary(context);
-  const engine = createEngine({ ...context, library });
-  return { replica, library, engine, api: context.api };
+  const archive = createArchive(context);
+  const engine = createEngine({ ...context, library, archive });
+  return { replica, library, archive, engine, api: context.api };
 };

@@ -14,7 +14,7 @@ const POLL_MS = 5 * 60 * 1000;
  * a worker each, so that a video never holds up a status event.
  */
 export const createEngine = context => {
-  const { replica, library, clock, report } = context;
+  const { replica, library, archive, clock, report } = context;
   const { connection, appState, pushChannel, token } = context;
   let isOnline = true;
   let isStopped = false;
@@ -67,6 +67,7 @@ export const createEngine = context => {
       transfers.run();
       cancelPoll = clock.after(POLL_MS, refresh);
       await tidyDaily();
+      await archive.putAwayFinished();
       report({ error: null });
     },
   });
@@ -97,6 +98,8 @@ export const createEngine = context => {
         pushChannel.onOpen(refresh),
       ];
       pushChannel.register(token);
+      // Whatever needs the past asks again, and shows the failure.
+      archive.open().catch(() => {});
       refresh();
     },
 

@@ -1,8 +1,17 @@
 import { keyOf, PULLED_COLLECTIONS } from './collections';
 import { beginEpoch, isNewEpoch } from './epoch';
 import { isUnsent, putWrite } from './outbox';
+import { IN_HISTORY, putAway } from './past';
 import { separatePoints } from './points';
-import { cursorOf, drop, put, putCursor, rowsOf, valuesOf } from './tables';
+import {
+  applyChanges,
+  cursorOf,
+  drop,
+  put,
+  putCursor,
+  rowsOf,
+  valuesOf,
+} from './tables';
 
 // A ticket is only marked, so that it stays readable while it has unsent work.
 const withdraw = (tables, collection, ids) =>
@@ -46,7 +55,18 @@ const describe = (tables, changes) =>
       };
     });
 
-export const createPuller = ({ replica, api, clock, onPulled }) => {
+// What a page changes that may be in the past. A part brings back its ticket.
+const notCurrentIn = (tables, page) => collection => {
+  const parts = collection === 'tickets' ? IN_HISTORY : [];
+  return [
+    ...(page[collection] ?? []).map(record => record.id),
+    ...(page.removed?.[collection] ?? []),
+    ...parts.flatMap(name => page[name] ?? []).map(part => part.ticketId),
+  ].filter(id => id && !rowsOf(tables, collection).has(id));
+};
+
+export const createPuller = context => {
+  const { replica, archive, api, clock, newId, onPulled } = context;
   // After a restore: the position of the fresh pull, and the keys that it saw.
   let fresh = null;
 
@@ -61,31 +81,42 @@ export const createPuller = ({ replica, api, clock, onPulled }) => {
     );
   };
 
-  const changesFrom = (tables, page, points) => {
-    const { epoch, serverTime, nextSince: since, more } = page;
-    const cursor = cursorOf(tables);
-    const rows = PULLED_COLLECTIONS.flatMap(collection => [
+  const rowsFrom = (tables, page, points) => [
+    ...PULLED_COLLECTIONS.flatMap(collection => [
       ...withdraw(tables, collection, [
         ...(page.removed?.[collection] ?? []),
-        ...(cursor.stale ? unseenIn(tables, page, collection) : []),
+        ...(cursorOf(tables).stale ? unseenIn(tables, page, collection) : []),
       ]),
       ...receive(page, collection, points),
-    ]);
+    ]),
+    ...receiveProfile(tables, page),
+  ];
+
+  // A first pull is mostly finished work, which need never be saved as current.
+  const filingOf = (tables, { serverTime }, rows) => {
+    const { syncedAt, stale } = cursorOf(tables);
+    if (syncedAt || stale) return [];
+    return putAway(applyChanges(tables, rows), { serverTime, newId });
+  };
+
+  const endingOf = (tables, { epoch, serverTime, nextSince: since, more }) => {
     const syncedAt = new Date(clock.now()).toISOString();
-    // The cursor goes last, so that it is never saved ahead of its rows.
-    const ending = more
-      ? [putCursor({ ...cursor, epoch, since })]
+    return more
+      ? [putCursor({ ...cursorOf(tables), epoch, since })]
       : [
           ...settleWrites(tables),
           putCursor({ epoch, since, serverTime, syncedAt }),
         ];
-    return [...rows, ...receiveProfile(tables, page), ...ending];
   };
 
   /** Pulls and saves one page. Resolves with whether there are more. */
   return async () => {
+    await archive.open();
     const cursor = cursorOf(replica.tables());
     if (cursor.stale && fresh?.epoch !== cursor.epoch) {
+      await archive.bringBack(name =>
+        archive.records(name).map(({ id }) => id),
+      );
       fresh = { epoch: cursor.epoch, seen: new Set() };
     }
     const page = await api.pull(cursor.stale ? fresh.since : cursor.since);
@@ -95,11 +126,17 @@ export const createPuller = ({ replica, api, clock, onPulled }) => {
       return true;
     }
 
+    await archive.bringBack(notCurrentIn(replica.tables(), page));
     let described;
     await replica.commit((tables, points) => {
-      const changes = changesFrom(tables, page, points);
-      described = describe(tables, changes);
-      return changes;
+      const rows = rowsFrom(tables, page, points);
+      described = describe(tables, rows);
+      // The cursor goes last, so that it is never saved ahead of its rows.
+      return [
+        ...rows,
+        ...filingOf(tables, page, rows),
+        ...endingOf(tables, page),
+      ];
     });
     if (cursor.stale) fresh.since = page.nextSince;
     onPulled({

@@ -1,22 +1,42 @@
+import { HISTORY, IN_VOLUMES, pastTable } from './past';
 import { isPointsTable, openPoints } from './points';
 import { openShelf } from './shelf';
-import { applyChanges, rowsOf } from './tables';
+import { applyChanges, put, rowsOf } from './tables';
+
+const READ_LATER = IN_VOLUMES.map(pastTable);
 
 const keyOf = ({ table, id }) => `${table}/${id}`;
 
-const loadTables = async shelf => {
-  const rows = await shelf.read(
-    shelf.keys().filter(key => !isPointsTable(key)),
-  );
-  const tables = {};
-  for (const [key, value] of rows) {
+const idsByTable = shelf => {
+  const ids = new Map();
+  for (const key of shelf.keys()) {
     const slash = key.indexOf('/');
     const table = key.slice(0, slash);
-    tables[table] ??= new Map();
-    tables[table].set(key.slice(slash + 1), value);
+    if (isPointsTable(table) || table === HISTORY) continue;
+    if (!ids.has(table)) ids.set(table, []);
+    ids.get(table).push(key.slice(slash + 1));
   }
-  return tables;
+  return ids;
 };
+
+const readRows = async (shelf, table, ids) => {
+  const rows = await shelf.read(ids.map(id => keyOf({ table, id })));
+  return new Map(
+    [...rows].map(([key, value]) => [key.slice(table.length + 1), value]),
+  );
+};
+
+const readCurrentTables = async (shelf, stored) =>
+  Object.fromEntries(
+    await Promise.all(
+      [...stored]
+        .filter(([table]) => !READ_LATER.includes(table))
+        .map(async ([table, ids]) => [
+          table,
+          await readRows(shelf, table, ids),
+        ]),
+    ),
+  );
 
 /**
  * One engineer's tables, in memory and on disk. Everything that touches the
@@ -25,10 +45,12 @@ const loadTables = async shelf => {
 export const openReplica = async (database, onChange) => {
   const shelf = await openShelf(database);
   const points = openPoints(shelf);
-  let tables = await loadTables(shelf);
+  const stored = idsByTable(shelf);
+  let tables = await readCurrentTables(shelf, stored);
   let queue = Promise.resolve();
   let isClosed = false;
   const staged = new Map();
+  const recalled = new Set();
 
   const inTurn = task => {
     const turn = queue.then(() => {
@@ -39,8 +61,11 @@ export const openReplica = async (database, onChange) => {
     return turn;
   };
 
+  const isKeptInMemory = ({ table, id }) =>
+    table === HISTORY ? recalled.has(id) : !isPointsTable(table);
+
   const show = changes => {
-    const shown = changes.filter(({ table }) => !isPointsTable(table));
+    const shown = changes.filter(isKeptInMemory);
     if (isClosed || shown.length === 0) return;
     tables = applyChanges(tables, shown);
     onChange(tables);
@@ -71,9 +96,25 @@ export const openReplica = async (database, onChange) => {
   return {
     commit,
     flush,
+    show,
     tables: () => tables,
     row: (table, id) => rowsOf(tables, table).get(id),
     readPoints: journeyId => inTurn(() => points.read(journeyId)),
+    read: (table, ids) => inTurn(() => readRows(shelf, table, ids)),
+    /** The ids that a table had on disk at the start. */
+    storedIds: table => stored.get(table) ?? [],
+
+    /** From now on, keeps this ticket's history in memory whenever it has one. */
+    recall: ticketId =>
+      inTurn(async () => {
+        const isAtHand = ['tickets', HISTORY].some(table =>
+          rowsOf(tables, table).has(ticketId),
+        );
+        recalled.add(ticketId);
+        if (isAtHand) return;
+        const rows = await readRows(shelf, HISTORY, [ticketId]);
+        show([put(HISTORY, ticketId, rows.get(ticketId) ?? {})]);
+      }),
 
     /** Shows a change at once and saves it next; a burst makes few writes. */
     stage(change) {

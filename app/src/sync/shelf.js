@@ -1,5 +1,7 @@
 const FORMAT_KEY = 'format';
-const FORMAT_VERSION = '1';
+const FORMAT_VERSION = '2';
+// Format 1 is format 2 with nothing put away yet.
+const KNOWN_FORMATS = ['1', FORMAT_VERSION];
 
 // Android's SQLite takes 999 keys a statement and about 2 MB a value.
 const KEYS_PER_CALL = 900;
@@ -79,14 +81,19 @@ export const openShelf = async database => {
     }
   };
 
-  if (keys.delete(FORMAT_KEY)) {
-    const format = (await readTexts([FORMAT_KEY])).get(FORMAT_KEY);
-    if (format !== FORMAT_VERSION) {
-      throw new Error(`Saved data has format ${format}: update the app.`);
-    }
-  } else {
-    await database.setMany({ [FORMAT_KEY]: FORMAT_VERSION });
+  let format = keys.delete(FORMAT_KEY)
+    ? (await readTexts([FORMAT_KEY])).get(FORMAT_KEY)
+    : undefined;
+  if (format !== undefined && !KNOWN_FORMATS.includes(format)) {
+    throw new Error(`Saved data has format ${format}: update the app.`);
   }
+
+  // Left until there is something to write, so that a full disk still opens.
+  const markFormat = async () => {
+    if (format === FORMAT_VERSION) return;
+    await database.setMany({ [FORMAT_KEY]: FORMAT_VERSION });
+    format = FORMAT_VERSION;
+  };
 
   return {
     keys: () => [...keys].filter(key => !key.startsWith(PARTS_MARK)),
@@ -111,7 +118,11 @@ export const openShelf = async database => {
     /** Takes `[key, value]` pairs; an undefined value removes its key. */
     async write(entries) {
       const texts = new Map(entries.flatMap(entry => encode(...entry)));
+      for (const [key, text] of texts) {
+        if (text === TOMBSTONE && !keys.has(key)) texts.delete(key);
+      }
       for (const group of inGroups([...texts], KEYS_PER_CALL)) {
+        await markFormat();
         await database.setMany(Object.fromEntries(group));
         group.forEach(([key]) => keys.add(key));
       }

@@ -1,4 +1,5 @@
 import { mediaIdsOf } from './collections';
+import { idsInUse } from './inUse';
 import { TICKET_NOTICE } from './notices';
 import { dropWrite, isHeld, putWrite, released, writesOf } from './outbox';
 import { allDrafts, cursorOf, drop, localTable, valuesOf } from './tables';
@@ -30,43 +31,45 @@ const expiredWrites = tables => {
   );
 };
 
-const expiredTicketIds = tables => {
-  const limit = daysAgo(tables, KEEP_CLOSED_DAYS);
-  const isExpired = ticket => ticket.removed || ticket.closedAt < limit;
-  const inUse = new Set(
-    [
-      ...allDrafts(tables),
-      ...writesOf(tables).map(write => write.record),
-      ...valuesOf(tables, localTable(TICKET_NOTICE)).filter(n => !n.dismissed),
-    ].map(work => work.ticketId),
-  );
-  return new Set(
-    valuesOf(tables, 'tickets')
-      .filter(ticket => isExpired(ticket) && !inUse.has(ticket.id))
-      .map(ticket => ticket.id),
-  );
+const IS_EXPIRED = {
+  tickets: (ticket, limit) => ticket.removed || ticket.closedAt < limit,
+  journeys: (journey, limit) =>
+    journey.state === 'submitted' && journey.updatedAt < limit,
 };
 
-const dropTickets = (tables, ids) => [
-  ...PARTS_OF_A_TICKET.flatMap(table =>
-    valuesOf(tables, table)
-      .filter(record => ids.has(record.ticketId))
-      .map(record => drop(table, record.id)),
-  ),
-  ...[...ids].flatMap(id => [
-    drop(localTable(TICKET_NOTICE), id),
-    drop('tickets', id),
-  ]),
-];
-
-const dropOldJourneys = (tables, points) => {
+const expiredIds = (
+  tables,
+  collection,
+  records = valuesOf(tables, collection),
+) => {
   const limit = daysAgo(tables, KEEP_CLOSED_DAYS);
-  return valuesOf(tables, 'journeys')
-    .filter(
-      ({ state, updatedAt }) => state === 'submitted' && updatedAt < limit,
-    )
-    .flatMap(({ id }) => [...points.replace(id, []), drop('journeys', id)]);
+  const inUse = idsInUse(tables);
+  return records
+    .filter(record => IS_EXPIRED[collection](record, limit))
+    .map(record => record.id)
+    .filter(id => !inUse.has(id));
 };
+
+const dropOldTickets = tables => {
+  const ids = new Set(expiredIds(tables, 'tickets'));
+  return [
+    ...PARTS_OF_A_TICKET.flatMap(table =>
+      valuesOf(tables, table)
+        .filter(record => ids.has(record.ticketId))
+        .map(record => drop(table, record.id)),
+    ),
+    ...[...ids].flatMap(id => [
+      drop(localTable(TICKET_NOTICE), id),
+      drop('tickets', id),
+    ]),
+  ];
+};
+
+const dropOldJourneys = (tables, points) =>
+  expiredIds(tables, 'journeys').flatMap(id => [
+    ...points.replace(id, []),
+    drop('journeys', id),
+  ]);
 
 /**
  * Those of `items` that no write names, and no draft mentions anywhere: nor
@@ -107,9 +110,14 @@ const removeWithdrawnDocuments = async ({ replica, files }) => {
 };
 
 /** Clears what the server has had for long enough. Unsent work always stays. */
-export const clearExpired = async ({ replica, files }) => {
+export const clearExpired = async ({ replica, archive, files }) => {
   await replica.commit(tables => expiredWrites(tables).map(dropWrite));
-  await replica.commit(tables => dropTickets(tables, expiredTicketIds(tables)));
+  await archive.bringBack(name =>
+    name in IS_EXPIRED
+      ? expiredIds(replica.tables(), name, archive.records(name))
+      : [],
+  );
+  await replica.commit(dropOldTickets);
   await replica.commit(dropOldJourneys);
   await removeMedia({ replica, files }, isUploaded);
   await removeWithdrawnDocuments({ replica, files });

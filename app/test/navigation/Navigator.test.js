@@ -18,7 +18,7 @@ jest.mock('../../src/navigation/routes', () => ({
   signedOutRoutes: { SignIn: () => mockScreens.Titled },
   signedInRoutes: {
     Today: () => mockScreens.Counter,
-    Thread: () => mockScreens.Titled,
+    Article: () => mockScreens.Titled,
   },
 }));
 
@@ -37,7 +37,7 @@ const app = signedIn => (
 beforeEach(() => jest.useFakeTimers());
 
 test('a screen asked for on a cold start opens once the engineer is in', async () => {
-  openScreen('Thread', { title: 'Office' });
+  openScreen('Article', { title: 'Office' });
   render(app(false));
   await screen.findByText('SignIn');
 
@@ -47,7 +47,7 @@ test('a screen asked for on a cold start opens once the engineer is in', async (
 
 test('a covered screen is hidden and idle, and is up to date on return', async () => {
   render(app(true));
-  await act(async () => openScreen('Thread'));
+  await act(async () => openScreen('Article'));
   expect(screen.queryByText('Count 0')).toBeNull();
 
   selectCount.mockClear();

@@ -17,6 +17,9 @@ export const createDisk = () => ({
   isUnreadable: false,
 });
 
+export const accountDatabase = ({ disk }) =>
+  [...disk.databases].find(([name]) => name.startsWith('account-'))[1];
+
 /**
  * The storage, secrets and files adapters on a disk, with Android's limits.
  * Every call first awaits `gate(name, args)`, where a test can stall or kill it.

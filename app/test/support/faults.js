@@ -1,3 +1,5 @@
+import { DAY_MS } from '@fieldjob/domain/dates';
+
 // A fault is `(request, send) => reply`, where `send()` asks the real server.
 
 const noAnswer = () => {
@@ -46,4 +48,11 @@ export const slow = () => {
     return reply;
   };
   return Object.assign(fault, { reached, release });
+};
+
+/** The server answers as if it were this many days from now. */
+export const daysLater = days => async (request, send) => {
+  const { status, data } = await send();
+  const serverTime = new Date(Date.now() + days * DAY_MS).toISOString();
+  return { status, data: JSON.stringify({ ...JSON.parse(data), serverTime }) };
 };

@@ -9,7 +9,7 @@ import {
   selectRecords,
   selectTicketRecords,
 } from '../../src/store/records';
-import { answerStatus, loseReply, timeOut } from '../support/faults';
+import { answerStatus, daysLater, loseReply, timeOut } from '../support/faults';
 import { withPhone } from '../support/withPhone';
 import * as work from '../support/work';
 
@@ -21,15 +21,7 @@ const pending = () => world.phone.select(selectPendingCounts);
 
 /** From now on the server's pulls say that it is this many days later. */
 const passDays = async days => {
-  const serverTime = new Date(Date.now() + days * DAY_MS).toISOString();
-  const later = async (request, send) => {
-    const { status, data } = await send();
-    return {
-      status,
-      data: JSON.stringify({ ...JSON.parse(data), serverTime }),
-    };
-  };
-  world.server.fail('/sync', later);
+  world.server.fail('/sync', daysLater(days));
   await world.phone.sync();
 };
 

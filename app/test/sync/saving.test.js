@@ -9,14 +9,12 @@ import { appendPoints, readPoints } from '../../src/store/points';
 import { save } from '../../src/store/save';
 import { selectSessionStatus } from '../../src/store/session/selectors';
 import { selectSaveFailures } from '../../src/store/syncStatus';
+import { accountDatabase } from '../support/disk';
 import { withPhone } from '../support/withPhone';
 import { expense, journey, keepPhoto, routeOf, submit } from '../support/work';
 
 const world = withPhone();
 const draft = { kind: 'expense', id: 'a' };
-
-const accountDatabase = ({ disk }) =>
-  [...disk.databases].find(([name]) => name.startsWith('account-'))[1];
 
 const watchBatches = phone => {
   const batches = [];
@@ -119,7 +117,7 @@ test('a huge value survives a restart, and leaves nothing behind', async () => {
 
 test('data from a newer app is an error, and is left alone', async () => {
   const { phone } = world;
-  accountDatabase(phone).set('format', '2');
+  accountDatabase(phone).set('format', '3');
   const before = [...accountDatabase(phone)];
   await phone.restart();
   expect(phone.select(selectSessionStatus)).toBe('failed');

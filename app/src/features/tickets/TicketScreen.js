@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { EmptyState, Later, Screen } from '../../controls';
 import { selectAlertCount, selectTicket } from '../../store/tickets/selectors';
 import { StopBanner } from '../risk/StopBanner';
+import { AfterHistory } from '../shared/FromStorage';
 import { NextStepButton } from '../status/NextStepButton';
 import { useHasNextStep } from '../status/useHasNextStep';
 import { HoldBanner } from './detail/HoldBanner';
@@ -39,7 +40,9 @@ const TicketPage = ({ ticket }) => {
       )}
       <Summary ticket={ticket} />
       <Later>
-        <TicketSections ticket={ticket} />
+        <AfterHistory ticketId={ticket.id}>
+          <TicketSections ticket={ticket} />
+        </AfterHistory>
       </Later>
     </Screen>
   );

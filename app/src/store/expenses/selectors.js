@@ -7,7 +7,7 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 import { selectDraft, selectDrafts } from '../drafts';
 import { groupBy } from '../groupBy';
-import { selectRecords } from '../records';
+import { selectRecords, selectTicketRecords } from '../records';
 
 export const EXPENSE_DRAFT = 'expense';
 
@@ -28,13 +28,14 @@ export const isFinished = ({ state }) => state !== 'unfinished';
 const newestFirst = ({ date: a = '' }, { date: b = '' }) =>
   Number(a < b) - Number(a > b);
 
+const selectAllDrafts = state => selectDrafts(state, EXPENSE_DRAFT);
+
+const listed = (records, drafts) =>
+  [...records, ...drafts.map(asExpense)].reverse().sort(newestFirst);
+
 const selectExpenses = createSelector(
-  [
-    state => selectRecords(state, 'expenses'),
-    state => selectDrafts(state, EXPENSE_DRAFT),
-  ],
-  (records, drafts) =>
-    [...records, ...drafts.map(asExpense)].reverse().sort(newestFirst),
+  [state => selectRecords(state, 'expenses'), selectAllDrafts],
+  listed,
 );
 
 /** `{unfinished, months: [{month: 'YYYY-MM', totalPence, expenses}]}`, newest first. */
@@ -53,6 +54,14 @@ export const selectExpenseMonths = createSelector([selectExpenses], all => {
 });
 
 export const selectTicketExpenses = createSelector(
-  [selectExpenses, (state, ticketId) => ticketId],
-  (all, ticketId) => all.filter(expense => expense.ticketId === ticketId),
+  [
+    (state, ticketId) => selectTicketRecords(state, 'expenses', ticketId),
+    selectAllDrafts,
+    (state, ticketId) => ticketId,
+  ],
+  (records, drafts, ticketId) =>
+    listed(
+      records,
+      drafts.filter(draft => draft.ticketId === ticketId),
+    ),
 );

@@ -1,7 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectDrafts } from '../drafts';
 import { stable } from '../memo';
-import { selectLatestTemplates, selectRecord, selectRecords } from '../records';
+import {
+  selectLatestTemplates,
+  selectRecord,
+  selectRecordsBy,
+} from '../records';
 import { FORM_DRAFT } from './selectors';
 
 export const selectCheckTemplates = createSelector(
@@ -12,12 +16,7 @@ export const selectCheckTemplates = createSelector(
 
 /** A vehicle's checks, oldest first. */
 export const selectVehicleChecks = (state, vehicleId) =>
-  stable(
-    'vehicleChecks',
-    selectRecords(state, 'submissions').filter(
-      form => form.vehicleId === vehicleId,
-    ),
-  );
+  selectRecordsBy(state, 'submissions', 'vehicleId', vehicleId);
 
 /** The office's reading, or a higher one from a check that it has yet to get. */
 export const selectLastOdometer = (state, vehicleId) =>

@@ -1,4 +1,4 @@
-import { localDate, toMs } from '@fieldjob/domain/dates';
+import { localDate } from '@fieldjob/domain/dates';
 import { isRecording, metersByType } from '@fieldjob/domain/journeys';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectDraft, selectDrafts } from '../drafts';
@@ -11,8 +11,11 @@ export const JOURNEY = 'journey';
 
 export const isSaved = journey => journey?.state === 'saved';
 
+// Every instant is written in one form, so they compare as text.
 const newestFirst = journeys =>
-  journeys.sort((a, b) => toMs(b.startedAt) - toMs(a.startedAt));
+  journeys.sort(
+    ({ startedAt: a }, { startedAt: b }) => Number(a < b) - Number(a > b),
+  );
 
 /** The journey that is recording, with its live `distanceMeters`. */
 export const selectActiveJourney = state =>

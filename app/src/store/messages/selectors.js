@@ -1,23 +1,22 @@
-import { toMs } from '@fieldjob/domain/dates';
 import { isUnread } from '@fieldjob/domain/messages';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectDraft } from '../drafts';
 import { groupBy } from '../groupBy';
 import { NONE } from '../memo';
-import { selectRecords } from '../records';
+import { selectPastRecords } from '../past';
+import { selectCurrentRecords, selectRecordsBy } from '../records';
 import { selectEngineerId } from '../session/selectors';
 
 export const REPLY_DRAFT = 'reply';
 
-const selectThreadsById = createSelector(
-  [state => selectRecords(state, 'messages'), selectEngineerId],
+const selectCurrentThreads = createSelector(
+  [state => selectCurrentRecords(state, 'messages'), selectEngineerId],
   (all, engineerId) =>
     new Map(
       [...groupBy(all, message => message.threadId)].map(([id, messages]) => [
         id,
         {
           id,
-          messages,
           last: messages.at(-1),
           unread: messages.filter(message => isUnread(message, engineerId)),
         },
@@ -25,22 +24,51 @@ const selectThreadsById = createSelector(
     ),
 );
 
-/** `{id, messages, unread, last}`, the most recently active first. */
-export const selectThreads = createSelector([selectThreadsById], threads =>
-  [...threads.values()].sort(
-    (a, b) => toMs(b.last.sentAt) - toMs(a.last.sentAt),
-  ),
+// Every instant is written in one form, so they compare as text.
+const latestFirst = ({ last: a }, { last: b }) =>
+  Number(a.sentAt < b.sentAt) - Number(a.sentAt > b.sentAt);
+
+const selectPastThreads = createSelector(
+  [state => selectPastRecords(state, 'messages')],
+  messages => {
+    const threads = new Map();
+    for (const last of messages) {
+      const id = last.threadId;
+      if (last.sequence < threads.get(id)?.last.sequence) continue;
+      threads.set(id, { id, last, unread: NONE });
+    }
+    return threads;
+  },
 );
 
-export const selectUnreadCount = createSelector([selectThreadsById], threads =>
-  [...threads.values()].reduce((total, { unread }) => total + unread.length, 0),
+/** `{id, unread, last}`, the most recently active first. */
+export const selectThreads = createSelector(
+  [selectPastThreads, selectCurrentThreads],
+  (past, current) => {
+    const threads = new Map(past);
+    for (const [id, thread] of current) {
+      const last = past.get(id)?.last;
+      const isBehind = last?.sequence > thread.last.sequence;
+      threads.set(id, isBehind ? { ...thread, last } : thread);
+    }
+    return [...threads.values()].sort(latestFirst);
+  },
+);
+
+export const selectUnreadCount = createSelector(
+  [selectCurrentThreads],
+  threads =>
+    [...threads.values()].reduce(
+      (total, { unread }) => total + unread.length,
+      0,
+    ),
 );
 
 export const selectThreadMessages = (state, threadId) =>
-  selectThreadsById(state).get(threadId)?.messages ?? NONE;
+  selectRecordsBy(state, 'messages', 'threadId', threadId);
 
 export const selectUnreadMessages = (state, threadId) =>
-  selectThreadsById(state).get(threadId)?.unread ?? NONE;
+  selectCurrentThreads(state).get(threadId)?.unread ?? NONE;
 
 export const selectThreadUnreadCount = (state, threadId) =>
   selectUnreadMessages(state, threadId).length;

@@ -2,7 +2,11 @@ import { unexplainedArrival } from '@fieldjob/domain/arrival';
 import { isUnderWay, onCurrentVisit } from '@fieldjob/domain/ticketStatus';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { selectIsHeld } from '../outbox';
-import { selectRecord, selectRecords, selectTicketRecords } from '../records';
+import {
+  selectCurrentRecords,
+  selectRecord,
+  selectTicketRecords,
+} from '../records';
 import { selectHold, selectVisitNotes } from '../ticketNotes/selectors';
 
 export const selectLastStep = state => state.status.lastStep;
@@ -33,7 +37,7 @@ const underWay = weakMapMemoize(tickets => tickets.filter(isUnderWay));
 
 /** The tickets that setting off for this one, or resuming it, would pause. */
 export const selectOthersInHand = (state, ticket) =>
-  underWay(selectRecords(state, 'tickets')).filter(
+  underWay(selectCurrentRecords(state, 'tickets')).filter(
     other => other.id !== ticket.id && isInHand(state, other),
   );
 

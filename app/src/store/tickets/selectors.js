@@ -8,14 +8,12 @@ import { selectStandingStops } from '../forms/selectors';
 import { listOf, NONE, stable } from '../memo';
 import { selectTicketNotices } from '../notices';
 import { selectTicketSyncState } from '../outbox';
-import { selectRecord, selectRecords } from '../records';
+import { selectCurrentRecords, selectRecord, selectRecords } from '../records';
 import { selectRows } from '../tables';
 import { selectHold, selectVisitNotes } from '../ticketNotes/selectors';
 
 /** A changed ticket's details as they were, kept until the engineer has looked. */
 export const FORMER_DETAILS = 'formerDetails';
-
-const selectTickets = state => selectRecords(state, 'tickets');
 
 const selectRemoved = createSelector(
   [state => selectRows(state, 'tickets')],
@@ -33,14 +31,14 @@ const selectRemovedWithWork = state => {
 
 /** The engineer's tickets, and any taken from them that still hold a draft or unsent work. */
 export const selectListedTickets = createSelector(
-  [selectTickets, selectRemovedWithWork],
+  [state => selectRecords(state, 'tickets'), selectRemovedWithWork],
   (tickets, removed) => [...tickets, ...removed],
 );
 
 export const selectTicket = (state, id) => selectRecord(state, 'tickets', id);
 
 export const selectWorkOfDay = createSelector(
-  [selectTickets, (state, day) => day],
+  [state => selectCurrentRecords(state, 'tickets'), (state, day) => day],
   workOfDay,
 );
 

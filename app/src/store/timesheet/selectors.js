@@ -1,14 +1,17 @@
 import { isOpenEntry } from '@fieldjob/domain/timeEntries';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectDraft, selectLocal } from '../drafts';
-import { selectRecords } from '../records';
+import { selectCurrentRecords, selectRecords } from '../records';
 
 export const NOTE = 'timeEntryNote';
 export const CONFIRMATION = 'longShiftConfirmed';
 
 export const selectTimeEntries = state => selectRecords(state, 'timeEntries');
 
-export const selectOpenEntry = createSelector([selectTimeEntries], entries =>
+export const selectCurrentEntries = state =>
+  selectCurrentRecords(state, 'timeEntries');
+
+export const selectOpenEntry = createSelector([selectCurrentEntries], entries =>
   entries.find(isOpenEntry),
 );
 

@@ -10,14 +10,14 @@ import {
   CONFIRMATION,
   NOTE,
   selectOpenEntry,
-  selectTimeEntries,
+  selectCurrentEntries,
   selectTypedNote,
 } from './selectors';
 
 const instant = clock => new Date(clock.now()).toISOString();
 
 const entryPlan = (state, record, draft) => ({
-  problems: checkTimeEntry(record, { entries: selectTimeEntries(state) }),
+  problems: checkTimeEntry(record, { entries: selectCurrentEntries(state) }),
   writes: [{ collection: 'timeEntries', record, draft }],
 });
 

@@ -1,0 +1,91 @@
+import { HISTORY, IN_VOLUMES, pastTable, putAway, takeOut } from './past';
+import { inGroups } from './shelf';
+import { cursorOf, put, rowsOf, valuesOf } from './tables';
+
+// Few enough to parse between two frames.
+const VOLUMES_PER_READ = 3;
+
+/** Reads the past, and moves records to and from it, in steps that let taps through. */
+export const createArchive = ({ replica, newId, report }) => {
+  let opening = null;
+
+  const historiesOf = async tickets => {
+    const histories = new Map();
+    for (const { id } of tickets) {
+      const history = (await replica.read(HISTORY, [id])).get(id);
+      if (history) histories.set(id, history);
+    }
+    return histories;
+  };
+
+  /** Makes current the records that `idsOf(collection)` names, and all that belongs to the tickets among them. */
+  const bringBack = async idsOf => {
+    const ticketIds = new Set(idsOf('tickets'));
+    // Tickets come last, so that a current one is always whole.
+    for (const collection of [...IN_VOLUMES].reverse()) {
+      const ids = new Set(idsOf(collection));
+      if (ids.size + ticketIds.size === 0) continue;
+      const volumes = rowsOf(replica.tables(), pastTable(collection));
+      for (const [volumeId, volume] of volumes) {
+        const records = volume.filter(
+          ({ id, ticketId }) => ids.has(id) || ticketIds.has(ticketId),
+        );
+        if (records.length === 0) continue;
+        const histories = await historiesOf(
+          collection === 'tickets' ? records : [],
+        );
+        await replica.commit(tables =>
+          takeOut(tables, { collection, volumeId, records, histories }),
+        );
+      }
+    }
+  };
+
+  const readVolumes = async () => {
+    const changes = [];
+    for (const table of IN_VOLUMES.map(pastTable)) {
+      for (const ids of inGroups(replica.storedIds(table), VOLUMES_PER_READ)) {
+        for (const [id, volume] of await replica.read(table, ids)) {
+          changes.push(put(table, id, volume));
+        }
+      }
+    }
+    replica.show(changes);
+  };
+
+  const load = async () => {
+    await readVolumes();
+    try {
+      // A move that was cut short leaves records in both places.
+      await bringBack(name => rowsOf(replica.tables(), name).keys());
+    } finally {
+      report({ hasPast: true });
+    }
+  };
+
+  return {
+    bringBack,
+
+    /** Every record in a collection's volumes. */
+    records: name => valuesOf(replica.tables(), pastTable(name)).flat(),
+
+    /** Resolves once the volumes are in memory. Nothing is moved before then. */
+    open() {
+      opening ??= load().catch(error => {
+        opening = null;
+        throw error;
+      });
+      return opening;
+    },
+
+    async putAwayFinished() {
+      let changes;
+      do {
+        await replica.commit(tables => {
+          const { serverTime } = cursorOf(tables);
+          return (changes = putAway(tables, { serverTime, newId, most: 1 }));
+        });
+      } while (changes.length > 0);
+    },
+  };
+};

@@ -1,0 +1,213 @@
+import { randomUUID } from 'node:crypto';
+import { createApi } from '../../src/api/createApi';
+import {
+  selectThreadMessages,
+  selectThreads,
+  selectUnreadCount,
+} from '../../src/store/messages/selectors';
+import { loadHistory, loadPast, selectHasPast } from '../../src/store/past';
+import {
+  selectCurrentRecords,
+  selectRecord,
+  selectRecords,
+  selectTicketRecords,
+} from '../../src/store/records';
+import { accountDatabase } from '../support/disk';
+import { PASSWORD, SERVER_URL } from '../support/fakeServer';
+import { daysLater } from '../support/faults';
+import { startPhone } from '../support/startPhone';
+import { withPhone } from '../support/withPhone';
+import { expense, idsOf, note, recordIdsOf, submit } from '../support/work';
+
+// One volume of each kind, and enough notes that a move takes several transactions.
+const JOBS = 100;
+const NOTES_PER_JOB = 9;
+const LAST_MONTH = new Date(Date.now() - 30 * 24 * 60 * 60 * 1000).toJSON();
+
+const world = withPhone();
+let tickets;
+let notes;
+
+const pushFromElsewhere = async writes => {
+  const { adapter, engineer } = world.server;
+  const settings = { serverUrl: SERVER_URL, appVersion: '1.2.3', adapter };
+  const { token } = await createApi(settings).login(engineer.email, PASSWORD);
+  for (let from = 0; from < writes.length; from += 500) {
+    const some = writes.slice(from, from + 500);
+    await createApi({ ...settings, token }).push(
+      { writes: some.map(write => ({ ...write, clientId: randomUUID() })) },
+      0,
+    );
+  }
+};
+
+const message = fields => ({ id: randomUUID(), body: 'Thanks', ...fields });
+
+beforeEach(async () => {
+  const { server } = world;
+  tickets = Array.from({ length: JOBS }, () =>
+    server.ticketFields({
+      status: 'completed',
+      scheduledStart: LAST_MONTH,
+      scheduledEnd: LAST_MONTH,
+    }),
+  );
+  notes = tickets.map(ticket =>
+    Array.from({ length: NOTES_PER_JOB }, () => note(ticket)),
+  );
+  await server.office.put('tickets', tickets);
+  await pushFromElsewhere([
+    ...notes.flat(),
+    ...tickets.flatMap(({ id: ticketId }) => [
+      expense({ ticketId }),
+      { collection: 'messages', record: message({ ticketId }) },
+    ]),
+  ]);
+});
+
+const sizes = (phone, selector) =>
+  ['tickets', 'expenses', 'messages'].map(
+    collection => phone.select(selector, collection).length,
+  );
+
+const noteIdsOf = async (phone, { id }) => {
+  await phone.dispatch(loadHistory(id));
+  return idsOf(phone.select(selectTicketRecords, 'ticketNotes', id));
+};
+
+const expectWhole = async phone => {
+  expect(sizes(phone, selectRecords)).toEqual([JOBS, JOBS, JOBS]);
+  for (const [index, ticket] of tickets.entries()) {
+    expect(await noteIdsOf(phone, ticket)).toEqual(recordIdsOf(notes[index]));
+  }
+};
+
+test('a first pull puts finished work away, and all of it can be read offline', async () => {
+  const phone = await startPhone(world.server);
+  await phone.setOnline(false);
+  await phone.restart();
+  expect(sizes(phone, selectCurrentRecords)).toEqual([0, 0, 0]);
+  expect(phone.select(selectRecords, 'ticketNotes')).toEqual([]);
+  await expectWhole(phone);
+  const { record } = notes[0][0];
+  expect(phone.select(selectRecord, 'ticketNotes', record.id)).toMatchObject({
+    body: record.body,
+  });
+});
+
+test('current work shows and saves while the past is unreadable', async () => {
+  const { phone, server } = world;
+  const ticket = await server.addTicket();
+  await phone.sync();
+  phone.beforeDiskCall = (name, [keys]) => {
+    if (name === 'getMany' && keys[0].startsWith('past:')) throw new Error();
+  };
+  await phone.restart();
+  expect(phone.select(selectHasPast)).toBe(false);
+  expect(phone.select(selectHasPast, ticket.id)).toBe(true);
+  expect((await submit(phone, note(ticket))).saved).toBe(true);
+
+  phone.beforeDiskCall = null;
+  await phone.dispatch(loadPast());
+  expect(phone.select(selectHasPast)).toBe(true);
+  expect(phone.select(selectRecords, 'tickets')).toHaveLength(JOBS + 1);
+});
+
+test('a kill at any write of a move loses nothing and doubles nothing', async () => {
+  const { phone, server } = world;
+  // A later pull saves all as current, as format 1 did, and only then moves it.
+  const database = accountDatabase(phone);
+  let unmoved;
+  phone.beforeDiskCall = (name, [entries]) => {
+    if (name === 'setMany' && `history/${tickets[0].id}` in entries) {
+      unmoved ??= new Map([...database, ['format', '1']]);
+    }
+  };
+  await phone.sync();
+  await server.office.patch('tickets', tickets[0].id, { priority: 'low' });
+
+  for (let writes = 0, isKilled = true; isKilled; writes++) {
+    database.clear();
+    unmoved.forEach((value, key) => database.set(key, value));
+    let left = writes;
+    phone.beforeDiskCall = name =>
+      name === 'setMany' && !left-- && phone.kill();
+    await phone.restart();
+    isKilled = !phone.isAlive();
+    phone.beforeDiskCall = null;
+    await phone.restart();
+    await expectWhole(phone);
+    expect(sizes(phone, selectCurrentRecords)).toEqual([0, 0, 0]);
+  }
+  expect(database.get('format')).toBe('2');
+}, 60_000);
+
+test('a reopened ticket is current again, with all that belongs to it', async () => {
+  const { phone, server } = world;
+  const [{ id }] = tickets;
+  await phone.sync();
+  await server.office.patch('tickets', id, { status: 'assigned' });
+  await phone.sync();
+  await phone.restart();
+  expect(sizes(phone, selectCurrentRecords)).toEqual([1, 1, 1]);
+  expect(idsOf(phone.select(selectRecords, 'ticketNotes'))).toEqual(
+    recordIdsOf(notes[0]),
+  );
+  await expectWhole(phone);
+});
+
+test('a past record takes a new note, and a change by the office', async () => {
+  const { phone, server } = world;
+  await phone.sync();
+  const late = note(tickets[0]);
+  notes[0].push(late);
+  await phone.setOnline(false);
+  await submit(phone, late);
+  await expectWhole(phone);
+
+  const { id } = (await server.office.list('expenses')).at(-1);
+  await server.office.patch('expenses', id, { state: 'approved' });
+  await phone.setOnline(true);
+  await phone.restart();
+  expect(phone.select(selectRecord, 'expenses', id).state).toBe('approved');
+  await expectWhole(phone);
+});
+
+test('a thread joins its past and current messages', async () => {
+  const { phone, server } = world;
+  await phone.sync();
+  const threadId = `ticket:${tickets[0].id}`;
+  const news = message({ threadId, body: 'They have rung again' });
+  await server.office.put('messages', [news]);
+  await phone.sync();
+  expect(phone.select(selectUnreadCount)).toBe(1);
+  expect(phone.select(selectThreads)).toHaveLength(JOBS);
+  expect(phone.select(selectThreads)[0].last).toMatchObject(news);
+  expect(phone.select(selectThreadMessages, threadId)).toMatchObject([
+    { body: 'Thanks' },
+    news,
+  ]);
+});
+
+test('after a restore, the past is pulled afresh and put away again', async () => {
+  const { phone, server } = world;
+  const { db } = server.store;
+  await phone.sync();
+  const { record: lost } = notes[0].pop();
+  await db.deleteFrom('feed').where('id', '=', lost.id).execute();
+  await db.updateTable('server').set({ epoch: randomUUID() }).execute();
+  await phone.sync();
+  await expectWhole(phone);
+  expect(sizes(phone, selectCurrentRecords)).toEqual([0, 0, 0]);
+});
+
+test('past tickets go after a year, with their histories and messages', async () => {
+  const { phone, server } = world;
+  await phone.sync();
+  server.fail('/sync', daysLater(366));
+  await phone.sync();
+  expect(sizes(phone, selectRecords)).toEqual([0, JOBS, 0]);
+  expect([...accountDatabase(phone).keys()].join()).not.toMatch(
+    /history|ticketNotes/,
+  );
+});

@@ -56,6 +56,8 @@ test('a real drive goes from Start travel to the arrival offer to Arrive', async
   await phone.tap('1 journey to submit');
   await phone.tap('Submit it');
   await phone.tap('Submit');
+  // Leaving the app ends the wait for Undo.
+  await phone.setOnScreen(false);
 
   const { distanceMeters } = await officeSees('journeys');
   assert.ok(Math.abs(distanceMeters - meters) <= within, `${distanceMeters} m`);

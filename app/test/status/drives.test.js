@@ -1,10 +1,12 @@
 import { selectDrafts } from '../../src/store/drafts';
+import { stopJob } from '../../src/store/forms/thunks';
 import {
   JOURNEY,
   selectActiveJourney,
 } from '../../src/store/journeys/selectors';
 import { chooseToRecordDrives, undoStep } from '../../src/store/status/thunks';
 import { selectHold } from '../../src/store/ticketNotes/selectors';
+import { begin } from '../forms/support';
 import { drive, reach, setOff } from '../support/driving';
 import { withPhone } from '../support/withPhone';
 import { receiveTicket } from '../support/work';
@@ -73,6 +75,11 @@ const reassign = async () => {
   await officeChanges(world, ticket, { assignedEngineerId: id });
 };
 
+const stopOnTheWay = async () => {
+  const target = { templateId: 'risk-assessment', ticketId: ticket.id };
+  await act(phone, stopJob(await begin(phone, target), 'Bad weather'));
+};
+
 test.each([
   ['Arrive', () => tap(phone, ticket)],
   ['a pause', () => addNote(phone, ticket, 'paused')],
@@ -87,6 +94,7 @@ test.each([
   ],
   ['a reissue', () => officeChanges(world, ticket, { status: 'assigned' })],
   ['a reassignment', reassign],
+  ['Stop the job', stopOnTheWay],
 ])('nothing is tracked after %s', async (name, happen) => {
   await phone.restart();
   await happen();

@@ -5,8 +5,11 @@ import { found, problem } from '@fieldjob/domain/problems';
 import { isBlank } from '@fieldjob/domain/text';
 import { visitOf } from '@fieldjob/domain/ticketStatus';
 import { discardDraft, putDraft, selectDraft } from '../drafts';
+import { stopPlan } from '../journeys/plans';
+import { selectActiveJourney } from '../journeys/selectors';
 import { selectRecord, selectTemplate } from '../records';
 import { save } from '../save';
+import { selectIsDrivingTo } from '../status/selectors';
 import { selectFilling, selectFormDraft } from './filling';
 import {
   FORM_DRAFT,
@@ -67,6 +70,14 @@ export const ruleOutHazard = (form, { name }) =>
 
 export const deleteFormDraft = form => discardDraft(FORM_DRAFT, form.id);
 
+// An engineer who stops a job on the way there may well drive home.
+const endDrivePlan = (state, ticketId, now) => {
+  const journey = selectActiveJourney(state);
+  const isDrive =
+    selectIsDrivingTo(state, ticketId) && journey?.ticketId === ticketId;
+  return isDrive && stopPlan(journey, now);
+};
+
 const send =
   (form, { stopReason, problemsOf }) =>
   (dispatch, getState, { clock, location }) => {
@@ -83,14 +94,16 @@ const send =
           state: 'submitted',
           submittedAt: new Date(now).toISOString(),
         });
+        const isStop = record.outcome === 'stop';
         return {
+          ...(isStop && endDrivePlan(state, form.ticketId, now)),
           problems: problemsOf(state),
           writes: [
             {
               collection: 'submissions',
               record,
               draft: { kind: FORM_DRAFT, id: form.id },
-              urgent: record.outcome === 'stop',
+              urgent: isStop,
             },
           ],
         };

@@ -10,8 +10,11 @@ const renderStatus = id => <UploadStatus id={id} />;
 /** The files of a submitted record, each with how far its upload has got. */
 export const MediaGrid = ({ mediaIds = [], kind = 'photo' }) => {
   const { t } = useTranslation('media');
-  const failure = useSelector(state =>
-    mediaIds.map(id => selectMedia(state, id)?.problem?.code).find(Boolean),
+  const failure = useSelector(
+    state =>
+      mediaIds
+        .map(id => selectMedia(state, id))
+        .find(item => item?.problem && !item.discarded)?.problem.code,
   );
 
   if (mediaIds.length === 0) return null;

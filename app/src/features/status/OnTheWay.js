@@ -8,7 +8,8 @@ import { distanceText } from '../location/distanceText';
 import { PlaceMap } from '../location/PlaceMap';
 import { Figures } from './Figures';
 
-export const OnTheWay = ({ ticket, position, eta, now }) => {
+/** `children` go above the map, where they need no scrolling. */
+export const OnTheWay = ({ ticket, position, eta, now, children }) => {
   const { t } = useTranslation('status');
   const travelMs = useSelector(
     state => selectVisitTotals(state, ticket, now).travelMs,
@@ -31,6 +32,7 @@ export const OnTheWay = ({ ticket, position, eta, now }) => {
   return (
     <>
       <Figures figures={figures.filter(Boolean)} />
+      {children}
       <PlaceMap site={site} position={position} height={200} />
     </>
   );

@@ -34,19 +34,20 @@ export const ProgressPanel = ({ ticket }) => {
       {isDue && <WindowWarning {...way} />}
       <Card>
         <StepTrack ticket={ticket} />
-        {ticket.status === 'travelling' && <OnTheWay {...way} />}
-
-        {(isWaiting || isDriving) && (
+        {ticket.status === 'travelling' && (
+          <OnTheWay {...way}>
+            {isDriving && <EtaButton ticket={ticket} />}
+          </OnTheWay>
+        )}
+        {isWaiting && (
           <ButtonRow>
             <EtaButton ticket={ticket} />
-            {isWaiting && (
-              <StepButton
-                variant="outlined"
-                ticket={ticket}
-                to="on_site"
-                title={t('alreadyHere')}
-              />
-            )}
+            <StepButton
+              variant="outlined"
+              ticket={ticket}
+              to="on_site"
+              title={t('alreadyHere')}
+            />
           </ButtonRow>
         )}
         {isDriving && <DriveSwitch ticket={ticket} />}

@@ -2,10 +2,11 @@ import { isPosition, metersFromSite } from '@fieldjob/domain/geo';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Card, DetailRow, Rows } from '../../../controls';
-import { formatDate, formatNumber, formatTime } from '../../../locales/format';
+import { formatDate, formatTime } from '../../../locales/format';
 import { selectDelivery } from '../../../store/forms/selectors';
 import { selectRecord } from '../../../store/records';
 import { selectEngineer } from '../../../store/session/selectors';
+import { distanceText } from '../../location/distanceText';
 
 /** Who submitted a form, when, where, and on which version. */
 export const RecordDetails = ({ submission, template }) => {
@@ -21,7 +22,7 @@ export const RecordDetails = ({ submission, template }) => {
     const meters = ticket && metersFromSite(ticket, submission);
     return meters === undefined
       ? position
-      : t('record.fromSite', { position, meters: formatNumber(meters) });
+      : t('record.fromSite', { position, distance: distanceText(meters) });
   };
 
   return (

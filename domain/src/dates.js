@@ -19,4 +19,6 @@ export const calendarDay = date => moment.utc(date, 'YYYY-MM-DD', true);
 export const isCalendarDate = value =>
   typeof value === 'string' && calendarDay(value).isValid();
 
+export const spokenDate = date => calendarDay(date).format('D MMM YYYY');
+
 export const toMs = instant => new Date(instant).getTime();

@@ -1,4 +1,4 @@
-import { calendarDay, isCalendarDate } from './dates.js';
+import { calendarDay, isCalendarDate, spokenDate } from './dates.js';
 import { found, problem } from './problems.js';
 
 const isWorkingDay = day => day.isoWeekday() <= 5;
@@ -21,8 +21,6 @@ export const leaveDays = ({ startDate, endDate, startHalf, endHalf }) => {
 
 const holdsItsDates = request =>
   ['pending', 'approved'].includes(request.status);
-
-const spoken = date => calendarDay(date).format('D MMM YYYY');
 
 // `requests` are the engineer's own.
 export const checkLeave = (request, { requests }) => {
@@ -48,8 +46,8 @@ export const checkLeave = (request, { requests }) => {
     clash &&
       problem('leave_overlap', 'startDate', {
         status: clash.status,
-        start: spoken(clash.startDate),
-        end: spoken(clash.endDate),
+        start: spokenDate(clash.startDate),
+        end: spokenDate(clash.endDate),
       }),
   );
 };

@@ -1,3 +1,5 @@
+import { MEGABYTE } from '#domain/limits';
+
 const FAULTS_IN_MESSAGE = 3;
 
 /** A failure whose message is meant for the caller. */
@@ -15,7 +17,7 @@ export const tooLarge = (what, limitBytes) =>
   new ApiError(
     413,
     'too_large',
-    `${what} is limited to ${Math.round(limitBytes / 2 ** 20)} MB.`,
+    `${what} is limited to ${Math.round(limitBytes / MEGABYTE)} MB.`,
   );
 
 export const unauthorised = message =>

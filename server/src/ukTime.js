@@ -1,8 +1,11 @@
 // An office reads and writes UK time, wherever its computer or the server happens to be.
-import { DateTime, IANAZone } from 'luxon';
-import { HOUR_MS, MINUTE_MS, toMs } from '#domain/dates';
+import moment from 'moment';
+import { HOUR_MS, toMs } from '#domain/dates';
 
-export const UK = { zone: 'Europe/London', locale: 'en-GB' };
+const UK_OFFSET = new Intl.DateTimeFormat('en-GB', {
+  timeZone: 'Europe/London',
+  timeZoneName: 'longOffset',
+});
 
 const offsetsByHour = new Map();
 
@@ -10,7 +13,8 @@ const offsetsByHour = new Map();
 function offsetMs(ms) {
   const hour = Math.floor(ms / HOUR_MS);
   if (!offsetsByHour.has(hour)) {
-    offsetsByHour.set(hour, IANAZone.create(UK.zone).offset(ms) * MINUTE_MS);
+    const [, hours = 0] = /GMT\+(\d\d)/.exec(UK_OFFSET.format(ms)) ?? [];
+    offsetsByHour.set(hour, hours * HOUR_MS);
   }
   return offsetsByHour.get(hour);
 }
@@ -30,8 +34,7 @@ export function ukClock(instant) {
 
 export const ukDay = instant => ukClock(instant).slice(0, 10);
 
-export const spokenTime = instant =>
-  DateTime.fromMillis(toMs(instant), UK).toFormat('d MMM yyyy, HH:mm');
-
-export const spokenDate = date =>
-  DateTime.fromISO(date, UK).toFormat('d MMM yyyy');
+export function spokenTime(instant) {
+  const ms = toMs(instant);
+  return moment.utc(ms + offsetMs(ms)).format('D MMM YYYY, HH:mm');
+}

@@ -1,5 +1,6 @@
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
+import { groupThousands } from '#domain/money';
 import { fault, invalid } from './errors.js';
 
 // Stops at the first error, so that a huge bad body costs little.
@@ -32,8 +33,6 @@ const FORMAT_NAMES = {
   'date-time': 'an ISO 8601 time with its zone, such as 2027-01-06T09:00:00Z',
 };
 
-const count = limit => limit.toLocaleString('en-GB');
-
 const WORDING = {
   required: () => 'is required',
   type: ({ type }) =>
@@ -46,8 +45,8 @@ const WORDING = {
   minimum: ({ limit }) => `must be ${limit} or more`,
   maximum: ({ limit }) => `must be ${limit} or less`,
   minLength: () => 'must not be empty',
-  maxLength: ({ limit }) => `is limited to ${count(limit)} characters`,
-  maxItems: ({ limit }) => `is limited to ${count(limit)} items`,
+  maxLength: ({ limit }) => `is limited to ${groupThousands(limit)} characters`,
+  maxItems: ({ limit }) => `is limited to ${groupThousands(limit)} items`,
   pattern: (params, value) =>
     value.trim() ? 'is not valid' : 'must not be blank',
 };

@@ -1,8 +1,8 @@
+import { spokenDate } from '#domain/dates';
 import { isAnswered } from '#domain/forms/answers';
 import { isPosition, toMiles } from '#domain/geo';
 import { groupThousands } from '#domain/money';
 import { found } from '#domain/problems';
-import { spokenDate } from './ukTime.js';
 
 /** "on_site" and "siteAddress" as "On site" and "Site address". */
 export function sentenceCase(name) {

@@ -37,6 +37,14 @@ async function* batchesOf(db, table, key) {
   }
 }
 
+const filePathsIn = (rows, files) =>
+  rows
+    .filter(({ collection }) => FILE_COLLECTIONS.includes(collection))
+    .flatMap(({ companyId, collection, body }) => {
+      const record = JSON.parse(body);
+      return record.sha256 ? files.pathOf(companyId, collection, record) : [];
+    });
+
 /** Writes every table as it stood at one moment, and gives the row counts and the files that the rows name. */
 async function writeTables(db, files, folder) {
   const counts = {};
@@ -45,14 +53,7 @@ async function writeTables(db, files, folder) {
     counts[table] = 0;
     for await (const rows of batchesOf(db, table, key)) {
       counts[table] += rows.length;
-      for (const { companyId, collection, body } of table === 'records'
-        ? rows
-        : []) {
-        const record =
-          FILE_COLLECTIONS.includes(collection) && JSON.parse(body);
-        if (record.sha256)
-          paths.push(files.pathOf(companyId, collection, record));
-      }
+      if (table === 'records') paths.push(...filePathsIn(rows, files));
       yield rows.map(row => `${JSON.stringify(row)}\n`).join('');
     }
   }

@@ -9,8 +9,9 @@ const DECISIONS = {
 };
 
 async function listAttention(office, { json }) {
-  const { describeAttention, findAttention } =
-    await import('../export/attention.js');
+  const { findAttention } = await import('../attention/findAttention.js');
+  const { describeAttention } =
+    await import('../attention/describeAttention.js');
   const items = await findAttention(office);
   return json ? JSON.stringify(items) : describeAttention(items);
 }

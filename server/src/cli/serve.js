@@ -1,8 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { BlockList, isIPv6 } from 'node:net';
 import { resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import { fileURLToPath } from 'node:url';
+import { isLoopback } from '../loopback.js';
 import {
   addStoreOptions,
   openStoreFrom,
@@ -13,15 +13,6 @@ import {
 export const WEB_ROOT = fileURLToPath(
   new URL('../../../app/web/dist', import.meta.url),
 );
-
-export function isLoopback(host) {
-  const loopback = new BlockList();
-  loopback.addSubnet('127.0.0.0', 8);
-  loopback.addAddress('::1', 'ipv6');
-  return (
-    host === 'localhost' || loopback.check(host, isIPv6(host) ? 'ipv6' : 'ipv4')
-  );
-}
 
 function readTls({ tlsCert, tlsKey }) {
   if (!tlsCert && !tlsKey) return undefined;

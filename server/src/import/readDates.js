@@ -1,17 +1,18 @@
-import { DateTime } from 'luxon';
+import moment from 'moment';
 import { MINUTE_MS } from '#domain/dates';
 import { instantsShowing } from '../ukTime.js';
 
 // Day first, unless the year leads or the month is a word.
 const DAY_FORMATS = [
-  'd M yyyy',
-  'yyyy M d',
-  'd M yy',
-  'd MMM yyyy',
-  'd MMMM yyyy',
-  'd MMM yy',
-  'MMM d yyyy',
-  'MMMM d yyyy',
+  'D M YYYY',
+  'YYYY M D',
+  'YYYY M DD',
+  'D M YY',
+  'D MMM YYYY',
+  'D MMMM YYYY',
+  'D MMM YY',
+  'MMM D YYYY',
+  'MMMM D YYYY',
 ];
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
 const DAY_AND_TIME =
@@ -27,15 +28,12 @@ function parseDay(text) {
     .replace(/(?<=\d)(st|nd|rd|th)\b/i, '')
     .replace(/\bsept\b/i, 'Sep')
     .replace(/[\s,./-]+/g, ' ')
+    // A strict D or M takes no leading zero.
+    .replace(/\b0(?=\d )/g, '')
     .trim();
-  for (const format of DAY_FORMATS) {
-    const day = DateTime.fromFormat(words, format, {
-      zone: 'utc',
-      locale: 'en-US',
-    });
-    if (day.isValid) return day;
-  }
-  return undefined;
+  return DAY_FORMATS.map(format => moment.utc(words, format, true)).find(day =>
+    day.isValid(),
+  );
 }
 
 function dayOf(text) {
@@ -48,7 +46,7 @@ export function readDay(text) {
   const day = dayOf(text);
   if (!day)
     throw new Error('is not a date. Write the day first, as in 06/01/2027.');
-  return day.toISODate();
+  return day.format('YYYY-MM-DD');
 }
 
 function hourOf({ hour, half }) {
@@ -89,7 +87,7 @@ export function readInstant(text) {
   }
   const { minute = 0, second = 0, zone } = parts;
   const clockMs =
-    day.toMillis() +
+    day.valueOf() +
     (hour * 60 + Number(minute)) * MINUTE_MS +
     Math.round(second * 1000);
   const ms = zone

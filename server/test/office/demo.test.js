@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { Settings } from 'luxon';
 import { DAY_MS } from '#domain/dates';
 import { TICKET_STATUSES } from '#domain/ticketStatus';
 import { startDemo } from '../../src/demo/startDemo.js';
@@ -77,8 +76,7 @@ describe('the demo', () => {
     );
 
     const later = Date.now() + 10 * DAY_MS;
-    Settings.now = () => later;
-    t.after(() => (Settings.now = Date.now));
+    t.mock.method(Date, 'now', () => later);
     await withDemo(dataDir, async ({ phone }) =>
       assert.equal(
         waitingOn(ukDay(later), (await phone.pull()).tickets).length,

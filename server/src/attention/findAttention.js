@@ -1,19 +1,12 @@
+import { spokenDate } from '#domain/dates';
 import { FLAGS } from '#domain/flags';
 import { answerOf } from '#domain/forms/answers';
 import { failedItems } from '#domain/forms/vehicleCheck';
 import { formatMoney } from '#domain/money';
 import { found } from '#domain/problems';
 import { REVIEW_SCHEMAS } from '#domain/schemas/office';
-import { shellWord } from '../cli/shellWord.js';
 import { loadTemplates } from '../officeClient/templates.js';
-import { spokenDate, spokenTime } from '../ukTime.js';
-import {
-  counted,
-  describePosition,
-  FLAG_WORDS,
-  oneLine,
-  sentenceCase,
-} from '../wording.js';
+import { counted, describePosition, sentenceCase } from '../wording.js';
 
 const REASONS = [...FLAGS, 'leave_to_decide', 'expense_to_decide'];
 
@@ -108,26 +101,3 @@ export async function findAttention(office) {
         a.at.localeCompare(b.at),
     );
 }
-
-function describeItem({
-  reason,
-  collection,
-  id,
-  at,
-  engineerName,
-  subject,
-  details,
-}) {
-  const title = FLAG_WORDS[reason] ?? sentenceCase(reason);
-  const verb = FLAGS.includes(reason) ? 'handled' : 'approve';
-  return found(
-    found(title, subject, engineerName, spokenTime(at)).join(' · '),
-    details && `  ${details}`,
-    `  fieldjob ${verb} ${collection} ${id.startsWith('-') ? '-- ' : ''}${shellWord(id)}`,
-  )
-    .map(oneLine)
-    .join('\n');
-}
-
-export const describeAttention = items =>
-  items.map(describeItem).join('\n\n') || 'Nothing needs the office now.';

@@ -1,0 +1,10 @@
+import { BlockList, isIPv6 } from 'node:net';
+
+export function isLoopback(host) {
+  const loopback = new BlockList();
+  loopback.addSubnet('127.0.0.0', 8);
+  loopback.addAddress('::1', 'ipv6');
+  return (
+    host === 'localhost' || loopback.check(host, isIPv6(host) ? 'ipv6' : 'ipv4')
+  );
+}

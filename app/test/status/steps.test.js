@@ -111,6 +111,14 @@ describe('the tap', () => {
 });
 
 describe('Undo', () => {
+  test('is not offered once the office has given the job to someone else', async () => {
+    await tap(phone, ticket);
+    await tap(phone, ticket);
+    const { id } = await world.server.addEngineer('Tom Reid');
+    await officeChanges(world, ticket, { assignedEngineerId: id });
+    expect(phone.select(selectUndoableStep)).toBeNull();
+  });
+
   test('leaves the office knowing nothing', async () => {
     await tap(phone, ticket, 'on_site');
     await act(phone, undoStep());

@@ -20,7 +20,8 @@ const TicketPage = ({ ticket }) => {
   const scroller = useRef(null);
 
   useEffect(() => {
-    if (alerts > alertsBefore.current) scroller.current.scrollTo({ y: 0 });
+    if (alerts > alertsBefore.current)
+      scroller.current.scrollTo({ y: 0, animated: false });
     alertsBefore.current = alerts;
   }, [alerts]);
 

@@ -18,10 +18,12 @@ export const selectIsResting = state => state.status.isResting;
 /** The last step, while it is still on the phone and the office has not overtaken it. */
 export const selectUndoableStep = state => {
   const step = selectLastStep(state);
+  const ticket = selectRecord(state, 'tickets', step?.ticketId);
   const isUndoable =
     selectIsUndoOpen(state) &&
     step.clientIds.every(id => selectIsHeld(state, id)) &&
-    selectRecord(state, 'tickets', step.ticketId)?.status === step.to;
+    ticket?.status === step.to &&
+    !ticket.removed;
   return isUndoable ? step : null;
 };
 

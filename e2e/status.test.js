@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE_MS, SECOND_MS } from '#domain/dates';
+import { METERS_PER_DEGREE } from '../domain/test/support.js';
 import { fromNow, setUp, SITE } from './support/index.js';
 import { openTicket } from './support/tickets.js';
 
-const METERS_PER_DEGREE = 111319.49;
 const away = meters => ({
   ...SITE,
   lat: SITE.lat - meters / METERS_PER_DEGREE,

@@ -1,6 +1,6 @@
 import { toMs } from './dates.js';
 import { LIMITS } from './limits.js';
-import { groupThousands } from './money.js';
+import { groupThousands } from './text.js';
 import { found, problem } from './problems.js';
 import { pathMeters } from './route.js';
 

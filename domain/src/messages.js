@@ -1,7 +1,6 @@
 import { LIMITS } from './limits.js';
-import { groupThousands } from './money.js';
 import { found, problem } from './problems.js';
-import { isBlank } from './text.js';
+import { groupThousands, isBlank } from './text.js';
 
 export const ticketThreadId = ticketId => `ticket:${ticketId}`;
 

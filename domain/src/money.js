@@ -1,3 +1,5 @@
+import { groupThousands } from './text.js';
+
 // A separator before one or two final digits is the decimal mark; any other groups thousands.
 const AMOUNT_SPELLINGS = [
   /^(\d*)(?:[.,](\d{0,2}))?$/,
@@ -15,9 +17,6 @@ export const parsePence = text => {
   const [, pounds, pence = ''] = match;
   return Number(pounds.replace(/\D/g, '') + pence.padEnd(2, '0'));
 };
-
-export const groupThousands = digits =>
-  String(digits).replace(/\B(?=(\d{3})+(?!\d))/g, ',');
 
 export const toPounds = pence => (pence / 100).toFixed(2);
 

@@ -6,3 +6,6 @@ export const squash = text =>
     .normalize('NFD')
     .toLowerCase()
     .replace(/[\s!-/:-@[-`{-~\u0300-\u036f\u2010-\u201f]+/g, '');
+
+export const groupThousands = digits =>
+  String(digits).replace(/\B(?=(\d{3})+(?!\d))/g, ',');

@@ -1,6 +1,6 @@
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
-import { groupThousands } from '#domain/money';
+import { groupThousands } from '#domain/text';
 import { fault, invalid } from './errors.js';
 
 // Stops at the first error, so that a huge bad body costs little.

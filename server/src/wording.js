@@ -1,7 +1,7 @@
 import { spokenDate } from '#domain/dates';
 import { isAnswered } from '#domain/forms/answers';
 import { isPosition, toMiles } from '#domain/geo';
-import { groupThousands } from '#domain/money';
+import { groupThousands } from '#domain/text';
 import { found } from '#domain/problems';
 
 /** "on_site" and "siteAddress" as "On site" and "Site address". */

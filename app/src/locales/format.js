@@ -1,7 +1,7 @@
 // A `when` is an ISO instant, milliseconds, a Date or a YYYY-MM-DD day, and is
 // shown in the phone's own time. Rows call these, so they avoid moment and Intl.
 import { DAY_MS } from '@fieldjob/domain/dates';
-import { groupThousands } from '@fieldjob/domain/money';
+import { groupThousands } from '@fieldjob/domain/text';
 import { i18n } from './i18n';
 
 const calendar = i18n.t('calendar', { returnObjects: true });

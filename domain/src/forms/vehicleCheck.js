@@ -1,4 +1,4 @@
-import { groupThousands } from '../money.js';
+import { groupThousands } from '../text.js';
 import { found, problem } from '../problems.js';
 
 export const CHECK_RESULTS = ['pass', 'fail', 'advisory'];

@@ -1,7 +1,7 @@
 import { extname } from 'node:path';
 import { Presets, SingleBar } from 'cli-progress';
 import { LIMITS } from '#domain/limits';
-import { groupThousands } from '#domain/money';
+import { groupThousands } from '#domain/text';
 import { counted, oneLine } from '../wording.js';
 import { CSV_LAYOUTS } from './csvLayouts.js';
 import { giveIds, linkVehicles, naturalField } from './identity.js';

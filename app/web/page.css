@@ -35,14 +35,95 @@ body {
   -webkit-tap-highlight-color: transparent;
 }
 
-/* A stack exactly as tall as the body restyles the whole page for each screen that it opens. */
 #root {
   display: flex;
-  height: calc(100% + 1px);
+  height: 100%;
 }
 
-[data-touchable]:active:not([aria-disabled]) {
-  opacity: 0.65;
+/* Each page is laid out and painted apart from the others. */
+.page {
+  position: absolute;
+  inset: 0;
+  contain: strict;
+}
+/* Unlike display or visibility, this keeps the page's layout for the way back. */
+.page[aria-hidden='true'] {
+  content-visibility: hidden;
+}
+
+.list {
+  flex: 1;
+  overflow: hidden auto;
+  overflow-anchor: none;
+  contain: strict;
+}
+
+/* React Native's defaults, for the controls' bare elements. Any style outranks a layer. */
+@layer primitives {
+  .box {
+    display: flex;
+    flex-direction: column;
+    flex-shrink: 0;
+    align-content: flex-start;
+    align-items: stretch;
+    min-width: 0;
+    min-height: 0;
+  }
+  .box,
+  .text {
+    box-sizing: border-box;
+    margin: 0;
+    padding: 0;
+    border: 0 solid;
+    background: none;
+  }
+  .text {
+    text-align: start;
+    white-space: pre-wrap;
+    overflow-wrap: break-word;
+  }
+  .clamped {
+    display: -webkit-box;
+    -webkit-box-orient: vertical;
+    max-width: 100%;
+    overflow: clip;
+  }
+  .glyph {
+    font-family: MaterialDesignIcons;
+    user-select: none;
+  }
+  .touchable {
+    position: relative;
+    cursor: pointer;
+  }
+  .touchable:active {
+    opacity: 0.65;
+  }
+  .touchable[aria-disabled] {
+    opacity: 0.5;
+    cursor: default;
+  }
+}
+
+.scrim {
+  position: absolute;
+  inset: 0;
+  background: rgb(0 0 0 / 60%);
+}
+.sheet {
+  position: absolute;
+  inset: auto 0 0;
+  max-height: 100%;
+}
+@media (prefers-reduced-motion: no-preference) {
+  .sheet {
+    animation: rise 120ms ease-out;
+  }
+}
+@keyframes rise {
+  from {
+    translate: 0 15%;
+  }
 }
 
 /* Buttons clip whatever is drawn outside them. */

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { Text, View } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
+import { Box, PlainText } from './primitives';
 
 /** A filled pill for a state; `soft` for the lesser ones beside it. */
 export const Badge = memo(({ label, tone = 'info', icon, soft }) => {
@@ -11,13 +11,17 @@ export const Badge = memo(({ label, tone = 'info', icon, soft }) => {
 
   // Lists are full of these, so one with no icon is a single element.
   if (!icon) {
-    return <Text style={[styles.pill, styles.label, colours]}>{label}</Text>;
+    return (
+      <PlainText style={[styles.pill, styles.label, colours]}>
+        {label}
+      </PlainText>
+    );
   }
   return (
-    <View style={[styles.pill, styles.withIcon, colours]}>
+    <Box style={[styles.pill, styles.withIcon, colours]}>
       <Icon name={icon} size={14} color={soft ? text : onFill} />
-      <Text style={[styles.label, colours]}>{label}</Text>
-    </View>
+      <PlainText style={[styles.label, colours]}>{label}</PlainText>
+    </Box>
   );
 });
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { toneIcons } from './toneIcons';
 
@@ -22,13 +22,13 @@ export const Banner = ({
   const { tint } = useTheme().tones[tone];
 
   return (
-    <View
+    <Box
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.banner, { backgroundColor: tint }, style]}
     >
       <Icon name={icon} color={tone} />
-      <View style={styles.body}>
+      <Box style={styles.body}>
         {title ? (
           <Text variant="title" color={tone}>
             {title}
@@ -39,7 +39,7 @@ export const Banner = ({
         {action && (
           <Button variant="outlined" style={styles.action} {...action} />
         )}
-      </View>
+      </Box>
       {onDismiss && (
         <IconButton
           icon="close"
@@ -49,7 +49,7 @@ export const Banner = ({
           onPress={onDismiss}
         />
       )}
-    </View>
+    </Box>
   );
 };
 

@@ -1,4 +1,3 @@
-import RneuiButton from '@rneui/themed/dist/Button';
 import { ActivityIndicator } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
@@ -32,19 +31,19 @@ export const Button = ({
   const ink = disabled ? 'muted' : inks[variant];
 
   return (
-    <RneuiButton
-      role="button"
+    <Touchable
       aria-label={title}
       aria-busy={busy}
-      type="clear"
-      TouchableComponent={Touchable}
-      // Touchable does the dimming.
-      style={null}
       disabled={disabled}
       onPress={busy ? undefined : press}
-      containerStyle={[styles.container, resting && styles.resting, style]}
-      buttonStyle={[styles.button, styles[variant], large && styles.large]}
-      disabledStyle={variant !== 'plain' && styles.disabled}
+      style={[
+        styles.button,
+        styles[variant],
+        large && styles.large,
+        disabled && variant !== 'plain' && styles.disabled,
+        resting && styles.resting,
+        style,
+      ]}
       {...props}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
@@ -56,14 +55,15 @@ export const Button = ({
       >
         {title}
       </Text>
-    </RneuiButton>
+    </Touchable>
   );
 };
 
 const useStyles = makeStyles(({ colors, tones, radius, spacing, target }) => ({
-  container: { borderRadius: radius.card },
-  resting: { pointerEvents: 'box-only' },
   button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
     minHeight: target.min,
     gap: spacing.sm,
     paddingVertical: spacing.sm,
@@ -72,6 +72,7 @@ const useStyles = makeStyles(({ colors, tones, radius, spacing, target }) => ({
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
+  resting: { pointerEvents: 'none' },
   large: { minHeight: target.main },
   title: { flexShrink: 1, textAlign: 'center' },
   primary: { backgroundColor: colors.primary },

@@ -1,18 +1,18 @@
 import { Children } from 'react';
-import { View } from 'react-native';
 import { makeStyles } from '../theme';
+import { Box } from './primitives';
 
 /** Buttons that share a line, and stack when their words would not fit. */
 export const ButtonRow = ({ children }) => {
   const styles = useStyles();
 
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {Children.map(
         children,
-        child => child && <View style={styles.cell}>{child}</View>,
+        child => child && <Box style={styles.cell}>{child}</Box>,
       )}
-    </View>
+    </Box>
   );
 };
 

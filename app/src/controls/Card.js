@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { makeStyles } from '../theme';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,7 +16,7 @@ export const Card = ({
 }) => {
   const styles = useStyles();
   const edge = useEdges()[tone];
-  const Body = onPress ? Touchable : View;
+  const Body = onPress ? Touchable : Box;
   const frame = [styles.card, edge, style];
 
   // Lists are full of cards, so one with no footer is its own frame.
@@ -42,10 +42,10 @@ export const Card = ({
 
   if (!footer) return body;
   return (
-    <View style={frame}>
+    <Box style={frame}>
       {body}
-      <View style={[styles.body, styles.footer]}>{footer}</View>
-    </View>
+      <Box style={[styles.body, styles.footer]}>{footer}</Box>
+    </Box>
   );
 };
 

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
 import { Field } from './Field';
 import { Icon } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -63,7 +63,7 @@ export const ChoiceGroup = ({
 
   return (
     <Field label={hideLabel ? null : label} {...field}>
-      <View
+      <Box
         role={multiple ? 'group' : 'radiogroup'}
         aria-label={label}
         style={[styles.group, !stacked && styles.inline]}
@@ -79,7 +79,7 @@ export const ChoiceGroup = ({
             onPress={() => choose(option)}
           />
         ))}
-      </View>
+      </Box>
     </Field>
   );
 };

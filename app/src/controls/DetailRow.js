@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { makeStyles } from '../theme';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 /** A label with its value at the right, or beneath it when that is long. */
@@ -7,7 +7,7 @@ export const DetailRow = ({ label, value, children }) => {
   const styles = useStyles();
 
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <Text variant="secondary" color="muted" style={styles.text}>
         {label}
       </Text>
@@ -16,7 +16,7 @@ export const DetailRow = ({ label, value, children }) => {
           {value}
         </Text>
       )}
-    </View>
+    </Box>
   );
 };
 

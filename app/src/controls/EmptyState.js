@@ -1,14 +1,14 @@
-import { View } from 'react-native';
 import { makeStyles } from '../theme';
 import { Button } from './Button';
 import { IconDisc } from './IconDisc';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 export const EmptyState = ({ icon, tone, title, message, action }) => {
   const styles = useStyles();
 
   return (
-    <View style={styles.box}>
+    <Box style={styles.box}>
       {icon && <IconDisc name={icon} tone={tone} size={64} />}
       <Text variant="header" style={[styles.text, styles.apart]}>
         {title}
@@ -19,7 +19,7 @@ export const EmptyState = ({ icon, tone, title, message, action }) => {
         </Text>
       ) : null}
       {action && <Button variant="outlined" style={styles.apart} {...action} />}
-    </View>
+    </Box>
   );
 };
 

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { makeStyles } from '../theme';
 import { Icon } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 export const FieldError = ({ message }) => {
@@ -8,12 +8,12 @@ export const FieldError = ({ message }) => {
 
   if (!message) return null;
   return (
-    <View role="alert" aria-live="polite" style={styles.error}>
+    <Box role="alert" aria-live="polite" style={styles.error}>
       <Icon name="alert-circle" size={20} color="danger" />
       <Text variant="secondary" color="danger" style={styles.message}>
         {message}
       </Text>
-    </View>
+    </Box>
   );
 };
 
@@ -22,7 +22,7 @@ export const Field = ({ label, hint, error, required, style, children }) => {
   const styles = useStyles();
 
   return (
-    <View style={[styles.field, style]}>
+    <Box style={[styles.field, style]}>
       {label ? (
         <Text variant="label">
           {label}
@@ -40,7 +40,7 @@ export const Field = ({ label, hint, error, required, style, children }) => {
       ) : null}
       {children}
       <FieldError message={error} />
-    </View>
+    </Box>
   );
 };
 

@@ -1,7 +1,8 @@
 import { memo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { formatNumber } from '../locales/format';
 import { makeStyles } from '../theme';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,11 +20,11 @@ const Chip = memo(({ value, label, count, selected, onChange }) => {
         {label}
       </Text>
       {count !== undefined && (
-        <View style={[styles.bubble, selected && styles.selectedBubble]}>
+        <Box style={[styles.bubble, selected && styles.selectedBubble]}>
           <Text variant="badge" color={selected ? 'primary' : 'accent'}>
             {formatNumber(count)}
           </Text>
-        </View>
+        </Box>
       )}
     </Touchable>
   );

@@ -1,10 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme';
 import { IconButton } from './IconButton';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 /** `actions` are IconButton props: `{icon, label, onPress, count?}`. */
@@ -17,8 +17,8 @@ export const Header = memo(({ title, subtitle, actions = [] }) => {
   const side = [styles.side, actions.length > 1 && styles.wideSide];
 
   return (
-    <View style={[styles.header, { paddingTop: top }]}>
-      <View style={side}>
+    <Box style={[styles.header, { paddingTop: top }]}>
+      <Box style={side}>
         {!isFirst && (
           <IconButton
             icon="arrow-left"
@@ -27,8 +27,8 @@ export const Header = memo(({ title, subtitle, actions = [] }) => {
             onPress={navigation.goBack}
           />
         )}
-      </View>
-      <View style={styles.titles}>
+      </Box>
+      <Box style={styles.titles}>
         <Text
           role="heading"
           variant="header"
@@ -48,13 +48,13 @@ export const Header = memo(({ title, subtitle, actions = [] }) => {
             {subtitle}
           </Text>
         ) : null}
-      </View>
-      <View style={[side, styles.end]}>
+      </Box>
+      <Box style={[side, styles.end]}>
         {actions.map(action => (
           <IconButton key={action.label} color="onPrimary" {...action} />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });
 

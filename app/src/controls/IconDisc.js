@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
+import { Box } from './primitives';
 
 export const IconDisc = memo(({ name, tone = 'info', size = 44, filled }) => {
   const styles = useStyles();
@@ -14,13 +14,13 @@ export const IconDisc = memo(({ name, tone = 'info', size = 44, filled }) => {
   };
 
   return (
-    <View style={[styles.disc, disc]}>
+    <Box style={[styles.disc, disc]}>
       <Icon
         name={name}
         size={Math.round(size * 0.54)}
         color={filled ? onFill : text}
       />
-    </View>
+    </Box>
   );
 });
 

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { makeStyles } from '../theme';
+import { Box } from './primitives';
 
 /** Children side by side, centred on one line, or wrapping onto more. */
 export const Row = ({ gap = 'sm', wrap, spread, style, ...props }) => {
@@ -7,7 +7,7 @@ export const Row = ({ gap = 'sm', wrap, spread, style, ...props }) => {
   const gaps = useGaps();
 
   return (
-    <View
+    <Box
       style={[
         styles.row,
         gaps[gap],
@@ -25,7 +25,7 @@ export const Column = ({ gap = 'sm', grow, style, ...props }) => {
   const styles = useStyles();
   const gaps = useGaps();
 
-  return <View style={[gaps[gap], grow && styles.grow, style]} {...props} />;
+  return <Box style={[gaps[gap], grow && styles.grow, style]} {...props} />;
 };
 
 const useStyles = makeStyles(() => ({

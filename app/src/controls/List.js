@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useContext, useMemo } from 'react';
-import { View } from 'react-native';
 import { makeStyles } from '../theme';
 import { BottomClearance } from './BottomClearance';
+import { Box } from './primitives';
 import { PullToRefresh } from './PullToRefresh';
 import { SectionHeading } from './SectionHeading';
+import { VirtualList } from './VirtualList';
 
 class Heading {
   constructor(section) {
@@ -55,7 +55,7 @@ export const List = ({
   );
   const renderRow = useCallback(
     info => (
-      <View style={styles.row}>
+      <Box style={styles.row}>
         {info.item instanceof Heading ? (
           <SectionHeading
             title={info.item.section.title}
@@ -64,19 +64,19 @@ export const List = ({
         ) : (
           renderItem(info)
         )}
-      </View>
+      </Box>
     ),
     [renderItem, styles],
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       renderItem={renderRow}
       keyExtractor={keyOf}
       getItemType={typeOf}
       ListHeaderComponent={
-        <View style={header ? styles.header : styles.noHeader}>{header}</View>
+        <Box style={header ? styles.header : styles.noHeader}>{header}</Box>
       }
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={startFromTop}

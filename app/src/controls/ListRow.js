@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { makeStyles } from '../theme';
 import { Icon } from './Icon';
 import { IconDisc } from './IconDisc';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -17,13 +17,13 @@ export const ListRow = ({
   ...props
 }) => {
   const styles = useStyles();
-  const Container = onPress ? Touchable : View;
+  const Container = onPress ? Touchable : Box;
 
   return (
     <Container style={[styles.row, style]} onPress={onPress} {...props}>
       {icon && <IconDisc name={icon} tone={tone} size={40} />}
-      <View style={styles.body}>
-        <View style={styles.words}>
+      <Box style={styles.body}>
+        <Box style={styles.words}>
           <Text variant="strong" color={tone === 'danger' ? 'danger' : 'text'}>
             {title}
           </Text>
@@ -32,9 +32,9 @@ export const ListRow = ({
               {subtitle}
             </Text>
           ) : null}
-        </View>
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
-      </View>
+        </Box>
+        {trailing && <Box style={styles.trailing}>{trailing}</Box>}
+      </Box>
       {chevron && <Icon name="chevron-right" color="muted" />}
     </Container>
   );

@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
+import { Box } from './primitives';
 import { useRefreshing } from './useRefreshing';
 
 const PULL_TO_START = 96;
@@ -34,7 +35,7 @@ export const PullToRefresh = ({ onRefresh, children }) => {
   };
 
   return (
-    <View
+    <Box
       style={styles.area}
       onTouchStart={start}
       onTouchMove={move}
@@ -43,23 +44,21 @@ export const PullToRefresh = ({ onRefresh, children }) => {
     >
       {children}
       {shown > 0 && (
-        <View
-          style={[styles.spinner, { opacity: shown, top: shown * 48 - 32 }]}
-        >
+        <Box style={[styles.spinner, { opacity: shown, top: shown * 48 - 32 }]}>
           <ActivityIndicator
             aria-label={t('refreshing')}
             color={colors.accent}
             animating={refreshing}
             hidesWhenStopped={false}
           />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 };
 
 const useStyles = makeStyles(({ colors, radius, spacing }) => ({
-  area: { flex: 1, overflow: 'hidden' },
+  area: { position: 'relative', flex: 1, overflow: 'hidden' },
   spinner: {
     position: 'absolute',
     alignSelf: 'center',

@@ -1,20 +1,26 @@
-import Divider from '@rneui/themed/dist/Divider';
-import { Children, Fragment } from 'react';
-import { View } from 'react-native';
-import { useTheme } from '../theme';
+import { Children } from 'react';
+import { StyleSheet } from 'react-native';
+import { makeStyles } from '../theme';
+import { Box } from './primitives';
 
 /** Draws a rule between its children: DetailRows, ListRows or SwitchRows. */
 export const Rows = ({ children }) => {
-  const { colors } = useTheme();
+  const styles = useStyles();
 
   return (
-    <View>
+    <Box>
       {Children.toArray(children).map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <Divider color={colors.border} />}
+        <Box key={row.key} style={index > 0 && styles.ruled}>
           {row}
-        </Fragment>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 };
+
+const useStyles = makeStyles(({ colors }) => ({
+  ruled: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
+}));

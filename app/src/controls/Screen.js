@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -10,6 +9,7 @@ import { makeStyles, useTheme } from '../theme';
 import { BottomClearance } from './BottomClearance';
 import { FooterGuard } from './FooterGuard';
 import { Header } from './Header';
+import { Box } from './primitives';
 import { PullToRefresh } from './PullToRefresh';
 
 // The keyboard also leaves room for the error beneath the focused field.
@@ -55,8 +55,8 @@ export const Screen = ({
       style={styles.page}
     >
       {header === undefined ? <Header {...headerProps} /> : header}
-      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
-      <View style={styles.body}>
+      {toolbar && <Box style={styles.toolbar}>{toolbar}</Box>}
+      <Box style={styles.body}>
         {scroll ? (
           <KeyboardAwareScrollView
             ref={scrollRef}
@@ -70,12 +70,12 @@ export const Screen = ({
               { paddingBottom: clearance },
             ]}
           >
-            <View style={styles.blocks}>{children}</View>
+            <Box style={styles.blocks}>{children}</Box>
           </KeyboardAwareScrollView>
         ) : (
           <BottomClearance value={clearance}>{children}</BottomClearance>
         )}
-      </View>
+      </Box>
       {footerBar && scroll ? (
         <KeyboardStickyView offset={{ opened: bottom }}>
           {footerBar}

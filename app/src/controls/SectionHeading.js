@@ -1,13 +1,13 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { makeStyles } from '../theme';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 export const SectionHeading = memo(({ title, detail, style }) => {
   const styles = useStyles();
 
   return (
-    <View style={[styles.bar, style]}>
+    <Box style={[styles.bar, style]}>
       <Text
         role="heading"
         aria-level={2}
@@ -22,7 +22,7 @@ export const SectionHeading = memo(({ title, detail, style }) => {
           {detail}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 });
 

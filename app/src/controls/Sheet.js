@@ -1,54 +1,24 @@
-/* global performance */
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, View } from 'react-native';
-import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { makeStyles } from '../theme';
 import { IconButton } from './IconButton';
+import { Box } from './primitives';
+import { SheetFrame, SheetScrollView } from './SheetFrame';
 import { Text } from './Text';
-import { useBrowserBack } from './useBrowserBack';
 import { ToastHost } from './Toast';
-
-const briskRise = { duration: 160, dampingRatio: 1 };
-const silentBackdrop = { 'aria-hidden': true, tabIndex: -1 };
-
-// iOS can refuse to present one sheet while it is dismissing another.
-const DISMISSAL_MS = Platform.OS === 'ios' ? 100 : 0;
-let dismissedAt = -Infinity;
-
-const present = sheet => {
-  const wait = dismissedAt + DISMISSAL_MS - performance.now();
-  const timer = wait > 0 ? setTimeout(sheet.show, wait) : sheet.show();
-  return () => {
-    clearTimeout(timer);
-    dismissedAt = performance.now();
-  };
-};
 
 const OpenSheet = ({ title, onClose, keepOpen, footer, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const sheet = useRef(null);
-
-  useBrowserBack(() => keepOpen || onClose());
-  useEffect(() => {
-    // The sheet makes room only for a keyboard that opens after it.
-    Keyboard.dismiss();
-    return present(sheet.current);
-  }, []);
 
   return (
-    <ActionSheet
-      ref={sheet}
+    <SheetFrame
+      title={title}
+      keepOpen={keepOpen}
+      overlay={<ToastHost />}
+      style={styles.sheet}
       onClose={onClose}
-      onRequestClose={() => !keepOpen}
-      defaultOverlayOpacity={0.6}
-      openAnimationConfig={briskRise}
-      backdropProps={silentBackdrop}
-      containerStyle={styles.sheet}
-      ExtraOverlayComponent={<ToastHost />}
     >
-      <View style={styles.head}>
+      <Box style={styles.head}>
         <Text
           role="heading"
           aria-level={2}
@@ -63,16 +33,16 @@ const OpenSheet = ({ title, onClose, keepOpen, footer, children }) => {
           color="muted"
           onPress={onClose}
         />
-      </View>
-      <ScrollView
+      </Box>
+      <SheetScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}
         contentContainerStyle={styles.content}
       >
         {children}
-      </ScrollView>
-      {footer && <View style={styles.content}>{footer}</View>}
-    </ActionSheet>
+      </SheetScrollView>
+      {footer && <Box style={styles.content}>{footer}</Box>}
+    </SheetFrame>
   );
 };
 

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { Text as NativeText } from 'react-native';
 import { makeStyles } from '../theme';
+import { PlainText } from './primitives';
 
 export const Text = memo(
   ({ variant = 'body', color = 'text', style, ...props }) => {
@@ -8,7 +8,7 @@ export const Text = memo(
     const inks = useInks();
 
     return (
-      <NativeText style={[variants[variant], inks[color], style]} {...props} />
+      <PlainText style={[variants[variant], inks[color], style]} {...props} />
     );
   },
 );

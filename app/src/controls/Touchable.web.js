@@ -1,10 +1,22 @@
-import { StyleSheet, View } from 'react-native';
+import { domProps } from './primitives';
 
-const TOUCHABLE = { touchable: '' };
+const TAP_SLOP = 10;
 
-// Without this, the browser follows each tap with mouse and focus events.
-const skipMouseEvents = event => {
-  if (event.pointerType === 'touch') event.preventDefault();
+let landing = null;
+
+const noteLanding = ({ touches }) => {
+  landing = touches.length === 1 ? touches[0] : null;
+};
+
+// The browser's own click comes a frame later. It still comes for a touch that
+// is left alone here, and one that stops a scroll cannot be cancelled.
+const isTap = ({ cancelable, changedTouches: [{ screenX, screenY }] }) =>
+  cancelable &&
+  landing !== null &&
+  Math.hypot(screenX - landing.screenX, screenY - landing.screenY) < TAP_SLOP;
+
+const forgetLanding = () => {
+  landing = null;
 };
 
 // Only a real button turns these keys into a click by itself.
@@ -17,28 +29,32 @@ const clickOnKey = event => {
 };
 
 /** Unlike Pressable, it never redraws for a press, hover or focus: page.css dims it. */
-export const Touchable = ({ style, disabled, onPress, ...props }) => {
+export const Touchable = ({ role = 'button', disabled, onPress, ...props }) => {
+  const isButton = role === 'button';
+  const Element = isButton ? 'button' : 'div';
+
   const click = event => {
     event.stopPropagation();
     if (!disabled) onPress?.(event);
   };
+  const lift = event => {
+    if (event.defaultPrevented || !isTap(event)) return;
+    event.preventDefault();
+    if (!disabled) onPress?.(event);
+  };
 
   return (
-    <View
-      role="button"
-      aria-disabled={disabled}
+    <Element
+      type={isButton ? 'button' : undefined}
+      role={role}
+      aria-disabled={disabled || undefined}
       tabIndex={disabled ? -1 : 0}
-      dataSet={TOUCHABLE}
-      style={[style, disabled ? styles.disabled : styles.enabled]}
+      onTouchStart={noteLanding}
+      onPointerCancel={forgetLanding}
+      onTouchEnd={lift}
       onClick={click}
       onKeyDown={clickOnKey}
-      onPointerDown={skipMouseEvents}
-      {...props}
+      {...domProps('box touchable', props)}
     />
   );
 };
-
-const styles = StyleSheet.create({
-  enabled: { cursor: 'pointer', touchAction: 'manipulation' },
-  disabled: { opacity: 0.5 },
-});

@@ -22,6 +22,7 @@ export { List } from './List';
 export { ListRow } from './ListRow';
 export { Loading } from './Loading';
 export { MenuSheet } from './MenuSheet';
+export { Box } from './primitives';
 export { ProgressBar } from './ProgressBar';
 export { PullToRefresh } from './PullToRefresh';
 export { Rows } from './Rows';

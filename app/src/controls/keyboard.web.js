@@ -1,7 +1,11 @@
 // The browser shrinks the page for its keyboard itself, so plain views will do.
+import { Box } from './primitives';
+
 export { Fragment as KeyboardProvider } from 'react';
-export {
-  ScrollView as KeyboardAwareScrollView,
-  View as KeyboardAvoidingView,
-  View as KeyboardStickyView,
-} from 'react-native';
+export { ScrollView as KeyboardAwareScrollView } from 'react-native';
+
+export const KeyboardAvoidingView = ({ style, children }) => (
+  <Box style={style}>{children}</Box>
+);
+
+export const KeyboardStickyView = ({ children }) => children;

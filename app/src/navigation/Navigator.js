@@ -3,29 +3,15 @@ import {
   DefaultTheme,
   NavigationContainer,
 } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
-import { Platform } from 'react-native';
 import { useTheme } from '../theme';
 import { navigationRef, openWaitingScreen } from './navigationRef';
 import { signedInRoutes, signedOutRoutes } from './routes';
 import { ScreenFrame } from './ScreenFrame';
+import { screenOptions, Stack } from './Stack';
 import { useNotificationTaps } from './useNotificationTaps';
 import { usePreloadedSheet } from './usePreloadedSheet';
 
-const Stack = createStackNavigator();
-const isBrowser = Platform.OS === 'web';
-const brief = { animation: 'timing', config: { duration: 160 } };
-
-const screenOptions = {
-  headerShown: false,
-  // Without this a list in the browser grows to its content and never scrolls.
-  cardStyle: { flex: 1 },
-  // A detached page is not laid out, so its list would lose its place.
-  detachPreviousScreen: !isBrowser,
-  animation: isBrowser ? 'none' : 'slide_from_right',
-  transitionSpec: { open: brief, close: brief },
-};
 const keepPageTitle = { enabled: false };
 const frameScreen = props => <ScreenFrame {...props} />;
 

@@ -1,9 +1,10 @@
 import { useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Column, List, Screen } from '../../controls';
+import { List, Screen } from '../../controls';
 import { KeyboardAwareScrollView } from '../../controls/keyboard';
 import { selectRecord } from '../../store/records';
+import { makeStyles } from '../../theme';
 
 // A template with more fields than this draws only those near the screen.
 const MOST_FIELDS_AT_ONCE = 50;
@@ -37,6 +38,7 @@ export const FormPage = ({
   children,
   ...screen
 }) => {
+  const styles = useStyles();
   const subject = useSelector(state => selectSubject(state, form));
   const scroller = useRef(null);
   const content = useRef(null);
@@ -77,7 +79,7 @@ export const FormPage = ({
           renderScrollComponent={KeyboardScroller}
         />
       ) : (
-        <Column ref={content} collapsable={false}>
+        <View ref={content} collapsable={false} style={styles.rows}>
           {children}
           {rows.map(item => (
             <View
@@ -90,8 +92,10 @@ export const FormPage = ({
               {renderItem({ item })}
             </View>
           ))}
-        </Column>
+        </View>
       )}
     </Screen>
   );
 };
+
+const useStyles = makeStyles(({ spacing }) => ({ rows: { gap: spacing.sm } }));

@@ -1,0 +1,108 @@
+import { defaultRangeExtractor, useVirtualizer } from '@tanstack/react-virtual';
+import {
+  cloneElement,
+  memo,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+import { Keyboard } from 'react-native';
+
+// Guesses for the first draw, which is corrected before it is painted.
+const ROW_HEIGHT = 120;
+const SHARE_OF_WINDOW = 0.75;
+const ROWS_AHEAD = 4;
+
+// The header is row 0. It may hold a field or a sheet, so it is never let go.
+const withHeader = range => [...new Set([0, ...defaultRangeExtractor(range)])];
+
+const Item = memo(({ item, renderItem }) => renderItem({ item }));
+
+/**
+ * As much of FlashList as List uses. FlashList itself lays the page out four
+ * times to open in a browser, and this does so once.
+ */
+export const VirtualList = ({
+  ref,
+  data,
+  renderItem,
+  keyExtractor,
+  ListHeaderComponent: header,
+  ListEmptyComponent: empty,
+  contentContainerStyle: { paddingBottom },
+  maintainVisibleContentPosition: { startRenderingFromBottom: isFromEnd },
+  refreshControl,
+  keyboardDismissMode,
+  onEndReached,
+}) => {
+  const scroller = useRef(null);
+  const hasScrolled = useRef(false);
+  const height = window.innerHeight * SHARE_OF_WINDOW;
+  const getItemKey = useCallback(
+    index => (index === 0 ? 'header' : keyExtractor(data[index - 1])),
+    [data, keyExtractor],
+  );
+  const virtualizer = useVirtualizer({
+    count: data.length + 1,
+    getItemKey,
+    getScrollElement: () => scroller.current,
+    estimateSize: index => (index === 0 ? 0 : ROW_HEIGHT),
+    initialRect: { width: 0, height },
+    rangeExtractor: withHeader,
+    overscan: hasScrolled.current ? ROWS_AHEAD : 1,
+    paddingEnd: paddingBottom,
+    ...(isFromEnd && {
+      anchorTo: 'end',
+      followOnAppend: true,
+      scrollEndThreshold: height / 2,
+      initialOffset: data.length * ROW_HEIGHT,
+    }),
+  });
+  const rows = virtualizer.getVirtualItems();
+  const isNearEnd = rows.at(-1)?.index > data.length - 3 * ROWS_AHEAD;
+  const roomBelow = virtualizer.getTotalSize() - (rows.at(-1)?.end ?? 0);
+
+  const drag = () => {
+    hasScrolled.current = true;
+    if (keyboardDismissMode === 'on-drag') Keyboard.dismiss();
+  };
+
+  useImperativeHandle(ref, () => ({
+    scrollToTop() {
+      hasScrolled.current = false;
+      if (virtualizer.scrollOffset > 0) virtualizer.scrollToOffset(0);
+    },
+    scrollToEnd: () => virtualizer.scrollToEnd(),
+    scrollToIndex: ({ index }) =>
+      virtualizer.scrollToIndex(index + 1, { align: 'start' }),
+  }));
+  useEffect(() => {
+    if (isNearEnd) onEndReached?.();
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- once for each nearing
+  }, [isNearEnd, data.length]);
+
+  const list = (
+    <div ref={scroller} className="list" onTouchMove={drag} onWheel={drag}>
+      {rows.map(({ key, index, start }, at) => (
+        <div
+          key={key}
+          ref={virtualizer.measureElement}
+          data-index={index}
+          className="box"
+          style={{ marginTop: start - (rows[at - 1]?.end ?? 0) }}
+        >
+          {index === 0 ? (
+            header
+          ) : (
+            <Item item={data[index - 1]} renderItem={renderItem} />
+          )}
+        </div>
+      ))}
+      {data.length === 0 && empty}
+      <div style={{ height: roomBelow }} />
+    </div>
+  );
+
+  return refreshControl ? cloneElement(refreshControl, null, list) : list;
+};

@@ -83,7 +83,13 @@ export const VirtualList = ({
   }, [isNearEnd, data.length]);
 
   const list = (
-    <div ref={scroller} className="list" onTouchMove={drag} onWheel={drag}>
+    <div
+      ref={scroller}
+      tabIndex={0}
+      className="list"
+      onTouchMove={drag}
+      onWheel={drag}
+    >
       {rows.map(({ key, index, start }, at) => (
         <div
           key={key}

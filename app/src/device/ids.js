@@ -1,3 +1,4 @@
 import 'react-native-get-random-values';
 
-export { v4 as newId } from 'uuid';
+// Ids in time order sit together in the server's indexes, so a push writes fewer pages.
+export { v7 as newId } from 'uuid';

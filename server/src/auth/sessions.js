@@ -1,4 +1,5 @@
 import { ApiError, unauthorised } from '../errors.js';
+import { prepared } from '../store/prepared.js';
 import { bearerOf, newSecret, sha256 } from './secrets.js';
 
 export const companyOf = ({ companyId, name, status }) => ({
@@ -30,6 +31,15 @@ export const withOwners = (db, table) =>
     )
     .select(['owned.companyId', 'name', 'status', 'body']);
 
+const readSession = prepared((db, tokenHash) =>
+  withOwners(db, 'sessions')
+    .select([
+      'clock',
+      eb => eb.selectFrom('server').select('epoch').as('epoch'),
+    ])
+    .where('tokenHash', '=', tokenHash),
+);
+
 /**
  * Who holds a token. The company's clock is read here, before anything else in
  * a request, so that an idle poll is this one query.
@@ -37,13 +47,7 @@ export const withOwners = (db, table) =>
 export async function findSession(db, token) {
   const askedAt = Date.now();
   const tokenHash = sha256(token);
-  const row = await withOwners(db, 'sessions')
-    .select([
-      'clock',
-      eb => eb.selectFrom('server').select('epoch').as('epoch'),
-    ])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const [row] = await readSession(db, tokenHash);
   if (!row) throw unauthorised('You are not signed in. Sign in again.');
   assertActive(row);
   const { clock, epoch, body } = row;
@@ -58,11 +62,11 @@ export async function findSession(db, token) {
 }
 
 export async function requireEngineer(request) {
-  request.session = await findSession(this.store.db, bearerOf(request));
+  request.session = await findSession(this.store.reader, bearerOf(request));
 }
 
 export async function requireOffice(request) {
-  const row = await this.store.db
+  const row = await this.store.reader
     .selectFrom('companies')
     .select(['id as companyId', 'name', 'status', 'clock'])
     .where('officeKeyHash', '=', sha256(bearerOf(request)))

@@ -1,5 +1,6 @@
 import { OFFICE_SCHEMAS } from '#domain/schemas/office';
 import { assertValid, attempt, reject } from '../errors.js';
+import { inTurns } from '../store/batches.js';
 import { isSame } from '../store/records.js';
 import { rehearse, write } from '../store/write.js';
 import { parse } from '../validation.js';
@@ -53,10 +54,12 @@ export async function applyRecords(context, collection, entries) {
   );
   Object.assign(context, await load?.(context, records));
 
-  const results = entries.map(entry =>
-    entry.problems
-      ? entry
-      : attempt(() => putOne(context, collection, entry.value)),
+  const results = await inTurns(entries, batch =>
+    batch.map(entry =>
+      entry.problems
+        ? entry
+        : attempt(() => putOne(context, collection, entry.value)),
+    ),
   );
   assertValid(
     results.flatMap(({ problems = [] }, index) =>
@@ -72,20 +75,20 @@ export const prepareRecords = (store, companyId, collection, records, patch) =>
 
 function parseAll(collection, body) {
   const ids = new Set();
-  return body.map(input =>
+  const parseOne = input =>
     attempt(() => {
       const record = parse(OFFICE_SCHEMAS[collection], input);
       if (ids.has(record.id))
         reject('id', `id "${record.id}" appears more than once`);
       ids.add(record.id);
       return record;
-    }),
-  );
+    });
+  return inTurns(body, batch => batch.map(parseOne));
 }
 
 /** Adds or replaces records by id, all or none. */
 export async function putRecords(store, companyId, collection, body, dryRun) {
-  const entries = parseAll(collection, body);
+  const entries = await parseAll(collection, body);
   const mayBeKept = !dryRun && entries.every(entry => entry.value);
   const prepared =
     mayBeKept &&

@@ -40,7 +40,7 @@ async function loadRecords(db, company, ticketId) {
 }
 
 export async function reportRoutes(app) {
-  const { db, files } = app.store;
+  const { reader: db, files } = app.store;
 
   app.get(
     '/office/tickets/:id/report.pdf',

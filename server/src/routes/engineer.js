@@ -54,7 +54,7 @@ export async function engineerRoutes(app) {
       },
     },
     async ({ session, query }, reply) =>
-      sendJson(reply, await pull(store.db, session, query.since)),
+      sendJson(reply, await pull(store.reader, session, query.since)),
   );
 
   app.post('/sync/push', PUSH, async ({ session, body }, reply) => {

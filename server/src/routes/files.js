@@ -69,7 +69,7 @@ export async function engineerFileRoutes(app) {
   app.get(
     '/media/:id/file',
     download('Download a photo or video', 'media', request =>
-      findVisibleMedia(store.db, request.session, request.params.id),
+      findVisibleMedia(store.reader, request.session, request.params.id),
     ),
   );
 
@@ -77,7 +77,7 @@ export async function engineerFileRoutes(app) {
     '/documents/:id/file',
     download('Download a document', 'documents', request =>
       findRecord(
-        store.db,
+        store.reader,
         request.session.company.id,
         'documents',
         request.params.id,
@@ -113,7 +113,12 @@ export async function officeFileRoutes(app) {
     app.get(
       `/office/${collection}/:id/file`,
       download('Download the bytes', collection, request =>
-        findRecord(store.db, request.company.id, collection, request.params.id),
+        findRecord(
+          store.reader,
+          request.company.id,
+          collection,
+          request.params.id,
+        ),
       ),
     );
   }

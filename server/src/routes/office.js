@@ -114,7 +114,7 @@ export async function officeRoutes(app) {
       sendJson(
         reply,
         await listRecords(
-          store.db,
+          store.reader,
           company.id,
           clock,
           params.collection,
@@ -124,7 +124,7 @@ export async function officeRoutes(app) {
   );
 
   app.get('/office/:collection/:id', READ, ({ company, params }) =>
-    find(store.db, company, params.collection, params.id),
+    find(store.reader, company, params.collection, params.id),
   );
 
   app.put('/office/:collection', PUT, ({ company, params, query, body }) =>
@@ -157,7 +157,7 @@ export async function officeRoutes(app) {
     '/office/engineers/:id/sessions',
     END_SESSIONS,
     async ({ company, params }) => {
-      await find(store.db, company, 'engineers', params.id);
+      await find(store.reader, company, 'engineers', params.id);
       return {
         ended: await write(store, company.id, changes =>
           endSessions(changes, params.id),

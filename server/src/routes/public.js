@@ -10,7 +10,7 @@ export async function publicRoutes(app, { demo }) {
     '/health',
     { schema: { summary: 'Whether the server can reach its database' } },
     async () => {
-      await store.db.selectFrom('server').select('epoch').execute();
+      await store.reader.selectFrom('server').select('epoch').execute();
       return { ok: true, demo: Boolean(demo) };
     },
   );

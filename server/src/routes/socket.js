@@ -20,7 +20,7 @@ export async function socketRoutes(app) {
 
   async function admit(socket, token) {
     try {
-      const session = await findSession(app.store.db, token);
+      const session = await findSession(app.store.reader, token);
       if (socket.readyState === socket.OPEN)
         await sockets.watch(socket, session);
     } catch (error) {

@@ -8,6 +8,16 @@ function mapIn(maps, name) {
   return maps.get(name);
 }
 
+/** One engineer's rows are read together, so they are stored side by side. */
+function groupedBy(column, rows) {
+  const groups = new Map();
+  for (const row of rows) {
+    if (!groups.has(row[column])) groups.set(row[column], []);
+    groups.get(row[column]).push(row);
+  }
+  return [...groups.values()].flat();
+}
+
 /**
  * One transaction's view of a company. Records are loaded in sets, changed in
  * memory and written in sets, so 500 writes take about as many queries as one.
@@ -23,6 +33,7 @@ export class Changes {
   constructor(db, companyId, { clock, sequence }) {
     Object.assign(this, { db, companyId, clock, sequence });
     this.now = toInstant(Date.now());
+    this.stamp = toInstant(clock);
   }
 
   nextSequence() {
@@ -69,8 +80,8 @@ export class Changes {
   }
 
   save(collection, fields) {
-    const { companyId, clock } = this;
-    const record = { ...fields, companyId, updatedAt: toInstant(clock) };
+    const { companyId, stamp } = this;
+    const record = { ...fields, companyId, updatedAt: stamp };
     const id = keyOf(collection, record);
     if (!this.get(collection, id)) {
       const ticket = this.get('tickets', record.ticketId);
@@ -124,8 +135,8 @@ export class Changes {
         changed.filter(({ before }) => before || collection === 'vehicles'),
       );
     }
-    await upsertRows(this.db, 'records', rows);
-    await upsertRows(this.db, 'feed', [...this.#feed.values()]);
+    await upsertRows(this.db, 'records', groupedBy('engineerId', rows));
+    await upsertRows(this.db, 'feed', groupedBy('viewer', this.#feed.values()));
   }
 
   #replace(collection, id, record) {

@@ -16,8 +16,9 @@ async function openDatabase({ dataDir, databaseUrl, inMemory }) {
 }
 
 /**
- * The migrated database and the files, as `{db, files, passwords, announce,
- * listen, close}`. `inMemory` and a low `passwordCost` are for tests.
+ * The migrated database and the files, as `{db, reader, files, passwords,
+ * announce, listen, close}`. `reader` is `db` for reads that must not wait for a
+ * write. `inMemory` and a low `passwordCost` are for tests.
  */
 export async function openStore(options) {
   await mkdir(options.dataDir, { recursive: true, mode: 0o700 });

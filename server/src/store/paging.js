@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 export const PAGE_ROWS = 1000;
-const PAGE_BYTES = 4 * 2 ** 20;
+export const PAGE_BYTES = 4 * 2 ** 20;
 
 export const bodyBytes = sql`octet_length(records.body)`.as('bytes');
 
@@ -22,10 +22,14 @@ export const cursorOf = since => (since ? Date.parse(since) : 0);
 
 export const toInstant = milliseconds => new Date(milliseconds).toISOString();
 
-/** JSON for `fields` plus `lists` of stored JSON, which is never parsed. */
+/** The bytes of JSON for `fields` plus `lists` of stored JSON, which is never parsed. */
 export function joinJson(fields, lists) {
-  const parts = Object.entries(lists).map(
-    ([name, bodies]) => `"${name}":[${bodies.join(',')}]`,
-  );
-  return `${JSON.stringify(fields).slice(0, -1)},${parts.join(',')}}`;
+  const parts = [JSON.stringify(fields).slice(0, -1)];
+  for (const [name, bodies] of Object.entries(lists)) {
+    parts.push(`,"${name}":[`);
+    bodies.forEach((body, index) => parts.push(index ? ',' : '', body));
+    parts.push(']');
+  }
+  parts.push('}');
+  return Buffer.from(parts.join(''));
 }

@@ -63,6 +63,7 @@ export async function openPostgres(connectionString) {
 
   return {
     db,
+    reader: db,
     listen: onNotice => listen(config, onNotice),
     // The write is already safe. If the database has gone since, listeners
     // look for changes themselves when they reconnect.

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { inBatches } from './batches.js';
 
 export const recordsOf = (db, companyId, collection) =>
@@ -22,8 +21,19 @@ export async function findRecord(db, companyId, collection, id) {
   return record;
 }
 
-const asStored = value => JSON.parse(JSON.stringify(value ?? null));
+const isNested = value => typeof value === 'object' && value !== null;
+
+const storedKeys = value =>
+  Object.keys(value).filter(key => value[key] !== undefined);
 
 /** Whether two values would be stored alike, whatever the order of their keys. */
-export const isSame = (one, other) =>
-  one === other || isDeepStrictEqual(asStored(one), asStored(other));
+export function isSame(one, other) {
+  if (!isNested(one) || !isNested(other))
+    return (one ?? null) === (other ?? null);
+  const keys = storedKeys(one);
+  return (
+    Array.isArray(one) === Array.isArray(other) &&
+    keys.length === storedKeys(other).length &&
+    keys.every(key => other[key] !== undefined && isSame(one[key], other[key]))
+  );
+}

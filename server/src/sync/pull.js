@@ -1,16 +1,6 @@
-import { DAY_MS } from '#domain/dates';
 import { OFFICE_SCHEMAS, REVIEW_SCHEMAS } from '#domain/schemas/office';
-import { EVERYONE } from '../store/collections.js';
-import {
-  bodyBytes,
-  cursorOf,
-  joinJson,
-  PAGE_ROWS,
-  pageEnd,
-  toInstant,
-} from '../store/paging.js';
-
-const YEAR_MS = 365 * DAY_MS;
+import { cursorOf, joinJson, toInstant } from '../store/paging.js';
+import { readFeedPage } from './feedPage.js';
 
 const SENT_AS = { templateVersions: 'templates' };
 
@@ -19,69 +9,6 @@ export const SYNCED_COLLECTIONS = Object.keys({
   ...OFFICE_SCHEMAS,
   ...REVIEW_SCHEMAS,
 }).filter(name => name !== 'engineers');
-
-const feedBetween = (db, companyId, after, upTo) =>
-  db
-    .selectFrom('feed')
-    .leftJoin('records', join =>
-      join
-        .onRef('records.companyId', '=', 'feed.companyId')
-        .onRef('records.collection', '=', 'feed.collection')
-        .onRef('records.id', '=', 'feed.id')
-        .on('feed.removed', '=', 0),
-    )
-    .where('feed.companyId', '=', companyId)
-    .where('changedAt', '>', after)
-    .where('changedAt', '<=', upTo);
-
-/** The first rows after the cursor, read for each viewer in index order. */
-async function readAhead(db, { company, clock }, viewers, after) {
-  const lists = await Promise.all(
-    viewers.map(viewer =>
-      feedBetween(db, company.id, after, clock)
-        .select(['changedAt as stamp', bodyBytes])
-        .where('viewer', '=', viewer)
-        .orderBy('changedAt')
-        .limit(PAGE_ROWS)
-        .execute(),
-    ),
-  );
-  return lists.flat().sort((a, b) => a.stamp - b.stamp);
-}
-
-async function readPage(db, companyId, viewers, after, upTo) {
-  const rows = await feedBetween(db, companyId, after, upTo)
-    .leftJoin('records as ticket', join =>
-      join
-        .onRef('ticket.companyId', '=', 'records.companyId')
-        .on('ticket.collection', '=', 'tickets')
-        .onRef('ticket.id', '=', 'records.ticketId')
-        .on('feed.collection', 'not in', ['expenses', 'journeys']),
-    )
-    .select([
-      'feed.collection',
-      'feed.id',
-      'records.body',
-      'records.engineerId',
-    ])
-    .select(['records.updatedAt', 'records.position'])
-    .where('viewer', 'in', viewers)
-    .where('feed.collection', '<>', 'engineers')
-    .where(
-      eb =>
-        eb.fn.coalesce(
-          'ticket.closedAt',
-          'records.closedAt',
-          eb.val(Date.now()),
-        ),
-      '>',
-      Date.now() - YEAR_MS,
-    )
-    .execute();
-  return rows.sort(
-    (a, b) => a.updatedAt - b.updatedAt || a.position - b.position,
-  );
-}
 
 function bodyFor(engineer, { collection, engineerId, body }) {
   const hasPosition =
@@ -95,14 +22,8 @@ function bodyFor(engineer, { collection, engineerId, body }) {
 /** The JSON of one page of what changed in an engineer's view after `since`. */
 export async function pull(db, session, since) {
   const { company, engineer, epoch, clock } = session;
-  const viewers = [engineer.id, EVERYONE];
-  const after = cursorOf(since);
-  const ahead =
-    after < clock ? await readAhead(db, session, viewers, after) : [];
-  const upTo = pageEnd(ahead, clock);
-  const rows = ahead.length
-    ? await readPage(db, company.id, viewers, after, upTo)
-    : [];
+  const { rows, upTo } = await readFeedPage(db, session, cursorOf(since));
+  rows.sort((a, b) => a.updatedAt - b.updatedAt || a.position - b.position);
 
   const lists = Object.fromEntries(SYNCED_COLLECTIONS.map(name => [name, []]));
   const removed = {};

@@ -3,7 +3,7 @@ import { checkJourney } from '#domain/journeys';
 import { id, oneOf, shape } from '#domain/schemas/parts';
 import { WRITE_SCHEMAS } from '#domain/schemas/writes';
 import { assertValid, attempt, reject } from '../errors.js';
-import { inBatches } from '../store/batches.js';
+import { inBatches, upsertRows } from '../store/batches.js';
 import { findInFeed } from '../store/feed.js';
 import { toInstant } from '../store/paging.js';
 import { write } from '../store/write.js';
@@ -130,9 +130,7 @@ async function applyWrites(changes, engineer, clockSkewMs, writes) {
     if (holdsTicket && result.outcome === 'refused') heldTickets.add(ticketId);
     return result;
   });
-  await inBatches(newReceipts, batch =>
-    db.insertInto('receipts').values(batch),
-  );
+  await upsertRows(db, 'receipts', newReceipts);
   await refreshSiteHistory(changes);
 
   return writes.map(({ clientId, ticketId }, index) => {

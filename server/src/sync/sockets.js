@@ -45,7 +45,7 @@ export async function openSockets(store, log) {
   async function review(concerned) {
     try {
       const changes = await lastChanges(
-        store.db,
+        store.reader,
         concerned.map(each => each.tokenHash),
       );
       for (const watcher of concerned) {

@@ -41,26 +41,25 @@ export const createArchive = ({ replica, newId, report }) => {
     }
   };
 
-  const readVolumes = async () => {
+  const load = async () => {
     const changes = [];
-    for (const table of IN_VOLUMES.map(pastTable)) {
+    // A move that was cut short leaves records in both places.
+    const doubled = [];
+    for (const collection of IN_VOLUMES) {
+      const table = pastTable(collection);
       for (const ids of inGroups(replica.storedIds(table), VOLUMES_PER_READ)) {
-        for (const [id, volume] of await replica.read(table, ids)) {
-          changes.push(put(table, id, volume));
+        for (const [volumeId, records] of await replica.read(table, ids)) {
+          changes.push(put(table, volumeId, records));
+          doubled.push(
+            ...records.filter(({ id }) => replica.row(collection, id)),
+          );
         }
       }
     }
     replica.show(changes);
-  };
-
-  const load = async () => {
-    await readVolumes();
-    try {
-      // A move that was cut short leaves records in both places.
-      await bringBack(name => rowsOf(replica.tables(), name).keys());
-    } finally {
-      report({ hasPast: true });
-    }
+    await bringBack(() => doubled.map(({ id }) => id)).finally(() =>
+      report({ hasPast: true }),
+    );
   };
 
   return {

@@ -129,7 +129,10 @@ export const REVIEW_SCHEMAS = {
     { handled: flag, state: oneOf(['approved', 'rejected']) },
   ),
   leave: shape({}, { handled: flag, status: oneOf(['approved', 'declined']) }),
+  media: handling,
 };
 
 // Files too can be flagged, but neither a phone nor the attention list shows them as records.
-export const REVIEWABLE_SCHEMAS = { ...REVIEW_SCHEMAS, media: handling };
+export const ENGINEER_COLLECTIONS = Object.keys(REVIEW_SCHEMAS).filter(
+  collection => collection !== 'media',
+);

@@ -4,7 +4,7 @@ import { answerOf } from '#domain/forms/answers';
 import { failedItems } from '#domain/forms/vehicleCheck';
 import { formatMoney } from '#domain/money';
 import { found } from '#domain/problems';
-import { REVIEW_SCHEMAS } from '#domain/schemas/office';
+import { ENGINEER_COLLECTIONS } from '#domain/schemas/office';
 import { loadTemplates } from '../officeClient/templates.js';
 import { counted, describePosition, sentenceCase } from '../wording.js';
 
@@ -41,7 +41,7 @@ const DETAILS = {
 };
 
 async function findRecords(office) {
-  const flagged = Object.keys(REVIEW_SCHEMAS).map(async collection => {
+  const flagged = ENGINEER_COLLECTIONS.map(async collection => {
     const records = await office.collect(collection, {
       filters: { flagged: true },
     });

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { checkLeave, checkLeaveStillStands } from '#domain/leave';
-import { OFFICE_SCHEMAS, REVIEWABLE_SCHEMAS } from '#domain/schemas/office';
+import { OFFICE_SCHEMAS, REVIEW_SCHEMAS } from '#domain/schemas/office';
 import { assertValid, notFound, reject } from '../errors.js';
 import { findRecord } from '../store/records.js';
 import { write } from '../store/write.js';
@@ -47,8 +47,8 @@ const DECISIONS = {
 };
 
 async function review(changes, collection, stored, patch) {
-  assertChangeable(REVIEWABLE_SCHEMAS[collection], stored, patch);
-  const record = { ...stored, ...parse(REVIEWABLE_SCHEMAS[collection], patch) };
+  assertChangeable(REVIEW_SCHEMAS[collection], stored, patch);
+  const record = { ...stored, ...parse(REVIEW_SCHEMAS[collection], patch) };
   const decision = DECISIONS[collection];
   if (decision && record[decision.field] !== stored[decision.field]) {
     await decision.check(changes, record, stored);
@@ -66,8 +66,7 @@ function merged(collection, stored, patch) {
 export async function patchRecord(store, companyId, collection, id, patch) {
   const seen = await findRecord(store.db, companyId, collection, id);
   if (!seen) throw notFound(`record in ${collection}`);
-  const isReview =
-    collection in REVIEWABLE_SCHEMAS && seen.senderRole !== 'office';
+  const isReview = collection in REVIEW_SCHEMAS && seen.senderRole !== 'office';
   const prepared =
     !isReview &&
     (await prepareRecords(

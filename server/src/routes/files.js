@@ -4,7 +4,8 @@ import { MEDIA_SCHEMA } from '#domain/schemas/writes';
 import { reject } from '../errors.js';
 import { sendFile } from '../http/replies.js';
 import { findRecord } from '../store/records.js';
-import { findVisibleMedia, receiveDocument, receiveMedia } from '../uploads.js';
+import { receiveDocument } from '../uploads/documents.js';
+import { findVisibleMedia, receiveMedia } from '../uploads/media.js';
 import { parse } from '../validation.js';
 
 const BYTES = { type: 'string', format: 'binary' };

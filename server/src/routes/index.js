@@ -3,7 +3,7 @@ import { engineerRoutes } from './engineer.js';
 import { engineerFileRoutes, officeFileRoutes } from './files.js';
 import { officeRoutes } from './office.js';
 import { publicRoutes } from './public.js';
-import { reportRoutes } from '../report/reportRoutes.js';
+import { reportRoutes } from './report.js';
 import { socketRoutes } from './socket.js';
 
 const ENGINEER_ROUTES = [engineerRoutes, engineerFileRoutes];

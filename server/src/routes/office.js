@@ -1,5 +1,5 @@
 import { LIMITS } from '#domain/limits';
-import { OFFICE_SCHEMAS, REVIEWABLE_SCHEMAS } from '#domain/schemas/office';
+import { OFFICE_SCHEMAS, REVIEW_SCHEMAS } from '#domain/schemas/office';
 import { id, instant, line, listOf, oneOf, shape } from '#domain/schemas/parts';
 import { endSessions } from '../auth/sessions.js';
 import { ApiError, notFound, reject } from '../errors.js';
@@ -9,10 +9,10 @@ import { patchRecord } from '../office/patch.js';
 import { putRecords } from '../office/put.js';
 import { findRecord } from '../store/records.js';
 import { write } from '../store/write.js';
-import { dropFormerBytes } from '../uploads.js';
+import { dropFormerBytes } from '../uploads/documents.js';
 
 const PUTTABLE = Object.keys(OFFICE_SCHEMAS);
-const PATCHABLE = Object.keys({ ...OFFICE_SCHEMAS, ...REVIEWABLE_SCHEMAS });
+const PATCHABLE = Object.keys({ ...OFFICE_SCHEMAS, ...REVIEW_SCHEMAS });
 const READABLE = [...PATCHABLE, 'templateVersions'];
 const DELETABLE = ['documents', 'articles', 'vehicles'];
 
@@ -74,7 +74,7 @@ const PATCH = routeFor(PATCHABLE, {
   params: { id },
   body: { type: 'object' },
   describedBody: {
-    anyOf: [...titled(OFFICE_SCHEMAS), ...titled(REVIEWABLE_SCHEMAS)].map(
+    anyOf: [...titled(OFFICE_SCHEMAS), ...titled(REVIEW_SCHEMAS)].map(
       ({ required, ...schema }) => schema,
     ),
   },

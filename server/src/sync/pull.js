@@ -1,14 +1,13 @@
-import { OFFICE_SCHEMAS, REVIEW_SCHEMAS } from '#domain/schemas/office';
+import { ENGINEER_COLLECTIONS, OFFICE_SCHEMAS } from '#domain/schemas/office';
 import { cursorOf, joinJson, toInstant } from '../store/paging.js';
 import { readFeedPage } from './feedPage.js';
 
 const SENT_AS = { templateVersions: 'templates' };
 
 // What the office puts, and what engineers send. The engineer comes on every page.
-export const SYNCED_COLLECTIONS = Object.keys({
-  ...OFFICE_SCHEMAS,
-  ...REVIEW_SCHEMAS,
-}).filter(name => name !== 'engineers');
+export const SYNCED_COLLECTIONS = [
+  ...new Set([...Object.keys(OFFICE_SCHEMAS), ...ENGINEER_COLLECTIONS]),
+].filter(name => name !== 'engineers');
 
 function bodyFor(engineer, { collection, engineerId, body }) {
   const hasPosition =

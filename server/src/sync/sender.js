@@ -1,7 +1,7 @@
 import { isClockWrong, isVisitWithdrawn } from '#domain/flags';
 import { found } from '#domain/problems';
 import { reject } from '../errors.js';
-import { flagFilesLate } from '../lateFiles.js';
+import { flagFilesLate } from '../uploads/lateFiles.js';
 import { isSame } from '../store/records.js';
 import { visitsBy } from '../tickets/visits.js';
 

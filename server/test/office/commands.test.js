@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
-import { OFFICE_SCHEMAS, REVIEW_SCHEMAS } from '#domain/schemas/office';
+import { ENGINEER_COLLECTIONS, OFFICE_SCHEMAS } from '#domain/schemas/office';
 import { FROM_ENGINEERS, FROM_OFFICE } from '../../src/cli/collections.js';
 import { vehicleCheck } from '../../src/demo/forms.js';
 import { createOfficeClient } from '../../src/officeClient/officeClient.js';
@@ -189,7 +189,7 @@ describe("the office's commands", { concurrency: 2 }, () => {
   test('offer every collection that the API has', () =>
     assert.deepEqual(
       [FROM_OFFICE, FROM_ENGINEERS],
-      [OFFICE_SCHEMAS, REVIEW_SCHEMAS].map(Object.keys),
+      [Object.keys(OFFICE_SCHEMAS), ENGINEER_COLLECTIONS],
     ));
 
   test('the key never travels in the clear', () =>

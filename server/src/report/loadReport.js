@@ -1,16 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { id, shape } from '#domain/schemas/parts';
 import { notFound } from '../errors.js';
 import { versionId } from '../store/collections.js';
 import { findRecord, findRecords } from '../store/records.js';
 
-const SCHEMA = {
-  summary: "A ticket's timeline, forms, photos and signatures",
-  params: shape({ id }),
-  produces: ['application/pdf'],
-};
-
-async function loadRecords(db, company, ticketId) {
+export async function loadRecords(db, company, ticketId) {
   const find = (collection, recordId) =>
     findRecord(db, company.id, collection, recordId);
   const onTicket = collection =>
@@ -39,27 +32,11 @@ async function loadRecords(db, company, ticketId) {
   };
 }
 
-export async function reportRoutes(app) {
-  const { reader: db, files } = app.store;
-
-  app.get(
-    '/office/tickets/:id/report.pdf',
-    { schema: SCHEMA },
-    async ({ company, params }, reply) => {
-      async function readPhoto(mediaId) {
-        const media = await findRecord(db, company.id, 'media', mediaId);
-        if (!media) return undefined;
-        return readFile(files.pathOf(company.id, 'media', media)).catch(
-          () => undefined,
-        );
-      }
-
-      const records = await loadRecords(db, company, params.id);
-      // pdfkit takes long to load, and most runs of the server never need it.
-      const { drawReport } = await import('./drawReport.js');
-      return reply
-        .type('application/pdf')
-        .send(await drawReport(records, readPhoto));
-    },
+/** A photo's bytes, or nothing if it has not arrived. */
+export async function loadPhoto({ reader, files }, companyId, mediaId) {
+  const media = await findRecord(reader, companyId, 'media', mediaId);
+  if (!media) return undefined;
+  return readFile(files.pathOf(companyId, 'media', media)).catch(
+    () => undefined,
   );
 }

@@ -5,10 +5,10 @@ import { makeStyles } from '../theme';
 /** A centred notice in place of a screen. It needs no navigator. */
 export const FullPage = ({ children }) => {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
 
   return (
-    <View style={styles.page}>
+    <View style={[styles.page, { paddingBottom: bottom }]}>
       <View style={[styles.statusBar, { height: top }]} />
       <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
     </View>

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner, EmptyState, Loading, showToast } from '../../controls';
 import { openInOtherApp } from '../../device/viewers/otherApps';
@@ -12,6 +13,7 @@ import { selectIsOnline } from '../../store/syncStatus';
 export const DocumentBody = ({ document: { id, title, mime, updatedAt } }) => {
   const { t } = useTranslation('documents');
   const dispatch = useDispatch();
+  const { bottom } = useSafeAreaInsets();
   const isOnline = useSelector(selectIsOnline);
   const copiedAt = useSelector(state => selectDownload(state, id)?.updatedAt);
   const [attempt, setAttempt] = useState(0);
@@ -66,7 +68,7 @@ export const DocumentBody = ({ document: { id, title, mime, updatedAt } }) => {
     );
   }
   return (
-    <>
+    <View style={[styles.viewer, { paddingBottom: bottom }]}>
       {copiedAt !== updatedAt && (
         <Banner tone="warning" message={t('olderCopy')} />
       )}
@@ -77,7 +79,7 @@ export const DocumentBody = ({ document: { id, title, mime, updatedAt } }) => {
         onError={() => setCanShow(false)}
         style={styles.viewer}
       />
-    </>
+    </View>
   );
 };
 

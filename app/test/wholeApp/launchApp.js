@@ -1,19 +1,20 @@
+import { Platform } from 'react-native';
 import { settle as nextTurn, startPhone } from '../device/doubles/phone';
 import { installLibraries } from './libraries';
 import { nativeFaults } from './nativeRules';
+import { safeAreaFaults } from './safeAreas';
 
 // Long enough, together, for every button to stop resting.
 const BEATS_MS = [0, 50, 400, 400];
-const LAYOUT = {
-  nativeEvent: { layout: { x: 0, y: 0, width: 366, height: 600 } },
-};
+
+export const LAYOUT = { x: 0, y: 0, width: 366, height: 600 };
 
 const workInHand = (dispatch, getState, { opening, account }) =>
   Promise.all([opening, account?.engine.idle()]);
 
-/** Starts the app from its entry file, as `os` would, and gives a hand to work it. */
-export const launchApp = async (os, server) => {
-  const phone = startPhone(os);
+/** Starts the app from its entry file, and gives a hand to work it. */
+export const launchApp = async server => {
+  const phone = startPhone(Platform.OS);
   const outside = installLibraries(phone, server);
   const ui = require('@testing-library/react-native/pure');
   // The server needs these three. Loading the library above would reset the list.
@@ -26,7 +27,8 @@ export const launchApp = async (os, server) => {
   const { store } = require('../../src/store/appStore');
   const { navigationRef } = require('../../src/navigation/navigationRef');
   const Root = register.mock.lastCall[1]();
-  const view = ui.render(<Root />);
+  const Activity = ({ life }) => <Root key={life} />;
+  const view = ui.render(<Activity life={1} />);
   const measured = new WeakSet();
 
   const layOut = () => {
@@ -36,7 +38,7 @@ export const launchApp = async (os, server) => {
     );
     for (const node of waiting) {
       measured.add(node);
-      node.props.onLayout(LAYOUT);
+      node.props.onLayout({ nativeEvent: { layout: LAYOUT } });
     }
   };
 
@@ -50,7 +52,11 @@ export const launchApp = async (os, server) => {
         await nextTurn();
       });
     }
-    expect([view.toJSON()].flat().flatMap(nativeFaults)).toEqual([]);
+    const roots = [view.toJSON()].flat();
+    expect([
+      ...roots.flatMap(nativeFaults),
+      ...roots.flatMap(root => safeAreaFaults(root)),
+    ]).toEqual([]);
   };
 
   // A handler's promise may wait on timers, so it is not awaited.
@@ -74,6 +80,8 @@ export const launchApp = async (os, server) => {
     press,
     within: ui.within,
     close: ui.cleanup,
+    /** As when Android ends the activity and leaves the process running. */
+    remount: () => perform(() => view.rerender(<Activity life={2} />)),
     route: () => navigationRef.getCurrentRoute().name,
     open,
     tap: (name, role = 'button') =>

@@ -3,6 +3,7 @@ import { Buffer } from 'node:buffer';
 import { createGeolocation } from '../device/doubles/geolocation';
 import { encode, installNitroImage } from '../device/doubles/nitroImage';
 import { installNotifee } from '../device/doubles/notifee';
+import { INSETS } from './safeAreas';
 
 const PICKER_SLIDES_MS = 500;
 const PHOTO = encode({ width: 80, height: 60, pixels: new Uint32Array(4800) });
@@ -36,13 +37,12 @@ const installFiles = (server, images) => {
   return disk;
 };
 
-const installNetwork = (server, disk) => {
+const installNetwork = disk => {
   const socket = {
     hear: type => socket.onmessage({ data: JSON.stringify({ type }) }),
     send: text => socket.hear(text.includes('hello') ? 'ready' : 'pong'),
     close() {},
   };
-  require('axios').defaults.adapter = server.adapter;
   global.WebSocket = jest.fn(() => {
     Promise.resolve().then(() => socket.onopen());
     return socket;
@@ -57,6 +57,26 @@ const installNetwork = (server, disk) => {
       append.call(this, name, file ? new Blob(file, value) : value);
     });
   return socket;
+};
+
+const installSignal = server => {
+  const listeners = new Set();
+  const signal = {
+    isConnected: true,
+    set(isConnected) {
+      signal.isConnected = isConnected;
+      listeners.forEach(listener => listener({ isConnected }));
+    },
+  };
+  require('@react-native-community/netinfo').addEventListener = listener => {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  };
+  require('axios').defaults.adapter = async config => {
+    if (!signal.isConnected) throw new Error('Network Error');
+    return server.adapter(config);
+  };
+  return signal;
 };
 
 const installCamera = images => {
@@ -89,14 +109,14 @@ const installModals = (os, images) => {
     busyUntil = Date.now() + ms;
   };
 
-  const Modal = ({ children, onRequestClose }) => {
+  const Modal = props => {
     useLayoutEffect(() => {
       if (os === 'ios' && Date.now() < busyUntil) {
         console.error('Attempt to present a modal during a dismissal');
       }
       return () => dismiss(1);
     }, []);
-    return createElement('Modal', { onRequestClose }, children);
+    return createElement('Modal', props);
   };
   jest.spyOn(require('react-native'), 'Modal', 'get').mockReturnValue(Modal);
   jest.doMock('react-native-image-picker', () => ({
@@ -118,6 +138,8 @@ const installKeychain = () => {
 };
 
 const installViews = () => {
+  require('react-native-safe-area-context').initialWindowMetrics.insets =
+    INSETS;
   jest.doMock('react-native-maps', () => ({
     ...asDefault('MapView'),
     Circle: 'MapCircle',
@@ -126,7 +148,7 @@ const installViews = () => {
   }));
   jest.doMock('@react-native-community/datetimepicker', () => ({
     ...asDefault('DateTimePicker'),
-    DateTimePickerAndroid: { open() {} },
+    DateTimePickerAndroid: { open: jest.fn() },
   }));
   jest.doMock('react-native-pdf', () => asDefault('Pdf'));
   jest.doMock('react-native-video', () => asDefault('Video'));
@@ -134,7 +156,7 @@ const installViews = () => {
   jest.doMock('react-native-blob-util', () => ({}));
 };
 
-/** Gives what a test can work from outside the app: `{gps, socket, tray}`. */
+/** Gives what a test can work from outside the app: `{gps, signal, socket, tray}`. */
 export const installLibraries = (phone, server) => {
   const images = installNitroImage(phone.os);
   const { gps, library } = createGeolocation(phone);
@@ -143,6 +165,6 @@ export const installLibraries = (phone, server) => {
   installModals(phone.os, images);
   installKeychain();
   installViews();
-  const socket = installNetwork(server, installFiles(server, images));
-  return { gps, socket, tray: installNotifee() };
+  const socket = installNetwork(installFiles(server, images));
+  return { gps, signal: installSignal(server), socket, tray: installNotifee() };
 };

@@ -1,5 +1,6 @@
 // What a browser forgives and a phone does not.
 import { readFileSync } from 'node:fs';
+import { StyleSheet } from 'react-native';
 
 const [roleType] = readFileSync(
   require.resolve('react-native/Libraries/Components/View/ViewAccessibility'),
@@ -37,12 +38,26 @@ const badProps = props =>
     .filter(([name, isValid]) => !isValid(props[name]))
     .map(([name]) => `${name}=${JSON.stringify(props[name])}`);
 
+const CSS_ONLY = /\d(px|r?em|v[wh])$|^(calc|var)\(/;
+
+const STYLES = jest.requireActual(
+  'react-native/Libraries/Components/View/ReactNativeStyleAttributes',
+).default;
+// React Navigation sets `visibility` on every platform.
+const STYLE_NAMES = new Set([...Object.keys(STYLES), 'visibility']);
+
+const badStyles = ({ style }) =>
+  Object.entries(StyleSheet.flatten(style) ?? {})
+    .filter(([name, value]) => !STYLE_NAMES.has(name) || CSS_ONLY.test(value))
+    .map(([name, value]) => `the style ${name}: ${value}`);
+
 /** Every fault in a rendered tree of native views, in words. */
 export const nativeFaults = ({ type, props, children }) => {
   const strings = (children ?? []).filter(isText);
   const views = (children ?? []).filter(child => !isText(child));
   return [
     ...badProps(props),
+    ...badStyles(props),
     ...(TEXT_HOSTS.includes(type) ? [] : strings.map(text => `bare "${text}"`)),
   ]
     .map(fault => `${type} has ${fault}`)

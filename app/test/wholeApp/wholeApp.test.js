@@ -1,14 +1,13 @@
 // The whole app on its native adapters, over doubles of the native libraries.
 import { STARTER_ASSESSMENT } from '@fieldjob/domain/forms/starterAssessment';
+import { Platform } from 'react-native';
 import { SAM, VAN } from '../../../server/src/demo/people';
 import { signedInRoutes, signedOutRoutes } from '../../src/navigation/routes';
 import { BACKGROUND_LOCATION } from '../device/doubles/phone';
-import { SERVER_URL, startFakeServer } from '../support/fakeServer';
 import { NEW_VAN, seedCompany } from './company';
-import { launchApp } from './launchApp';
-
-// With a cold cache, starting also compiles every library.
-const COLD_START_MS = 240_000;
+import { LAYOUT } from './launchApp';
+import { INSETS, safeAreaFaults } from './safeAreas';
+import { withApp } from './withApp';
 
 // A route, its parameters, and words that show when it has worked.
 const VISITS = [
@@ -57,191 +56,153 @@ test('every route is opened below', () => {
   );
 });
 
-describe.each(['ios', 'android'])('on %s', os => {
-  let server, app, complaints;
+const app = withApp({ seed: seedCompany, engineer: SAM });
 
-  const see = words => expect(app.view.getAllByText(words)).not.toEqual([]);
+const modal = () => app.view.UNSAFE_getByType('Modal');
 
-  const modal = () => app.view.UNSAFE_getByType('Modal');
+const passAssessment = async () => {
+  for (const [key, name] of Object.entries(ANSWERS)) {
+    const { label } = STARTER_ASSESSMENT.fields.find(f => f.key === key);
+    const choices = app.within(app.view.getByLabelText(label));
+    await app.press(choices.getByRole('radio', { name }));
+  }
+  await app.tap(/^Slips/);
+  await app.tap(/^Likely, Serious/, 'radio');
+  await app.type('Your own control', 'Mop the floor');
+  await app.tap('Next');
+  await app.tap(/^Rare, Minor/, 'radio');
+  await app.tap('Me', 'checkbox');
+  await app.sign();
+  await app.tap('Review');
+  expect(app.route()).toBe('FormReview');
+  await app.tap('Submit');
+};
 
-  const pressBack = () => app.perform(() => modal().props.onRequestClose());
+test("React Native's own files are those of this platform", () => {
+  const file =
+    require.resolve('../../../node_modules/react-native/Libraries/Utilities/BackHandler');
+  expect(file).toMatch(`BackHandler.${global.PHONE_OS}.js`);
+  expect(Platform.OS).toBe(global.PHONE_OS);
+});
 
-  const sign = () =>
-    app.perform(() => {
-      const { GestureDetector } = require('react-native-gesture-handler');
-      const { onBegin, onUpdate, onFinalize } = app.view
-        .UNSAFE_getAllByType(GestureDetector)
-        .at(-1).props.gesture.handlers;
-      onBegin({ x: 20, y: 100 });
-      for (let x = 40; x < 300; x += 20) onUpdate({ x, y: 60 + (x % 40) * 4 });
-      onFinalize({});
-    });
+test.each(VISITS)('%s opens', async (name, params, words) => {
+  await app.open(name, params);
+  app.see(words);
+});
 
-  const hearOfChanges = () => app.perform(() => app.socket.hear('changed'));
-
-  const passAssessment = async () => {
-    for (const [key, name] of Object.entries(ANSWERS)) {
-      const { label } = STARTER_ASSESSMENT.fields.find(f => f.key === key);
-      const choices = app.within(app.view.getByLabelText(label));
-      await app.press(choices.getByRole('radio', { name }));
-    }
-    await app.tap(/^Slips/);
-    await app.tap(/^Likely, Serious/, 'radio');
-    await app.type('Your own control', 'Mop the floor');
-    await app.tap('Next');
-    await app.tap(/^Rare, Minor/, 'radio');
-    await app.tap('Me', 'checkbox');
-    await sign();
-    await app.tap('Review');
-    expect(app.route()).toBe('FormReview');
-    await app.tap('Submit');
-  };
-
-  beforeAll(async () => {
-    // Hermes has no plural rules.
-    jest.spyOn(Intl, 'PluralRules').mockImplementation(() => {
-      throw new TypeError('undefined cannot be used as a constructor');
-    });
-    complaints = jest.spyOn(console, 'error');
-    server = await startFakeServer();
-    await seedCompany(server);
-    app = await launchApp(os, server);
-
-    expect(app.route()).toBe('SignIn');
-    await app.type('Server address', SERVER_URL);
-    await app.type('Work e-mail', SAM.email);
-    await app.type('Password', SAM.password);
-    await app.tap('Sign in');
-  }, COLD_START_MS);
-
-  afterEach(() => {
-    expect(complaints.mock.calls.splice(0)).toEqual([]);
+test('a whole job reaches the office, with a position on every step', async () => {
+  const { id: ticketId } = await app.openNewTicket({
+    assignedEngineerId: SAM.id,
+    requiredTemplateIds: ['risk-assessment', 'sign-off'],
   });
 
-  afterAll(async () => {
-    app.close();
-    jest.clearAllTimers();
-    jest.useRealTimers();
-    jest.restoreAllMocks();
-    await server.close();
+  await app.tap('Start travel');
+  await app.tap('Continue');
+  await app.tap('Arrive on site');
+  await app.tap('Start work');
+  await passAssessment();
+  await app.tap('Start work');
+  await app.tap(/^Sign-off/);
+  await app.takePhoto();
+  await app.type('Customer name', 'Pat Lee');
+  await app.sign();
+  await app.tap('Submit');
+  await app.tap('Complete');
+  await app.moveTo('background');
+  await app.moveTo('active');
+
+  const events = await app.server.office.list('statusEvents', { ticketId });
+  expect(events.map(({ to, lat }) => [to, lat])).toEqual(
+    ['travelling', 'on_site', 'in_progress', 'completed'].map(to => [
+      to,
+      app.gps.lat,
+    ]),
+  );
+  const forms = await app.server.office.list('submissions', { ticketId });
+  const [photoId] = forms.at(-1).values.photos;
+  expect(await app.server.office.get('media', photoId)).toMatchObject({
+    mime: 'image/jpeg',
+  });
+});
+
+test('a receipt from the library goes on to be cropped, and outlives a stray Back', async () => {
+  await app.open('Expense');
+  await app.tap('Library');
+  await app.pressBack();
+  await app.tap('Use photo');
+  expect(app.view.getByRole('button', { name: 'Photo 1 of 1' })).toBeTruthy();
+});
+
+test('one sheet leads to the next, shows toasts, and closes on Back', async () => {
+  const { showToast } = require('../../src/controls');
+  await app.open('Ticket', { ticketId: 'NF-1005' });
+  await app.tap('Manage');
+  await app.tap(/^Add a work note/);
+  await app.perform(() => showToast('Not saved'));
+  expect(app.within(modal()).getByText('Not saved')).toBeTruthy();
+
+  await app.pressBack();
+  expect(app.view.UNSAFE_queryByType('Modal')).toBeNull();
+  app.see('Not saved');
+});
+
+// Every step of every test here checks the screen and its modals against INSETS.
+describe('safe areas', () => {
+  test.each([
+    ['a header and a footer', 'Expense'],
+    ['a list', 'Tickets'],
+    ['a scrolling page', 'Today'],
+  ])('%s would be caught under taller bars', async (what, route) => {
+    await app.open(route);
+    const tallerBars = { top: INSETS.top + 40, bottom: INSETS.bottom + 40 };
+
+    expect(safeAreaFaults(app.view.toJSON(), tallerBars)).toHaveLength(2);
   });
 
-  test.each(VISITS)('%s opens', async (name, params, words) => {
-    await app.open(name, params);
-    see(words);
-  });
-
-  test('a whole job reaches the office, with a position on every step', async () => {
-    const { id: ticketId } = await server.addTicket({
-      assignedEngineerId: SAM.id,
-      siteLat: app.gps.lat,
-      siteLng: app.gps.lng,
-      requiredTemplateIds: ['risk-assessment', 'sign-off'],
-    });
-    await hearOfChanges();
-    await app.open('Ticket', { ticketId });
-
-    await app.tap('Start travel');
-    await app.tap('Continue');
-    await app.tap('Arrive on site');
-    await app.tap('Start work');
-    await passAssessment();
-    await app.tap('Start work');
-    await app.tap(/^Sign-off/);
-    await app.tap('Take photo');
-    await app.tap('Shutter');
-    await app.tap('Use photo');
-    await app.type('Customer name', 'Pat Lee');
-    await sign();
-    await app.tap('Submit');
-    await app.tap('Complete');
-    await app.perform(() => app.phone.moveTo('background'));
-    await app.perform(() => app.phone.moveTo('active'));
-
-    const events = await server.office.list('statusEvents', { ticketId });
-    expect(events.map(({ to, lat }) => [to, lat])).toEqual(
-      ['travelling', 'on_site', 'in_progress', 'completed'].map(to => [
-        to,
-        app.gps.lat,
-      ]),
-    );
-    const forms = await server.office.list('submissions', { ticketId });
-    const [photoId] = forms.at(-1).values.photos;
-    expect(await server.office.get('media', photoId)).toMatchObject({
-      mime: 'image/jpeg',
-    });
-  });
-
-  test('a message that comes off screen opens from its notification', async () => {
-    await app.open('Today');
-    await app.perform(() => app.phone.moveTo('background'));
-    await server.office.put('messages', [
-      { id: 'gate', ticketId: 'NF-1005', body: 'Use the side gate.' },
-    ]);
-    await hearOfChanges();
-    const notification = [...app.tray.shown.values()].at(-1);
-    const { EventType } = require('@notifee/react-native');
-    await app.perform(async () => {
-      await app.tray.handlers.background({
-        type: EventType.PRESS,
-        detail: { notification },
-      });
-      await app.phone.moveTo('active');
-    });
-
-    see('Use the side gate.');
-    expect((await server.office.get('messages', 'gate')).readBy).toContain(
-      SAM.id,
-    );
-  });
-
-  test('a receipt from the library goes on to be cropped, and outlives a stray Back', async () => {
-    await app.open('Expense');
-    await app.tap('Library');
-    await pressBack();
-    await app.tap('Use photo');
-    expect(app.view.getByRole('button', { name: 'Photo 1 of 1' })).toBeTruthy();
-  });
-
-  test('one sheet leads to the next, shows toasts, and closes on Back', async () => {
-    const { showToast } = require('../../src/controls');
+  test('a sheet and a toast stay below the status bar', async () => {
+    const { StyleSheet } = require('react-native');
+    const Toast = require('react-native-toast-message').default;
     await app.open('Ticket', { ticketId: 'NF-1005' });
     await app.tap('Manage');
-    await app.tap(/^Add a work note/);
-    await app.perform(() => showToast('Not saved'));
-    expect(app.within(modal()).getByText('Not saved')).toBeTruthy();
+    const tallest = modal()
+      .findAllByType('View')
+      .map(({ props }) => StyleSheet.flatten(props.style)?.maxHeight);
+    const toasts = app.view.UNSAFE_getAllByType(Toast);
 
-    await pressBack();
-    expect(app.view.UNSAFE_queryByType('Modal')).toBeNull();
-    see('Not saved');
+    expect(tallest).toContain(LAYOUT.height - INSETS.top);
+    expect(toasts.map(({ props }) => props.topOffset > INSETS.top)).toEqual([
+      true,
+      true,
+    ]);
   });
 
-  test('a journey is measured while the app is off screen', async () => {
-    BACKGROUND_LOCATION[os].forEach(name => app.phone.granted.add(name));
-    await app.open('StartJourney');
-    await app.tap(/^Start/);
-    await app.perform(() => app.phone.moveTo('background'));
-    for (let leg = 0; leg < 4; leg++) {
-      await app.perform(async () => {
-        await jest.advanceTimersByTimeAsync(20_000);
-        app.gps.moveNorth(400);
-      });
-    }
-    await app.perform(() => app.phone.moveTo('active'));
-    await app.open('Mileage');
-    await app.tap(/^Stop/);
+  test('the page for a screen that has crashed keeps clear of both bars', async () => {
+    console.error.mockImplementationOnce(() => {});
+    await app.open('Ticket');
+    console.error.mockClear();
 
-    expect(app.route()).toBe('Journey');
-    see('1.0 miles');
+    expect(app.hasButton('Go back')).toBe(true);
   });
+});
 
-  test('signing out stops the GPS and the service', async () => {
-    await app.open('Settings');
-    expect(Boolean(app.tray.service)).toBe(os === 'android');
-    await app.tap('Sign out');
-    await app.tap('Sign out');
+test('a journey is measured while the app is off screen', async () => {
+  BACKGROUND_LOCATION[Platform.OS].forEach(name => app.phone.granted.add(name));
+  await app.open('StartJourney');
+  await app.tap(/^Start/);
+  await app.moveTo('background');
+  await app.drive(1600, 4);
+  await app.moveTo('active');
+  await app.open('Mileage');
+  await app.tap(/^Stop/);
 
-    expect(app.route()).toBe('SignIn');
-    expect([app.gps.isRunning, app.tray.service]).toEqual([false, null]);
-  });
+  expect(app.route()).toBe('Journey');
+  app.see('1.0 miles');
+});
+
+test('signing out stops the GPS and the service', async () => {
+  expect(Boolean(app.tray.service)).toBe(Platform.OS === 'android');
+  await app.signOut();
+
+  expect(app.route()).toBe('SignIn');
+  expect([app.gps.isRunning, app.tray.service]).toEqual([false, null]);
 });

@@ -1,5 +1,6 @@
+import { METERS_PER_DEGREE } from '../../../../domain/test/support';
+
 const DEFAULT_DISTANCE_FILTER = 100;
-const METERS_PER_DEGREE = 111_195;
 
 /**
  * Stands in for @react-native-community/geolocation 3.4, with the quirks of its

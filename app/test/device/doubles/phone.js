@@ -5,8 +5,11 @@
 export const startPhone = (os, { version = 35, granted = [] } = {}) => {
   jest.resetModules();
   const { AppState, Platform } = require('react-native');
-  Platform.OS = os;
-  Platform.select = choices => choices[os] ?? choices.native ?? choices.default;
+  // The adapters' own tests try both platforms in one run.
+  if (Platform.OS !== os) {
+    Platform.OS = os;
+    Platform.select = each => each[os] ?? each.native ?? each.default;
+  }
   Object.defineProperty(Platform, 'Version', {
     configurable: true,
     value: version,

@@ -47,6 +47,28 @@ const forbid = (group, message) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
 });
 
+// Node and the browser have these, so no test would miss them.
+const lacking = { message: 'Hermes, the engine on phones, lacks this.' };
+const notInHermes = {
+  'no-restricted-globals': [
+    'error',
+    ...['structuredClone', 'TextDecoder', 'FinalizationRegistry'].map(name => ({
+      name,
+      ...lacking,
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...['toSorted', 'groupBy', 'fromAsync', 'formatToParts'].map(property => ({
+      property,
+      ...lacking,
+    })),
+    ...['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+      property => ({ object: 'Intl', property, ...lacking }),
+    ),
+  ],
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -80,6 +102,11 @@ module.exports = {
       env: { browser: true },
     },
     { files: ['app/test/**', 'app/*.js'], env: { node: true, jest: true } },
+    {
+      files: ['app/src/**', 'domain/src/**'],
+      excludedFiles: ['**/*.web.js'],
+      rules: notInHermes,
+    },
     {
       files: ['domain/src/**'],
       rules: forbid(

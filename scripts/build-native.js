@@ -1,5 +1,5 @@
-// Bundles the app for iOS and Android and compiles each with hermesc, to
-// prove that both build. It needs neither platform's SDK.
+// Bundles the app for iOS and Android and compiles each with hermesc, as a
+// release build does. It needs neither platform's SDK.
 import { mkdir, stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
@@ -32,10 +32,9 @@ const build = async platform => {
     'bundle-output': script,
     'assets-dest': folder,
   });
-  // Optimising takes six times as long, and Gradle and Xcode compile their own.
   await runTool(hermesc, [
     '-w',
-    '-O0',
+    '-O',
     '-emit-binary',
     '-out',
     bytecode,

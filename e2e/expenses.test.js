@@ -40,7 +40,7 @@ test('acceptance check 7: £25.00 with no receipt cannot be saved', async t => {
   ]);
   await phone.tap('Use photo');
   await phone.seeNo('Receipt required over £10');
-  await phone.tap('Ticket');
+  await phone.tap('Ticket, No ticket');
   await phone.role('radio', /T-1001/).tap();
   await phone.tap('Save');
   await row(phone, 'Draft').tap();

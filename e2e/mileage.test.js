@@ -32,7 +32,7 @@ test('acceptance check 8: 8,047 m shows 5.0 miles and takes a ticket; a private 
   await phone.see('5.0 miles');
   await phone.tap('Stop journey');
   await phone.field('Purpose').fill('Collecting a pump');
-  await phone.tap('Ticket');
+  await phone.tap('Ticket, No ticket');
   await phone.page.getByRole('dialog').getByText(ticket.reference).tap();
   await phone.see(`Work journey, ${ticket.reference}`);
   await phone.see('5.0 miles');
@@ -46,7 +46,7 @@ test('acceptance check 8: 8,047 m shows 5.0 miles and takes a ticket; a private 
   await startJourney(phone, 'Private');
   await phone.tap('Stop journey');
   await phone.field('Purpose').waitFor();
-  assert.equal(await phone.button('Ticket').count(), 0);
+  assert.equal(await phone.button(/^Ticket,/).count(), 0);
   await phone.tap('Delete journey');
   await phone.tap('Delete');
   await phone.see('Work 5.0 · Private 0.0 miles');

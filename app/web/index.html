@@ -19,6 +19,6 @@
   </head>
   <body>
     <noscript>Field Job needs JavaScript.</noscript>
-    <div id="root"></div>
+    <main id="root"></main>
   </body>
 </html>

@@ -131,6 +131,11 @@ body {
   outline-offset: -2px;
 }
 
+/* A title takes the focus only for a screen reader's sake. */
+[role='heading']:focus {
+  outline: none;
+}
+
 @media (prefers-color-scheme: dark) {
   html {
     background: #22262b;

@@ -49,11 +49,19 @@ function watchForFaults(context, serverUrl) {
   return { pageErrors, foreignRequests };
 }
 
+/** Sets the browser's text size, as the system's is set on a phone: 2 is 200%. */
+async function scaleText(page, scale) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Page.setFontSizes', {
+    fontSizes: { standard: 16 * scale },
+  });
+}
+
 /** A phone of its own, not yet on any page. Other options are Playwright's context options. */
 export async function newPhone(
   browser,
   serverUrl,
-  { position = SITE, ...options } = {},
+  { position = SITE, textScale, ...options } = {},
 ) {
   const context = await browser.newContext({
     ...PHONE,
@@ -64,6 +72,7 @@ export async function newPhone(
   await context.addInitScript(dateFixesLikeGps);
   const faults = watchForFaults(context, serverUrl);
   const page = await context.newPage();
+  if (textScale) await scaleText(page, textScale);
 
   const role = (kind, name) => page.getByRole(kind, { name, exact: true });
   const button = name => role('button', name);
@@ -128,15 +137,6 @@ export async function newPhone(
           document.dispatchEvent(new Event('visibilitychange'));
         },
         isOnScreen ? 'visible' : 'hidden',
-      ),
-
-    /** As the system's text size does on a phone: 2 is 200%. */
-    scaleText: scale =>
-      page.evaluate(
-        size => {
-          document.documentElement.style.fontSize = size;
-        },
-        `${scale * 100}%`,
       ),
   };
 }

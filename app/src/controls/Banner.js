@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { makeStyles, useTheme } from '../theme';
+import { Announcement } from './Announcement';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -14,6 +15,7 @@ export const Banner = ({
   message,
   action,
   onDismiss,
+  announced = tone === 'danger',
   children,
   style,
 }) => {
@@ -22,11 +24,8 @@ export const Banner = ({
   const { tint } = useTheme().tones[tone];
 
   return (
-    <Box
-      role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: tint }, style]}
-    >
+    <Box style={[styles.banner, { backgroundColor: tint }, style]}>
+      {announced && <Announcement title={title} message={message} />}
       <Icon name={icon} color={tone} />
       <Box style={styles.body}>
         {title ? (

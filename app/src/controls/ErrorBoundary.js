@@ -1,5 +1,6 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Announcement } from './Announcement';
 import { EmptyState } from './EmptyState';
 import { FullPage } from './FullPage';
 
@@ -11,6 +12,7 @@ const Failure = ({ onBack, onRetry }) => {
 
   return (
     <FullPage>
+      <Announcement title={t('crash.title')} />
       <EmptyState
         icon="alert-octagon"
         tone="danger"

@@ -1,14 +1,17 @@
 import { makeStyles } from '../theme';
+import { Announcement } from './Announcement';
 import { Icon } from './Icon';
 import { Box } from './primitives';
 import { Text } from './Text';
 
-export const FieldError = ({ message }) => {
+/** Announced after `label`, unless it is `standing`: not the answer to anything just done. */
+export const FieldError = ({ label, message, standing }) => {
   const styles = useStyles();
 
   if (!message) return null;
   return (
-    <Box role="alert" aria-live="polite" style={styles.error}>
+    <Box style={styles.error}>
+      {!standing && <Announcement title={label} message={message} />}
       <Icon name="alert-circle" size={20} color="danger" />
       <Text variant="secondary" color="danger" style={styles.message}>
         {message}
@@ -39,7 +42,7 @@ export const Field = ({ label, hint, error, required, style, children }) => {
         </Text>
       ) : null}
       {children}
-      <FieldError message={error} />
+      <FieldError label={label} message={error} />
     </Box>
   );
 };

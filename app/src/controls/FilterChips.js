@@ -30,8 +30,8 @@ const Chip = memo(({ value, label, count, selected, onChange }) => {
   );
 });
 
-/** `options` are `{value, label, count?}`. The strip runs to the page's edges. */
-export const FilterChips = ({ label, options, value, onChange }) => {
+/** `options` are `{value, label, count?}`. The strip scrolls, unless it is to `wrap`. */
+export const FilterChips = ({ label, options, value, wrap, onChange }) => {
   const styles = useStyles();
 
   return (
@@ -42,7 +42,7 @@ export const FilterChips = ({ label, options, value, onChange }) => {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={[styles.chips, wrap && styles.wrapped]}
     >
       {options.map(option => (
         <Chip
@@ -61,6 +61,7 @@ export const FilterChips = ({ label, options, value, onChange }) => {
 const useStyles = makeStyles(({ colors, tones, radius, spacing, target }) => ({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md },
   chips: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.md },
+  wrapped: { flexWrap: 'wrap', width: '100%' },
   chip: {
     flexGrow: 1,
     alignItems: 'center',

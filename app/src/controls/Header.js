@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme';
 import { IconButton } from './IconButton';
 import { Box } from './primitives';
+import { ScreenTitle } from './ScreenTitle';
 import { Text } from './Text';
 
 /** `actions` are IconButton props: `{icon, label, onPress, count?}`. */
@@ -29,15 +30,9 @@ export const Header = memo(({ title, subtitle, actions = [] }) => {
         )}
       </Box>
       <Box style={styles.titles}>
-        <Text
-          role="heading"
-          variant="header"
-          color="onPrimary"
-          numberOfLines={2}
-          style={styles.centred}
-        >
+        <ScreenTitle variant="header" numberOfLines={2} style={styles.centred}>
           {title}
-        </Text>
+        </ScreenTitle>
         {subtitle ? (
           <Text
             variant="caption"

@@ -9,7 +9,7 @@ export const Loading = ({ label }) => {
   const { colors } = useTheme();
 
   return (
-    <View role="status" aria-live="polite" style={styles.box}>
+    <View style={styles.box}>
       <ActivityIndicator aria-hidden color={colors.accent} />
       <Text variant="label" color="accent">
         {label ?? t('loading')}

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { makeStyles } from '../theme';
+import { isTextLarge, makeStyles } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
@@ -14,7 +14,7 @@ export const SearchBar = memo(
       <InputBox
         role="searchbox"
         aria-label={label}
-        placeholder={placeholder}
+        placeholder={isTextLarge() ? label : placeholder}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

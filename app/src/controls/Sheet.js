@@ -22,6 +22,8 @@ const OpenSheet = ({ title, onClose, keepOpen, footer, children }) => {
         <Text
           role="heading"
           aria-level={2}
+          // The first thing that can take the focus gets it.
+          tabIndex={-1}
           variant="heading"
           style={styles.title}
         >

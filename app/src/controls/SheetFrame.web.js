@@ -2,7 +2,7 @@ import { Modal } from 'react-native';
 import { domProps } from './primitives';
 import { useBrowserBack } from './useBrowserBack';
 
-export { ScrollView as SheetScrollView } from 'react-native';
+export { Scroller as SheetScrollView } from './Scroller';
 
 /** page.css raises it: actions-sheet animates in script here, and takes a third of a second to open. */
 export const SheetFrame = ({

@@ -23,13 +23,11 @@ export const Tile = ({ label, icon, count, ...props }) => {
         style={styles.tile}
         {...props}
       >
-        <View>
-          <IconDisc name={icon} />
-          <CountBubble count={count} style={styles.count} />
-        </View>
+        <IconDisc name={icon} />
         <Text variant="label" style={styles.label}>
           {label}
         </Text>
+        <CountBubble count={count} style={styles.count} />
       </Touchable>
     </View>
   );
@@ -55,6 +53,6 @@ const useStyles = makeStyles(({ colors, radius, spacing, textRoom }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  count: { top: -4, right: -8 },
+  count: { top: spacing.sm, right: 'auto', left: '50%', marginLeft: 10 },
   label: { maxWidth: '100%', textAlign: 'center' },
 }));

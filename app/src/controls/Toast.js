@@ -1,8 +1,9 @@
 /* global performance */
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage from 'react-native-toast-message';
+import { announce } from '../device/announce';
 import { makeStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -27,9 +28,7 @@ export const showToast = (title, { message, tone = 'success' } = {}) => {
     endsAt: performance.now() + shownMs,
   };
   showLatest();
-  AccessibilityInfo.announceForAccessibility(
-    [title, message].filter(Boolean).join('. '),
-  );
+  announce(title, message);
 };
 
 const Notice = ({ title, message, tone }) => {
@@ -38,7 +37,7 @@ const Notice = ({ title, message, tone }) => {
 
   return (
     <View
-      role="alert"
+      testID="toast"
       style={[styles.notice, { borderLeftColor: colors[tone] }]}
     >
       <Icon name={toneIcons[tone]} color={tone} />

@@ -1,3 +1,5 @@
+export { announce } from '../device/announce';
+export { Announcement } from './Announcement';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';
@@ -27,6 +29,8 @@ export { ProgressBar } from './ProgressBar';
 export { PullToRefresh } from './PullToRefresh';
 export { Rows } from './Rows';
 export { Screen } from './Screen';
+export { ScreenTitle } from './ScreenTitle';
+export { Scroller } from './Scroller';
 export { SearchBar } from './SearchBar';
 export { SectionHeading } from './SectionHeading';
 export { Sheet } from './Sheet';

@@ -2,7 +2,7 @@
 import { Box } from './primitives';
 
 export { Fragment as KeyboardProvider } from 'react';
-export { ScrollView as KeyboardAwareScrollView } from 'react-native';
+export { Scroller as KeyboardAwareScrollView } from './Scroller';
 
 export const KeyboardAvoidingView = ({ style, children }) => (
   <Box style={style}>{children}</Box>

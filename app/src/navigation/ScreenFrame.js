@@ -56,7 +56,10 @@ export const ScreenFrame = ({ navigation, route, children }) => {
 
   return (
     <Provider store={screenStore}>
-      <View style={[styles.frame, !focused && styles.covered]}>
+      <View
+        testID={`screen-${route.name}`}
+        style={[styles.frame, !focused && styles.covered]}
+      >
         <ErrorBoundary onBack={goBack}>
           {SHOWS_THE_PAST.includes(route.name) ? (
             <AfterPast ticketId={route.params?.ticketId}>{children}</AfterPast>

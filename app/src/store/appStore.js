@@ -1,5 +1,6 @@
 import { createApi } from '../api/createApi';
 import { createSocketPushChannel } from '../api/socketPushChannel';
+import { announce } from '../device/announce';
 import { appState } from '../device/appState';
 import { appVersion } from '../device/appVersion';
 import { clock } from '../device/clock';
@@ -18,6 +19,7 @@ import { reducers, services } from './features';
 
 /** The store on the real device and network. */
 export const store = createAppStore({
+  announce,
   appState,
   clock,
   connection,

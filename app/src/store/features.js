@@ -1,3 +1,4 @@
+import { announceSync } from './announceSync';
 import { recordJourneys } from './journeys/recorder';
 import { announceMessages } from './messages/announce';
 import { openThreadReducer } from './messages/slice';
@@ -18,5 +19,6 @@ export const services = [
   followDrive,
   followOffice,
   announceMessages,
+  announceSync,
   stayReachable,
 ];

@@ -1,2 +1,3 @@
 export { ThemeProvider } from './ThemeProvider';
 export { makeStyles, useTheme } from './makeStyles';
+export { isTextLarge } from './textSize';

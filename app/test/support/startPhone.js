@@ -39,6 +39,7 @@ const launch = (phone, server, overrides) => {
   const onDisk = diskAdapters(phone.disk, { gate, fetchFile });
   phone.device = {
     ...onDisk,
+    announce: words => phone.announced.push(words),
     clock: phone.clock,
     newId: randomUUID,
     singleTab: { claim: async () => true },
@@ -76,6 +77,7 @@ export const startPhone = async (
 
   const phone = {
     disk,
+    announced: [],
     clock: createManualClock(),
     isAlive: () => run.isAlive,
     dispatch: action => untilKilled(phone.store.dispatch(action)),

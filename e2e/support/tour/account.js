@@ -22,8 +22,8 @@ async function goWithoutSignal({ phone, office, go, see, back, close, peek }) {
 }
 
 async function signOutAndIn({ phone, go, see, peek, row }) {
-  await phone.context.clearPermissions();
   await go('Settings', 'Settings', 'Permissions');
+  await phone.context.clearPermissions();
   await peek('Location sheet', row('Location'), 'What your location is');
   await phone.context.grantPermissions(['geolocation', 'camera', 'microphone']);
   await go('Sign out sheet', 'Sign out', 'Sign out?');

@@ -10,10 +10,11 @@ async function messages({ phone, go, back }) {
   await back('Messages');
 }
 
-async function documents({ go, see, back, row }) {
+async function documents({ phone, go, see, back, row }) {
   await go('Documents', 'Documents', 'Health and safety');
   await go('Folder', row('Company'), 'Who to ring');
   await go('Open a document', row('Who to ring'));
+  await phone.page.frameLocator('iframe').getByText('Stores').waitFor();
   await see('Document', 'Who to ring');
   await back('a document');
   await back('a folder');

@@ -11,7 +11,7 @@ async function addExpense({ phone, go, see, back, close, peek, row }) {
   await close('the camera', 'Use photo');
   await go('Choose a category', phone.role('radio', 'Fuel'));
   await phone.field('Merchant').fill('Kirkstall Road Services');
-  await peek('Ticket picker', 'Ticket', 'Link to a ticket');
+  await peek('Ticket picker', 'Ticket, No ticket', 'Link to a ticket');
   await peek('Delete expense sheet', 'Delete draft', 'Delete this draft?');
   await go('Submit an expense', 'Submit', 'Expense submitted');
   await go('Submitted expense', row('Kirkstall Road'), 'VAT amount');

@@ -8,10 +8,10 @@ const HEAD = `<!doctype html>
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <base target="_blank">
 <style>
-html { background: white; color: black; }
-body { margin: 16px; font: 16px/1.5 sans-serif; overflow-wrap: break-word; }
+html { background: white; color: black; font: -apple-system-body; }
+body { margin: 16px; font: 1rem/1.5 sans-serif; overflow-wrap: break-word; }
 img { max-width: 100%; }
-pre { white-space: pre-wrap; font-size: 14px; }
+pre { white-space: pre-wrap; font-size: 0.875rem; }
 </style>`;
 
 // The policy stops these from loading, but not from connecting ahead of time.

@@ -62,9 +62,11 @@ export const ExpenseRow = ({ expense, style }) => {
           )}
         </Row>
         {unsent?.problem && (
-          <FieldError message={problemText(unsent.problem)} />
+          <FieldError standing message={problemText(unsent.problem)} />
         )}
-        {hasReceiptFailed && <FieldError message={t('receiptFailed')} />}
+        {hasReceiptFailed && (
+          <FieldError standing message={t('receiptFailed')} />
+        )}
       </Column>
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { ScrollView, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import Markdown from 'react-native-markdown-display';
+import { Scroller } from '../../controls';
 import { openLink } from '../../device/links';
 import { ArticleImage } from './ArticleImage';
 import { markdown } from './parseArticle';
@@ -18,11 +19,11 @@ const link = ({ key, attributes: { href } }, children) =>
   );
 
 const code = (node, children, parents, styles) => (
-  <ScrollView key={node.key} horizontal style={styles.codeBox}>
+  <Scroller key={node.key} horizontal style={styles.codeBox}>
     <Text selectable style={styles.codeLines}>
       {node.content.trimEnd()}
     </Text>
-  </ScrollView>
+  </Scroller>
 );
 
 const RULES = {
@@ -62,13 +63,13 @@ const RULES = {
     </View>
   ),
   table: (node, children, parents, styles) => (
-    <ScrollView
+    <Scroller
       key={node.key}
       horizontal
       contentContainerStyle={styles.tableRoom}
     >
       <View style={styles._VIEW_SAFE_table}>{children}</View>
-    </ScrollView>
+    </Scroller>
   ),
 };
 

@@ -1,6 +1,6 @@
 import { leaveDays } from '@fieldjob/domain/leave';
 import { useTranslation } from 'react-i18next';
-import { Column, Text } from '../../controls';
+import { Announcement, Column, Text } from '../../controls';
 import { makeStyles } from '../../theme';
 
 /** The working days of the request so far, on a band that carries on from the header. */
@@ -11,7 +11,8 @@ export const LeaveSummary = ({ request }) => {
 
   return (
     <Column style={styles.band}>
-      <Column gap="xs" role="status" aria-live="polite" style={styles.box}>
+      <Column gap="xs" style={styles.box}>
+        {count > 0 && <Announcement title={t('days', { count })} />}
         <Text variant="hero" color="onPrimary">
           {count > 0 ? t('days', { count }) : t('noDays')}
         </Text>

@@ -18,15 +18,20 @@ const Frame = ({ title, onClose, onBack, children }) => {
       style={[styles.frame, { paddingTop: top, paddingBottom: bottom }]}
     >
       <Row style={styles.bar}>
+        <Text
+          role="heading"
+          tabIndex={-1}
+          variant="header"
+          style={styles.title}
+        >
+          {title}
+        </Text>
         <IconButton
           icon="close"
           label={t('close')}
           color="text"
           onPress={onClose}
         />
-        <Text role="heading" variant="header" style={styles.title}>
-          {title}
-        </Text>
       </Row>
       {children}
     </GestureHandlerRootView>
@@ -56,6 +61,11 @@ export const MediaModal = ({ keepOpen, ...frame }) => {
 
 const useStyles = makeStyles(({ colors, spacing, target }) => ({
   frame: { flex: 1, backgroundColor: colors.page },
-  bar: { minHeight: target.main, paddingHorizontal: spacing.xs },
+  // The title comes first for the focus, and second to the eye.
+  bar: {
+    flexDirection: 'row-reverse',
+    minHeight: target.main,
+    paddingHorizontal: spacing.xs,
+  },
   title: { flex: 1, marginRight: target.main, textAlign: 'center' },
 }));

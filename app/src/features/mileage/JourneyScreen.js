@@ -84,7 +84,7 @@ export const JourneyScreen = ({ navigation, route }) => {
         <Card>
           <TextField
             label={t('purpose')}
-            placeholder={t('purposeExample')}
+            hint={t('purposeExample')}
             value={purpose ?? ''}
             onChangeText={text => edit({ purpose: text })}
           />

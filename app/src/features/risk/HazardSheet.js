@@ -3,6 +3,7 @@ import { checkHazard, initialScore } from '@fieldjob/domain/forms/risk';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Announcement,
   Button,
   ButtonRow,
   FieldError,
@@ -73,6 +74,7 @@ export const HazardSheet = ({
       }
     >
       <FilterChips
+        wrap
         label={t('hazard.steps')}
         options={STEPS.map(value => ({
           value,
@@ -81,9 +83,8 @@ export const HazardSheet = ({
         value={step}
         onChange={setStep}
       />
-      <Text variant="strong" aria-live="polite">
-        {question}
-      </Text>
+      <Text variant="strong">{question}</Text>
+      <Announcement title={question} />
       <FieldError message={problem && problemText(problem)} />
       {step === 'before' && (
         <RiskMatrix

@@ -9,6 +9,7 @@ export const OutcomeBanner = ({ causes, children, ...banner }) => {
 
   return (
     <Banner
+      announced
       tone={isStop ? 'danger' : 'success'}
       icon={isStop ? 'hand-back-right' : 'shield-check'}
       title={t(isStop ? 'outcome.stop' : 'outcome.go')}

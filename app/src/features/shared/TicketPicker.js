@@ -1,5 +1,5 @@
 import { toMs } from '@fieldjob/domain/dates';
-import { useId, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Field, Icon, MenuSheet, Text, Touchable } from '../../controls';
@@ -54,7 +54,7 @@ export const TicketPicker = ({ value, onChange }) => {
   const { t } = useTranslation('tickets', { keyPrefix: 'picker' });
   const styles = useStyles();
   const name = useTicketName(value);
-  const nameId = useId();
+
   const [isOpen, setIsOpen] = useState(false);
 
   const open = () => setIsOpen(true);
@@ -62,14 +62,11 @@ export const TicketPicker = ({ value, onChange }) => {
   return (
     <Field label={t('label')}>
       <Touchable
-        aria-label={t('label')}
-        aria-describedby={nameId}
-        accessibilityValue={{ text: name }}
+        aria-label={`${t('label')}, ${name}`}
         style={styles.box}
         onPress={open}
       >
         <Text
-          id={nameId}
           variant="input"
           color={value ? 'text' : 'muted'}
           style={styles.name}

@@ -33,6 +33,7 @@ export const SignInForm = () => {
     <>
       {notice && (
         <Banner
+          announced
           tone={notice === 'expired' ? 'info' : 'danger'}
           message={t(`failure.${notice}`)}
         />

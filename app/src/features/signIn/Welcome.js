@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Text } from '../../controls';
+import { Icon, ScreenTitle, Text } from '../../controls';
 import { makeStyles } from '../../theme';
 
 export const Welcome = () => {
@@ -14,9 +14,7 @@ export const Welcome = () => {
           <Icon name="map-marker-check" size={48} color="primary" />
         </View>
       </View>
-      <Text role="heading" variant="hero" color="onPrimary">
-        {t('appName')}
-      </Text>
+      <ScreenTitle variant="hero">{t('appName')}</ScreenTitle>
       <Text color="onPrimaryMuted" style={styles.tagline}>
         {t('tagline')}
       </Text>

@@ -10,7 +10,12 @@ export const ArrivalOffer = ({ ticket }) => {
 
   return (
     isNearSite(ticket, position) && (
-      <Prompt tone="success" icon="map-marker-radius" text={t('near.offer')} />
+      <Prompt
+        announced
+        tone="success"
+        icon="map-marker-radius"
+        text={t('near.offer')}
+      />
     )
   );
 };

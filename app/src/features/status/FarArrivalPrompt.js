@@ -17,6 +17,7 @@ export const FarArrivalPrompt = ({ ticket }) => {
   const distance = distanceText(metersFromSite(ticket, arrival));
   return (
     <Prompt
+      announced
       tone="warning"
       icon="map-marker-question"
       text={t('far.prompt', { distance })}

@@ -2,7 +2,7 @@ import { isUnderWay, nextStatus } from '@fieldjob/domain/ticketStatus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Column } from '../../controls';
+import { announce, Column } from '../../controls';
 import { selectStoppedOn } from '../../store/forms/selectors';
 import { selectHold } from '../../store/ticketNotes/selectors';
 import { addTicketNote } from '../../store/ticketNotes/thunks';
@@ -20,8 +20,11 @@ const MainAction = ({ ticket, to, isHeld }) => {
   const dispatch = useDispatch();
   const stoppedOn = useSelector(state => selectStoppedOn(state, ticket, to));
 
-  const resume = () =>
-    dispatch(addTicketNote({ ticketId: ticket.id, kind: 'resumed' }));
+  const resume = async () => {
+    const note = { ticketId: ticket.id, kind: 'resumed' };
+    const { saved } = await dispatch(addTicketNote(note));
+    if (saved) announce(t('note.resumed'));
+  };
 
   if (isHeld) {
     return (

@@ -1,19 +1,16 @@
 import { View } from 'react-native';
-import { Icon, Later, Row, Text } from '../../controls';
+import { Announcement, Icon, Later, Row, Text } from '../../controls';
 import { makeStyles, useTheme } from '../../theme';
 
 /** One line beside the main button, with its answers. It never holds up that button, or blocks the screen. */
-export const Prompt = ({ tone = 'info', icon, text, children }) => {
+export const Prompt = ({ tone = 'info', icon, text, announced, children }) => {
   const styles = useStyles();
   const { tint } = useTheme().tones[tone];
 
   return (
     <Later>
-      <View
-        role="status"
-        aria-live="polite"
-        style={[styles.prompt, { backgroundColor: tint }]}
-      >
+      <View style={[styles.prompt, { backgroundColor: tint }]}>
+        {announced && <Announcement title={text} />}
         <Row style={styles.words}>
           <Icon name={icon} color={tone} />
           <Text variant="strong" style={styles.text}>

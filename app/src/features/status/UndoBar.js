@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { announce } from '../../controls';
 import { selectUndoableStep } from '../../store/status/selectors';
 import { undoStep } from '../../store/status/thunks';
 import { ActionButton } from './ActionButton';
@@ -11,7 +12,10 @@ export const UndoBar = ({ ticket }) => {
   const dispatch = useDispatch();
   const step = useSelector(selectUndoableStep);
 
-  const undo = () => dispatch(undoStep());
+  const undo = async () => {
+    const { saved } = await dispatch(undoStep());
+    if (saved) announce(t('undone', { step: t(`done.${step.to}`) }));
+  };
 
   if (!step) return null;
   const done = t(`done.${step.to}`);

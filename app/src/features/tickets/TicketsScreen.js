@@ -1,7 +1,14 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { FilterChips, Loading, Screen, SearchBar, Text } from '../../controls';
+import {
+  Announcement,
+  FilterChips,
+  Loading,
+  Screen,
+  SearchBar,
+  Text,
+} from '../../controls';
 import { selectTicketNotices } from '../../store/notices';
 import { byFilter } from '../../store/tickets/listing';
 import { selectListedTickets } from '../../store/tickets/selectors';
@@ -61,8 +68,9 @@ export const TicketsScreen = () => {
     <>
       <TicketNotices />
       {isLocating && <LocationNotice />}
+      {isNear && <Announcement title={t('near')} />}
       {(isNear || isLocating) && (
-        <Text role="status" variant="secondary" color="muted">
+        <Text variant="secondary" color="muted">
           {t(isNear ? 'near' : 'locating')}
         </Text>
       )}

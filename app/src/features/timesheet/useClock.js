@@ -1,6 +1,8 @@
 import { isLeftOpen, startsInFuture } from '@fieldjob/domain/timeEntries';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { announce } from '../../controls';
 import { useNow } from '../../hooks/useNow';
 import {
   selectConfirmedAt,
@@ -10,6 +12,7 @@ import { clockIn, clockOut } from '../../store/timesheet/thunks';
 
 /** The open entry, what is in `doubt` about it, and the clock's one button. */
 export const useClock = () => {
+  const { t } = useTranslation('timesheet');
   const dispatch = useDispatch();
   const entry = useSelector(selectOpenEntry);
   const confirmedAt = useSelector(state => selectConfirmedAt(state, entry?.id));
@@ -23,10 +26,10 @@ export const useClock = () => {
   const correct = (problems = []) => setCorrection({ problems });
 
   const toggle = async () => {
-    if (!entry) return dispatch(clockIn());
     if (doubt === 'long') return correct();
-    const { problems } = await dispatch(clockOut());
-    if (problems.length > 0) correct(problems);
+    const { saved, problems } = await dispatch(entry ? clockOut() : clockIn());
+    if (saved) announce(t(entry ? 'clockedOut' : 'clockedIn'));
+    if (entry && problems.length > 0) correct(problems);
   };
 
   const endCorrection = () => setCorrection(null);

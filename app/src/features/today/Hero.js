@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Column, IconButton, Row, Text } from '../../controls';
+import { Column, IconButton, Row, ScreenTitle, Text } from '../../controls';
 import { formatLongDay } from '../../locales/format';
 import { selectUnreadCount } from '../../store/messages/selectors';
 import { selectEngineer } from '../../store/session/selectors';
@@ -30,9 +30,7 @@ export const Hero = ({ now }) => {
     <View style={styles.hero}>
       <Row gap="none" style={styles.top}>
         <Column grow gap="none">
-          <Text role="heading" variant="hero" color="onPrimary">
-            {t('title')}
-          </Text>
+          <ScreenTitle variant="hero">{t('title')}</ScreenTitle>
         </Column>
         <IconButton
           icon="magnify"

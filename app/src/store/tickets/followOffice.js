@@ -25,7 +25,7 @@ const formerDetailsFor = (state, { kind, before, after }) => {
 };
 
 /** The service that turns the tickets of each pull into notices and notifications. */
-export const followOffice = ({ dispatch }, { notifications }) =>
+export const followOffice = ({ dispatch }, { announce, notifications }) =>
   dispatch(
     onPull(({ changes, first }) => {
       const tickets = changes
@@ -47,6 +47,7 @@ export const followOffice = ({ dispatch }, { notifications }) =>
       }
       for (const notification of notificationsFor(news)) {
         notifications.showNotification(notification);
+        announce(notification.title);
       }
     }),
   );

@@ -1,6 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, Icon, Text, Touchable } from '../../../controls';
+import {
+  Announcement,
+  Button,
+  ButtonRow,
+  Icon,
+  Text,
+  Touchable,
+} from '../../../controls';
 import { makeStyles } from '../../../theme';
 import { StopJobSheet } from '../../risk/StopJobSheet';
 import { useFilling } from './useFilling';
@@ -30,11 +37,8 @@ export const FormFooter = ({
   return (
     <>
       {count > 0 && (
-        <Touchable
-          aria-live="assertive"
-          style={styles.problems}
-          onPress={onShowProblem}
-        >
+        <Touchable style={styles.problems} onPress={onShowProblem}>
+          <Announcement title={t('problems', { count })} />
           <Icon name="alert-circle" size={20} color="danger" />
           <Text variant="label" color="danger" style={styles.count}>
             {t('problems', { count })}
@@ -76,6 +80,7 @@ const useStyles = makeStyles(({ spacing, target }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: target.min,
+    paddingVertical: spacing.sm,
     marginTop: -spacing.md,
     marginBottom: -spacing.sm,
   },

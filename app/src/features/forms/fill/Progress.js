@@ -33,7 +33,7 @@ export const FormProgress = ({ form, isAssessment }) => {
 
   return (
     <Column>
-      <Row spread wrap aria-live="polite">
+      <Row spread wrap>
         <Text variant="secondary" color="muted">
           {hasDraft ? `${count} · ${t('draftSaved')}` : count}
         </Text>

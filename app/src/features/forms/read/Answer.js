@@ -57,8 +57,8 @@ export const Answer = ({ template, field, answers }) => {
   }
   const tone = isGiven && optionTone(field, value);
   return (
-    <Row gap="md" style={styles.answer}>
-      <Column grow>{question}</Column>
+    <Row wrap style={styles.answer}>
+      <Column style={styles.question}>{question}</Column>
       <Column>
         {isGiven ? (
           <Badge
@@ -76,6 +76,7 @@ export const Answer = ({ template, field, answers }) => {
   );
 };
 
-const useStyles = makeStyles(({ spacing }) => ({
+const useStyles = makeStyles(({ spacing, textRoom }) => ({
   answer: { paddingVertical: spacing.sm },
+  question: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(100) },
 }));

@@ -66,6 +66,7 @@ export const ZoomablePhoto = ({ uri, label, onError }) => {
         <Animated.View style={[styles.fill, placement]}>
           <Image
             accessible
+            role="img"
             aria-label={label}
             source={{ uri }}
             resizeMode="contain"

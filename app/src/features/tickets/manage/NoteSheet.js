@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
+  announce,
   ChoiceGroup,
   ConfirmSheet,
   Field,
@@ -23,6 +24,7 @@ export const NoteSheet = ({ ticket, kind, onClose }) => {
   const confirm = async () => {
     if (!(await send({ withPosition: isCannotFinish }))) return;
     onClose();
+    if (kind !== 'note') announce(t(`hold.${kind}`, { keyPrefix: '' }));
     showToast(t(`${kind}.done`));
   };
 

@@ -135,7 +135,7 @@ test('acceptance check 8: 8,047 m shows 5.0 miles and takes a ticket; a private 
 
   await record('Work', 8047);
   app.see('5.0 miles');
-  await app.tap('Ticket');
+  await app.tap(/^Ticket,/);
   await app.tap(new RegExp(reference), 'radio');
   await app.tap('Submit');
   expect(await officeHas('journeys')).toMatchObject([
@@ -144,7 +144,7 @@ test('acceptance check 8: 8,047 m shows 5.0 miles and takes a ticket; a private 
 
   await record('Private', 800);
   app.see('Private journey');
-  expect([app.route(), app.hasButton('Ticket')]).toEqual(['Journey', false]);
+  expect([app.route(), app.hasButton(/^Ticket,/)]).toEqual(['Journey', false]);
 });
 
 test('acceptance check 9: with an open clock-in only Clock out is shown', async () => {

@@ -4,13 +4,26 @@ import { IconDisc } from './IconDisc';
 import { Box } from './primitives';
 import { Text } from './Text';
 
-export const EmptyState = ({ icon, tone, title, message, action }) => {
+/** Its title is a heading of `level`: 1 where it stands in for a whole screen. */
+export const EmptyState = ({
+  icon,
+  tone,
+  title,
+  level = 2,
+  message,
+  action,
+}) => {
   const styles = useStyles();
 
   return (
     <Box style={styles.box}>
       {icon && <IconDisc name={icon} tone={tone} size={64} />}
-      <Text variant="header" style={[styles.text, styles.apart]}>
+      <Text
+        role="heading"
+        aria-level={level}
+        variant="header"
+        style={[styles.text, styles.apart]}
+      >
         {title}
       </Text>
       {message ? (

@@ -14,6 +14,7 @@ const Failure = ({ onBack, onRetry }) => {
     <FullPage>
       <Announcement title={t('crash.title')} />
       <EmptyState
+        level={1}
         icon="alert-octagon"
         tone="danger"
         title={t('crash.title')}

@@ -10,7 +10,7 @@ export const SwitchRow = ({ label, hint, value, onChange, ...props }) => {
   return (
     <ListRow
       role="switch"
-      aria-label={label}
+
       aria-checked={Boolean(value)}
       title={label}
       subtitle={hint}

@@ -1,3 +1,3 @@
 export { ThemeProvider } from './ThemeProvider';
 export { makeStyles, useTheme } from './makeStyles';
-export { isTextLarge } from './textSize';
+export { isTextLarge } from './tokens';

@@ -7,6 +7,6 @@ const rootFontSize = parseFloat(
   getComputedStyle(document.documentElement).fontSize,
 );
 
-export const isTextLarge = () => rootFontSize > DEFAULT_ROOT_FONT_SIZE;
+export const textScale = () => rootFontSize / DEFAULT_ROOT_FONT_SIZE;
 
 export const textRoom = textSize;

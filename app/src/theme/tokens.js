@@ -1,8 +1,11 @@
-import { textSize } from './textSize';
+import { textScale, textSize } from './textSize';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { card: 8, panel: 14, pill: 20, hero: 24 };
 export const target = { min: 48, main: 56 };
+
+/** Whether words need so much room that a layout should give something up. */
+export const isTextLarge = () => textScale() >= 1.25;
 
 // Each weight is its own family, by PostScript name: never set fontWeight.
 export const fonts = {

@@ -7,6 +7,8 @@ export function unfitText() {
   const layer = [...document.querySelectorAll('body, [role=dialog]')].at(-1);
   const styleOf = getComputedStyle;
   const scrolls = overflow => overflow === 'auto' || overflow === 'scroll';
+  const isPainted = element =>
+    styleOf(element).backgroundColor !== 'rgba(0, 0, 0, 0)';
   const ancestorsOf = element =>
     element ? [element, ...ancestorsOf(element.parentElement)] : [];
 
@@ -55,9 +57,7 @@ export function unfitText() {
     for (const ancestor of ancestors) {
       const style = styleOf(ancestor);
       if (scrolls(style[axis])) return false;
-      const isFrame =
-        style[axis] !== 'visible' ||
-        style.backgroundColor !== 'rgba(0, 0, 0, 0)';
+      const isFrame = style[axis] !== 'visible' || isPainted(ancestor);
       const frame = ancestor.getBoundingClientRect();
       const isOutside = box =>
         box[from] < frame[from] - SLACK || box[to] > frame[to] + SLACK;
@@ -83,7 +83,15 @@ export function unfitText() {
   const collide = (a, b) =>
     Math.min(a.right, b.right) - Math.max(a.left, b.left) > SLACK &&
     Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > SLACK;
+  const isCoveredAt = ({ element, plane = layer }, { x, y }) => {
+    const stack = document.elementsFromPoint(x + SLACK, y);
+    const depth = stack.findIndex(each => each.contains(element));
+    return stack
+      .slice(0, depth)
+      .some(above => plane.contains(above) && isPainted(above));
+  };
   const isOverlapped = text =>
+    isCoveredAt(text, text.boxes[0]) ||
     whole.some(
       other =>
         other !== text &&

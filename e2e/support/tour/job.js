@@ -55,8 +55,11 @@ async function assess(tour) {
   await go('Submit an assessment', 'Submit', 'Risk assessment submitted');
 }
 
-async function signOff({ phone, go, peek, close, row }) {
+async function signOff({ phone, go, see, peek, close, row }) {
   await go('Working', 'Start work', 'Work started');
+  await go('Open the other forms', 'Add a form');
+  await see('Forms sheet', 'Add a form');
+  await close('Forms sheet');
   await go('Sign-off', row('Not started'), 'Customer signature');
   await peek('Video camera', 'Record video', '00:00 / 01:00');
   await go('Open the camera', 'Take photo');

@@ -20,6 +20,7 @@ export const BootScreen = ({ status }) => {
     <FullPage>
       {obstacle ? (
         <EmptyState
+          level={1}
           icon={obstacle.icon}
           tone={obstacle.tone}
           title={t(`boot.${status}.title`)}

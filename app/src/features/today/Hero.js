@@ -1,8 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Column, IconButton, Row, ScreenTitle, Text } from '../../controls';
+import {
+  Box,
+  Column,
+  IconButton,
+  Row,
+  ScreenTitle,
+  Text,
+} from '../../controls';
 import { formatLongDay } from '../../locales/format';
 import { selectUnreadCount } from '../../store/messages/selectors';
 import { selectEngineer } from '../../store/session/selectors';
@@ -27,7 +33,7 @@ export const Hero = ({ now }) => {
   const unread = useSelector(selectUnreadCount);
 
   return (
-    <View style={styles.hero}>
+    <Box style={styles.hero}>
       <Row gap="none" style={styles.top}>
         <Column grow gap="none">
           <ScreenTitle variant="hero">{t('title')}</ScreenTitle>
@@ -53,18 +59,18 @@ export const Hero = ({ now }) => {
         />
       </Row>
       <Row wrap>
-        <View style={styles.greeting}>
+        <Box style={styles.greeting}>
           <Text variant="header" color="onPrimary">
             {t(`greeting.${partOfDay(now)}`, { name: name.split(' ')[0] })}
           </Text>
           <Text variant="secondary" color="onPrimaryMuted">
             {formatLongDay(now)}
           </Text>
-        </View>
+        </Box>
         <MenuButton />
       </Row>
       <SyncPill />
-    </View>
+    </Box>
   );
 };
 

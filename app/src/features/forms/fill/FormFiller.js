@@ -8,6 +8,7 @@ import {
   selectFilling,
   selectHazardOffers,
 } from '../../../store/forms/filling';
+import { isTextLarge } from '../../../theme';
 import { HazardOffers } from '../../risk/HazardOffers';
 import { FormPage } from '../FormPage';
 import { useDeleteDraft } from '../useDeleteDraft';
@@ -86,6 +87,7 @@ export const FormFiller = ({ form, template }) => {
     },
     [form, template, marked],
   );
+  const progress = <FormProgress form={form} isAssessment={isAssessment} />;
 
   return (
     <>
@@ -96,7 +98,7 @@ export const FormFiller = ({ form, template }) => {
         rows={rows}
         renderItem={renderItem}
         actions={deletion.actions}
-        toolbar={<FormProgress form={form} isAssessment={isAssessment} />}
+        toolbar={!isTextLarge() && progress}
         footer={
           <FormFooter
             form={form}
@@ -108,6 +110,7 @@ export const FormFiller = ({ form, template }) => {
           />
         }
       >
+        {isTextLarge() && progress}
         <FormNotices form={form} isAssessment={isAssessment} />
       </FormPage>
       {deletion.sheet}

@@ -23,7 +23,7 @@ const liveOutcome = ({ causes, problems }) => {
   return problems.length > 0 ? 'open' : 'go';
 };
 
-/** Stays in view: how much is answered, and an assessment's outcome so far. */
+/** How much is answered, and an assessment's outcome so far. */
 export const FormProgress = ({ form, isAssessment }) => {
   const { t } = useTranslation('forms');
   const { done, total } = useFilling(form, filling => filling.progress);

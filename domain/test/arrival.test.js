@@ -6,6 +6,7 @@ import {
   windowWarning,
 } from '../src/arrival.js';
 import { MINUTE_MS } from '../src/dates.js';
+import { METERS_PER_DEGREE } from './support.js';
 
 const ticket = {
   status: 'travelling',
@@ -14,7 +15,7 @@ const ticket = {
   scheduledEnd: '2027-01-06T11:00:00Z',
 };
 const away = (meters, accuracy = 10) => ({
-  lat: 53.8 + meters / 111_319,
+  lat: 53.8 + meters / METERS_PER_DEGREE,
   lng: -1.55,
   accuracy,
 });

@@ -17,14 +17,13 @@ export const Banner = ({
   onDismiss,
   announced = tone === 'danger',
   children,
-  style,
 }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tint } = useTheme().tones[tone];
 
   return (
-    <Box style={[styles.banner, { backgroundColor: tint }, style]}>
+    <Box style={[styles.banner, { backgroundColor: tint }]}>
       {announced && <Announcement title={title} message={message} />}
       <Icon name={icon} color={tone} />
       <Box style={styles.body}>

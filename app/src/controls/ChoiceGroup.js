@@ -5,12 +5,15 @@ import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// More choices than this stand in two even columns.
+const MOST_ON_A_LINE = 3;
+
 const marks = {
   radio: { on: 'check-circle', off: 'radiobox-blank' },
   checkbox: { on: 'checkbox-marked', off: 'checkbox-blank-outline' },
 };
 
-const Choice = ({ role, label, tone = 'info', checked, ...props }) => {
+const Choice = ({ role, label, tone = 'info', checked, isHalf, ...props }) => {
   const styles = useStyles();
   const { colors, tones } = useTheme();
   const { fill, onFill } = tones[tone];
@@ -23,6 +26,7 @@ const Choice = ({ role, label, tone = 'info', checked, ...props }) => {
       aria-checked={checked}
       style={[
         styles.choice,
+        isHalf && styles.half,
         checked && { backgroundColor: fill, borderColor: fill },
       ]}
       {...props}
@@ -52,7 +56,6 @@ export const ChoiceGroup = ({
   onChange,
   multiple,
   stacked,
-  disabled,
   ...field
 }) => {
   const styles = useStyles();
@@ -75,7 +78,7 @@ export const ChoiceGroup = ({
             label={option.label}
             tone={option.tone}
             checked={chosen.includes(option.value)}
-            disabled={disabled}
+            isHalf={options.length > MOST_ON_A_LINE}
             onPress={() => choose(option)}
           />
         ))}
@@ -102,5 +105,6 @@ const useStyles = makeStyles(({ colors, radius, spacing, target }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  half: { minWidth: '48%' },
   label: { flexShrink: 1 },
 }));

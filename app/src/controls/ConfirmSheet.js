@@ -10,10 +10,8 @@ export const ConfirmSheet = ({
   confirmLabel,
   cancelLabel,
   danger,
-  busy,
   onConfirm,
   onClose,
-  onCancel = onClose,
   children,
   ...sheet
 }) => {
@@ -27,12 +25,11 @@ export const ConfirmSheet = ({
           <Button
             variant="outlined"
             title={cancelLabel ?? t('cancel')}
-            onPress={onCancel}
+            onPress={onClose}
           />
           <Button
             variant={danger ? 'danger' : 'primary'}
             title={confirmLabel}
-            busy={busy}
             onPress={onConfirm}
           />
         </ButtonRow>

@@ -15,11 +15,10 @@ export const Header = memo(({ title, subtitle, actions = [] }) => {
   const { top } = useSafeAreaInsets();
   const navigation = useNavigation();
   const isFirst = useRoute().key === navigation.getState().routes[0].key;
-  const side = [styles.side, actions.length > 1 && styles.wideSide];
 
   return (
     <Box style={[styles.header, { paddingTop: top }]}>
-      <Box style={side}>
+      <Box style={styles.side}>
         {!isFirst && (
           <IconButton
             icon="arrow-left"
@@ -44,7 +43,7 @@ export const Header = memo(({ title, subtitle, actions = [] }) => {
           </Text>
         ) : null}
       </Box>
-      <Box style={[side, styles.end]}>
+      <Box style={[styles.side, styles.end]}>
         {actions.map(action => (
           <IconButton key={action.label} color="onPrimary" {...action} />
         ))}
@@ -61,7 +60,6 @@ const useStyles = makeStyles(({ colors, spacing, target }) => ({
     backgroundColor: colors.primary,
   },
   side: { flexDirection: 'row', minWidth: target.min },
-  wideSide: { minWidth: target.min * 2 },
   end: { justifyContent: 'flex-end' },
   titles: {
     flex: 1,

@@ -5,7 +5,7 @@ import { makeStyles, useTheme } from '../theme';
 import { inkPath, PEN, SHEET } from './signatureInk';
 
 /** Draws a `{width, height, strokes}`. Children are more SVG on the same sheet. */
-export const SignatureView = ({ value, label, style, children }) => {
+export const SignatureView = ({ value, label, children }) => {
   const { t } = useTranslation('media');
   const styles = useStyles();
   const { colors } = useTheme();
@@ -16,7 +16,7 @@ export const SignatureView = ({ value, label, style, children }) => {
       accessible
       role="img"
       aria-label={label ?? t('signature.name')}
-      style={[styles.paper, { aspectRatio: width / height }, style]}
+      style={[styles.paper, { aspectRatio: width / height }]}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
         <Path

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@fieldjob/domain/dates';
 import { mediaIdsOf } from './collections';
 import { idsInUse } from './inUse';
 import { TICKET_NOTICE } from './notices';
@@ -5,7 +6,6 @@ import { dropWrite, isHeld, putWrite, released, writesOf } from './outbox';
 import { allDrafts, cursorOf, drop, localTable, valuesOf } from './tables';
 import { isAwaited, isUploaded, mediaOf } from './uploads';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const KEEP_SENT_DAYS = 7;
 const KEEP_CLOSED_DAYS = 365;
 const PARTS_OF_A_TICKET = [

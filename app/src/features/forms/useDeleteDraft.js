@@ -13,7 +13,8 @@ export const useDeleteDraft = form => {
 
   return useDeleteAction({
     enabled: hasDraft,
-    label: t('deleteDraft.title'),
+    label: t('deleteDraft.action'),
+    title: t('deleteDraft.title'),
     message: t('deleteDraft.message'),
     onDelete: () => {
       navigation.goBack();

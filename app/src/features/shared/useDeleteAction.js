@@ -6,7 +6,7 @@ import { ConfirmSheet } from '../../controls';
 export const useDeleteAction = ({
   enabled,
   label,
-  title = label,
+  title,
   message,
   onDelete,
 }) => {

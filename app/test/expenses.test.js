@@ -8,9 +8,8 @@ import {
   editExpense,
   submitExpense,
 } from '../src/store/expenses/thunks';
-import { act } from './status/support';
 import { withPhone } from './support/withPhone';
-import { idsOf, receiveTicket } from './support/work';
+import { act, idsOf, receiveTicket } from './support/work';
 
 const world = withPhone();
 

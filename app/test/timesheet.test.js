@@ -9,26 +9,24 @@ import {
 } from '../src/store/timesheet/thunks';
 import { reach } from './support/driving';
 import { withPhone } from './support/withPhone';
+import { act } from './support/work';
 
 const world = withPhone();
 
-const act = async thunk => {
-  const { problems } = await world.phone.dispatch(thunk);
-  await world.phone.settle();
-  return problems.map(({ code }) => code);
-};
+const tap = async thunk =>
+  (await act(world.phone, thunk)).problems.map(({ code }) => code);
 const officeEntries = () => world.server.office.list('timeEntries');
 
 test('clocking in shows at once, happens once, and takes the fix that follows', async () => {
   const { phone } = world;
-  expect(await Promise.all([act(clockIn()), act(clockIn())])).toEqual([
+  expect(await Promise.all([tap(clockIn()), tap(clockIn())])).toEqual([
     [],
     ['already_clocked_in'],
   ]);
   expect(phone.select(selectOpenEntry)).toBeDefined();
 
   await reach(phone, 0, 3);
-  await act(clockOut());
+  await tap(clockOut());
   expect(await officeEntries()).toMatchObject([
     { clockInLat: 53, clockInLng: -1.5, clockOut: expect.any(String) },
   ]);
@@ -36,9 +34,9 @@ test('clocking in shows at once, happens once, and takes the fix that follows', 
 
 test('clocking out does not wait for a fix, and takes a note that was only typed', async () => {
   const { phone } = world;
-  await act(clockIn());
+  await tap(clockIn());
   await phone.dispatch(typeNote(phone.select(selectOpenEntry).id, ' On call '));
-  await act(clockOut());
+  await tap(clockOut());
   expect(await officeEntries()).toMatchObject([
     { note: 'On call', clockOut: expect.any(String) },
   ]);
@@ -48,20 +46,20 @@ test('scenario: Clock ahead', async () => {
   const { phone, server } = world;
   const now = phone.clock.now();
   phone.clock.jump(2 * DAY_MS);
-  await act(clockIn());
+  await tap(clockIn());
   await reach(phone, 0, 0);
   phone.clock.jump(-2 * DAY_MS);
 
   const ticket = await server.addTicket();
   await phone.sync();
   expect(phone.select(selectRecord, 'tickets', ticket.id)).toBeDefined();
-  expect(await act(clockOut())).toEqual(['clock_out_before_clock_in']);
+  expect(await tap(clockOut())).toEqual(['clock_out_before_clock_in']);
 
   const times = {
     clockIn: new Date(now - HOUR_MS).toISOString(),
     clockOut: new Date(now).toISOString(),
   };
-  await act(correctOpenEntry(times));
+  await tap(correctOpenEntry(times));
   expect(await officeEntries()).toMatchObject([
     { ...times, flags: ['wrong_clock'] },
   ]);

@@ -20,7 +20,7 @@ import { selectRecord } from '../../src/store/records';
 import { selectSessionStatus } from '../../src/store/session/selectors';
 import { answerStatus } from '../support/faults';
 import { withPhone } from '../support/withPhone';
-import { keepPhoto, receiveTicket } from '../support/work';
+import { act, keepPhoto, receiveTicket } from '../support/work';
 import { begin, fill } from './support';
 
 const SIGNED = { customerName: 'Pat Lee', signature: SIGNATURE };
@@ -35,11 +35,7 @@ beforeEach(async () => {
 });
 
 const drafts = () => phone.select(selectDrafts, 'form');
-const submit = async form => {
-  const result = await phone.dispatch(submitForm(form));
-  await phone.settle();
-  return result;
-};
+const submit = form => act(phone, submitForm(form));
 
 test('a form that was only looked at leaves no draft', async () => {
   await begin(phone, signOff);

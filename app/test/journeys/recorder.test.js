@@ -8,9 +8,9 @@ import { startJourney, stopJourney } from '../../src/store/journeys/thunks';
 import { readPoints } from '../../src/store/points';
 import { save } from '../../src/store/save';
 import { signOut } from '../../src/store/session/thunks';
-import { act } from '../status/support';
 import { drive, reach, setOff } from '../support/driving';
 import { withPhone } from '../support/withPhone';
+import { act } from '../support/work';
 
 const world = withPhone();
 

@@ -13,8 +13,14 @@ import { reach } from '../support/driving';
 import { startFakeServer } from '../support/fakeServer';
 import { loseReply } from '../support/faults';
 import { startPhone } from '../support/startPhone';
-import { receiveTicket, signOff, submit } from '../support/work';
-import { act, addNote, AT_ORIGIN, officeList, shown } from './support';
+import {
+  act,
+  officeList,
+  receiveTicket,
+  signOff,
+  submit,
+} from '../support/work';
+import { addNote, AT_ORIGIN, shown } from './support';
 
 const eventsOn = (phone, ticket) =>
   phone.select(selectTicketRecords, 'statusEvents', ticket.id);

@@ -9,8 +9,8 @@ import { selectHold } from '../../src/store/ticketNotes/selectors';
 import { begin } from '../forms/support';
 import { drive, reach, setOff } from '../support/driving';
 import { withPhone } from '../support/withPhone';
-import { receiveTicket } from '../support/work';
-import { act, addNote, AT_ORIGIN, officeChanges, shown, tap } from './support';
+import { act, officeChanges, receiveTicket } from '../support/work';
+import { addNote, AT_ORIGIN, shown, tap } from './support';
 
 const world = withPhone();
 let phone;

@@ -12,16 +12,8 @@ import { selectClockSkewMs } from '../../src/store/syncStatus';
 import { selectHold } from '../../src/store/ticketNotes/selectors';
 import { reach } from '../support/driving';
 import { withPhone } from '../support/withPhone';
-import { receiveTicket } from '../support/work';
-import {
-  act,
-  addNote,
-  AT_ORIGIN,
-  officeChanges,
-  officeList,
-  shown,
-  tap,
-} from './support';
+import { act, officeChanges, officeList, receiveTicket } from '../support/work';
+import { addNote, AT_ORIGIN, shown, tap } from './support';
 
 const MINUTE = 60_000;
 const world = withPhone();

@@ -2,18 +2,13 @@ import { nextStatus } from '@fieldjob/domain/ticketStatus';
 import { selectRecord } from '../../src/store/records';
 import { takeStep } from '../../src/store/status/thunks';
 import { addTicketNote } from '../../src/store/ticketNotes/thunks';
+import { act } from '../support/work';
 
 /** Where `reach(phone, 0)` of the driving helpers is. */
 export const AT_ORIGIN = { siteLat: 53, siteLng: -1.5 };
 
 export const shown = (phone, { id }) =>
   phone.select(selectRecord, 'tickets', id);
-
-export const act = async (phone, thunk) => {
-  const result = await phone.dispatch(thunk);
-  await phone.settle();
-  return result;
-};
 
 /** Taps the ticket's main button, or with `to` another step's. */
 export const tap = (phone, ticket, to) => {
@@ -25,14 +20,4 @@ export const addNote = (phone, ticket, kind, fields) =>
   act(
     phone,
     addTicketNote({ ticketId: ticket.id, kind, body: 'Why', ...fields }),
-  );
-
-export const officeChanges = async ({ server, phone }, ticket, fields) => {
-  await server.office.patch('tickets', ticket.id, fields);
-  await phone.sync();
-};
-
-export const officeList = async (server, collection) =>
-  (await server.office.list(collection)).sort(
-    (a, b) => a.sequence - b.sequence,
   );

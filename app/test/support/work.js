@@ -95,12 +95,14 @@ export const signOffWithPhotos = async (phone, ticket, count) => {
   return signOff(ticket, { photos }, { id });
 };
 
-/** Saves the writes in one batch, and waits for whatever sync follows. */
-export const submit = async (phone, ...writes) => {
-  const result = await phone.dispatch(save({ writes }));
+/** Dispatches a thunk, and waits for whatever sync follows. */
+export const act = async (phone, thunk) => {
+  const result = await phone.dispatch(thunk);
   await phone.settle();
   return result;
 };
+
+export const submit = (phone, ...writes) => act(phone, save({ writes }));
 
 /** A new ticket, once it has reached the phone. */
 export const receiveTicket = async ({ server, phone }, fields) => {
@@ -108,6 +110,17 @@ export const receiveTicket = async ({ server, phone }, fields) => {
   await phone.sync();
   return ticket;
 };
+
+export const officeChanges = async ({ server, phone }, ticket, fields) => {
+  await server.office.patch('tickets', ticket.id, fields);
+  await phone.sync();
+};
+
+/** In the order that the server took them. */
+export const officeList = async (server, collection) =>
+  (await server.office.list(collection)).sort(
+    (a, b) => a.sequence - b.sequence,
+  );
 
 export const idsOf = records => records.map(record => record.id);
 export const recordIdsOf = writes => writes.map(({ record }) => record.id);

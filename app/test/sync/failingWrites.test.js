@@ -1,11 +1,10 @@
 import { selectUnsentWrites } from '../../src/store/outbox';
 import { selectSyncError } from '../../src/store/syncStatus';
-import { officeList } from '../status/support';
 import { answerStatus } from '../support/faults';
 import { withPhone } from '../support/withPhone';
 import * as work from '../support/work';
 
-const { expense, idsOf, note, recordIdsOf, submit } = work;
+const { expense, idsOf, note, officeList, recordIdsOf, submit } = work;
 const world = withPhone();
 const LONGEST_RETRY_MS = 10 * 60 * 1000;
 const FAULTY = 'This breaks the server';

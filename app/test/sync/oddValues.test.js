@@ -4,10 +4,10 @@ import { submitForm } from '../../src/store/forms/thunks';
 import { editReply, sendReply } from '../../src/store/messages/thunks';
 import { selectUnsentWrites } from '../../src/store/outbox';
 import { begin } from '../forms/support';
-import { act, addNote, tap } from '../status/support';
+import { addNote, tap } from '../status/support';
 import { reach } from '../support/driving';
 import { withPhone } from '../support/withPhone';
-import { receiveTicket } from '../support/work';
+import { act, receiveTicket } from '../support/work';
 
 const world = withPhone();
 const UNDO_AND_FIX_MS = 15_000;

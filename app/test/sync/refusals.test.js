@@ -24,13 +24,13 @@ import { readPoints } from '../../src/store/points';
 import { selectOpenEntry } from '../../src/store/timesheet/selectors';
 import { clockOut, typeNote } from '../../src/store/timesheet/thunks';
 import { begin, fill } from '../forms/support';
-import { act } from '../status/support';
 import { drive, setOff } from '../support/driving';
 import { answerStatus } from '../support/faults';
 import { startPhone } from '../support/startPhone';
 import { withPhone } from '../support/withPhone';
 import * as work from '../support/work';
 
+const { act } = work;
 const world = withPhone();
 let phone;
 let server;

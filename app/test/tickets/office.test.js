@@ -10,10 +10,16 @@ import {
   selectTicketMarks,
 } from '../../src/store/tickets/selectors';
 import { markChangesRead, markSeen } from '../../src/store/tickets/thunks';
-import { act, officeChanges } from '../status/support';
 import { startPhone } from '../support/startPhone';
 import { withPhone } from '../support/withPhone';
-import { idsOf, note, receiveTicket, submit } from '../support/work';
+import {
+  act,
+  idsOf,
+  note,
+  officeChanges,
+  receiveTicket,
+  submit,
+} from '../support/work';
 
 const world = withPhone();
 

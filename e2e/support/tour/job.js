@@ -57,9 +57,6 @@ async function assess(tour) {
 
 async function signOff({ phone, go, see, peek, close, row }) {
   await go('Working', 'Start work', 'Work started');
-  await go('Open the other forms', 'Add a form');
-  await see('Forms sheet', 'Add a form');
-  await close('Forms sheet');
   await go('Sign-off', row('Not started'), 'Customer signature');
   await peek('Video camera', 'Record video', '00:00 / 01:00');
   await go('Open the camera', 'Take photo');
@@ -71,6 +68,9 @@ async function signOff({ phone, go, see, peek, close, row }) {
   await go('Sign-off errors', 'Submit', '1 answer needs attention');
   await sign(phone, 'Customer signature');
   await go('Submit a sign-off', 'Submit', 'Sign-off submitted');
+  await go('Open the other forms', 'Add a form');
+  await see('Forms sheet', 'Add a form');
+  await close('Forms sheet');
   await go('Job completed', 'Complete', 'Job completed');
 }
 

@@ -14,6 +14,7 @@ addFormats(ajv, ['date']);
 
 const ISO_INSTANT =
   /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+const AS_STORED = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):\d\d:\d\d\.\d{3}Z$/;
 const isDate = addFormats.get('date').validate;
 const isInstant = text =>
   isDate(ISO_INSTANT.exec(text)?.[1] ?? '') && !Number.isNaN(Date.parse(text));
@@ -72,7 +73,10 @@ const isAbsent = (schema, value) =>
 /** Only the fields that the schema lists, with defaults, and instants in UTC. */
 function tidy(schema, value) {
   if (typeof value === 'string') {
-    const convert = schema.format === 'date-time' && isInstant(value);
+    const convert =
+      schema.format === 'date-time' &&
+      !AS_STORED.test(value) &&
+      isInstant(value);
     return convert ? new Date(value).toISOString() : value;
   }
   if (Array.isArray(value)) {

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import {
   bodyBytes,
   cursorOf,
+  joinedBodies,
   joinJson,
   PAGE_ROWS,
   pageEnd,
@@ -84,17 +85,17 @@ export async function listRecords(db, companyId, clock, collection, query) {
         rowsOf(db, companyId, collection, query),
       )
       .where('updatedAt', '>', cursorOf(query.since))
-      .where('updatedAt', '<=', upTo)
-      .orderBy('updatedAt');
+      .where('updatedAt', '<=', upTo);
 
   const ahead = await between(clock)
     .select(['updatedAt as stamp', bodyBytes])
+    .orderBy('updatedAt')
     .limit(PAGE_ROWS)
     .execute();
   const upTo = pageEnd(ahead, clock);
-  const rows = await between(upTo).select('body').orderBy('position').execute();
+  const [{ bodies }] = await between(upTo).select(joinedBodies(db)).execute();
   return joinJson(
     { nextSince: toInstant(upTo), more: upTo < clock },
-    { items: rows.map(row => row.body) },
+    { items: bodies },
   );
 }

@@ -1,6 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { SqliteAdapter } from 'kysely';
-import { adapterOf } from './prepared.js';
+import { isSqlite } from './prepared.js';
 import { TABLE_KEYS } from './tables.js';
 
 // Keeps a statement under both databases' limits on parameters.
@@ -43,7 +42,7 @@ export function upsertRows(db, table, rows) {
       .onConflict(conflict =>
         conflict.columns(key).doUpdateSet(Object.fromEntries(replace)),
       );
-  return adapterOf(db) instanceof SqliteAdapter
+  return isSqlite(db)
     ? inTurns(rows, batch => insertSingly(db, batch, queryFor))
     : inBatches(rows, queryFor);
 }

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { isSqlite } from './prepared.js';
 
 export const PAGE_ROWS = 1000;
 export const PAGE_BYTES = 4 * 2 ** 20;
@@ -22,14 +23,25 @@ export const cursorOf = since => (since ? Date.parse(since) : 0);
 
 export const toInstant = milliseconds => new Date(milliseconds).toISOString();
 
-/** The bytes of JSON for `fields` plus `lists` of stored JSON, which is never parsed. */
+/**
+ * The rows' stored JSON in order of change, with commas between. The database
+ * joins it, and SQLite gives it as bytes, which is far quicker than row by row.
+ */
+export function joinedBodies(db) {
+  const text = sql`string_agg(records.body, ',' order by records."updatedAt", records.position)`;
+  return (isSqlite(db) ? sql`cast(${text} as blob)` : text).as('bodies');
+}
+
+const toBytes = part => (typeof part === 'string' ? Buffer.from(part) : part);
+
+/** The bytes of JSON for `fields` plus `lists` of joined bodies, which are never parsed. */
 export function joinJson(fields, lists) {
-  const parts = [JSON.stringify(fields).slice(0, -1)];
+  const parts = [];
+  let text = JSON.stringify(fields).slice(0, -1);
   for (const [name, bodies] of Object.entries(lists)) {
-    parts.push(`,"${name}":[`);
-    bodies.forEach((body, index) => parts.push(index ? ',' : '', body));
-    parts.push(']');
+    text += `,"${name}":[`;
+    if (bodies) parts.push(text, bodies);
+    text = bodies ? ']' : `${text}]`;
   }
-  parts.push('}');
-  return Buffer.from(parts.join(''));
+  return Buffer.concat([...parts, `${text}}`].map(toBytes));
 }

@@ -1,5 +1,9 @@
-/** What the database's dialect can do. Its transactions share the one object. */
-export const adapterOf = db => db.getExecutor().adapter;
+import { SqliteAdapter } from 'kysely';
+
+// One object for a database and all its transactions.
+const adapterOf = db => db.getExecutor().adapter;
+
+export const isSqlite = db => adapterOf(db) instanceof SqliteAdapter;
 
 class Slot {
   constructor(index) {

@@ -7,7 +7,7 @@ const BUSY_TIMEOUT_MS = 10_000;
 const OUTSIDE_WRITE_POLL_MS = 250;
 // One large push fills the default of 1,000, and would pay for a checkpoint too.
 const CHECKPOINT_PAGES = 10_000;
-const CACHE_KB = 64_000;
+const CACHE_KB = 32_000;
 const KEPT_STATEMENTS = 300;
 const KEPT_SQL_LENGTH = 2000;
 

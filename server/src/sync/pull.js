@@ -9,32 +9,41 @@ export const SYNCED_COLLECTIONS = [
   ...new Set([...Object.keys(OFFICE_SCHEMAS), ...ENGINEER_COLLECTIONS]),
 ].filter(name => name !== 'engineers');
 
-function bodyFor(engineer, { collection, engineerId, body }) {
-  const hasPosition =
-    collection === 'statusEvents' || collection === 'ticketNotes';
-  if (!hasPosition || engineerId === engineer.id) return body;
-  const { lat, lng, accuracy, distanceFromSiteMeters, ...withoutPosition } =
-    JSON.parse(body);
-  return JSON.stringify(withoutPosition);
+const HAS_POSITION = ['statusEvents', 'ticketNotes'];
+
+const withoutPosition = ({
+  lat,
+  lng,
+  accuracy,
+  distanceFromSiteMeters,
+  ...record
+}) => record;
+
+function bodiesFor(engineer, { collection, colleague, bodies }) {
+  if (!colleague || !HAS_POSITION.includes(collection)) return bodies;
+  return JSON.parse(`[${bodies}]`)
+    .map(record =>
+      record.engineerId === engineer.id ? record : withoutPosition(record),
+    )
+    .map(record => JSON.stringify(record))
+    .join(',');
 }
 
 /** The JSON of one page of what changed in an engineer's view after `since`. */
 export async function pull(db, session, since) {
   const { company, engineer, epoch, clock } = session;
-  const { rows, upTo } = await readFeedPage(db, session, cursorOf(since));
-  rows.sort((a, b) => a.updatedAt - b.updatedAt || a.position - b.position);
-
-  const lists = Object.fromEntries(SYNCED_COLLECTIONS.map(name => [name, []]));
+  const { lists, upTo } = await readFeedPage(db, session, cursorOf(since));
+  const bodies = Object.fromEntries(SYNCED_COLLECTIONS.map(name => [name, '']));
   const removed = {};
-  for (const row of rows) {
-    const name = SENT_AS[row.collection] ?? row.collection;
-    if (row.body) lists[name].push(bodyFor(engineer, row));
-    else if (since) (removed[name] ??= []).push(row.id);
+  for (const list of lists) {
+    const name = SENT_AS[list.collection] ?? list.collection;
+    bodies[name] = bodiesFor(engineer, list);
+    if (since && list.removed) removed[name] = list.removed.split('\n');
   }
   const page = {
     nextSince: toInstant(upTo),
     more: upTo < clock,
     serverTime: toInstant(Date.now()),
   };
-  return joinJson({ ...page, epoch, company, engineer, removed }, lists);
+  return joinJson({ ...page, epoch, company, engineer, removed }, bodies);
 }

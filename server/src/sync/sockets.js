@@ -35,12 +35,25 @@ async function lastChanges(db, tokenHashes) {
   );
 }
 
+/** Drops a phone that vanished. Each has its own timer, so the work is spread out. */
+function keepHeartbeat(socket, onBeat) {
+  let answered = true;
+  const timer = setInterval(() => {
+    if (!answered) return socket.terminate();
+    answered = false;
+    socket.ping();
+    onBeat();
+  }, HEARTBEAT_MS).unref();
+  socket.on('pong', () => (answered = true));
+  socket.on('close', () => clearInterval(timer));
+}
+
 /**
  * This process's open sockets. A notice only says whose to look at: the
  * database decides whether access has ended or the view has changed.
  */
 export async function openSockets(store, log) {
-  const watchers = new Set();
+  const watchers = new Map(); // By engineer's id.
 
   async function review(concerned) {
     try {
@@ -64,38 +77,26 @@ export async function openSockets(store, log) {
 
   const onNotice = ({ companyId, viewers }) =>
     review(
-      [...watchers].filter(
-        ({ company, engineer }) =>
-          (!companyId || company.id === companyId) &&
-          (!viewers || viewers.includes(engineer.id)),
-      ),
+      (viewers ?? [...watchers.keys()])
+        .flatMap(engineerId => watchers.get(engineerId) ?? [])
+        .filter(watcher => !companyId || watcher.companyId === companyId),
     );
 
-  function watch(socket, session) {
-    const watcher = { ...session, socket, answered: true };
-    watchers.add(watcher);
-    socket.on('pong', () => (watcher.answered = true));
-    socket.on('close', () => watchers.delete(watcher));
+  function forget(watcher, engineerId) {
+    const others = watchers.get(engineerId).filter(each => each !== watcher);
+    if (others.length) watchers.set(engineerId, others);
+    else watchers.delete(engineerId);
+  }
+
+  function watch(socket, { company, engineer: { id }, tokenHash, clock }) {
+    const watcher = { companyId: company.id, tokenHash, clock, socket };
+    watchers.set(id, [...(watchers.get(id) ?? []), watcher]);
+    socket.on('close', () => forget(watcher, id));
+    // The review makes up for any notice that was lost.
+    keepHeartbeat(socket, () => review([watcher]));
     sendTo(socket, 'ready');
     return review([watcher]);
   }
 
-  // Drops phones that vanished, and makes up for any notice that was lost.
-  const heartbeat = setInterval(() => {
-    for (const watcher of watchers) {
-      if (watcher.answered) watcher.socket.ping();
-      else watcher.socket.terminate();
-      watcher.answered = false;
-    }
-    onNotice({});
-  }, HEARTBEAT_MS).unref();
-
-  const stopListening = await store.listen(onNotice);
-
-  async function close() {
-    clearInterval(heartbeat);
-    await stopListening();
-  }
-
-  return { watch, close };
+  return { watch, close: await store.listen(onNotice) };
 }

@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { isDeepStrictEqual } from 'node:util';
+import fc from 'fast-check';
+import { isSame } from '../src/store/records.js';
+import { write } from '../src/store/write.js';
+import { onEachServer } from './support/databases.js';
+import { setScene } from './support/scene.js';
+
+onEachServer('a write that is under way', server => {
+  test('holds up no read, and shows nothing until it is committed', async () => {
+    const { id, office, ann, ticket } = await setScene(server);
+    const descriptions = async () => [
+      (await ann.pull()).tickets[0].description,
+      (await office.get('tickets', ticket.id)).description,
+    ];
+    const during = await write(server.store, id, async changes => {
+      await changes.load('tickets', 'id', [ticket.id]);
+      const stored = changes.get('tickets', ticket.id);
+      changes.save('tickets', { ...stored, description: 'New' });
+      await changes.flush();
+      return descriptions();
+    });
+    assert.deepEqual(during, [ticket.description, ticket.description]);
+    assert.deepEqual(await descriptions(), ['New', 'New']);
+  });
+});
+
+test('two values are the same just when they would be stored alike', () => {
+  const { value } = fc.letrec(tie => ({
+    value: fc.oneof(
+      { maxDepth: 2 },
+      fc.constantFrom(undefined, null, 0, '0'),
+      fc
+        .array(tie('value'), { maxLength: 1 })
+        .filter(list => !list.includes(undefined)),
+      fc.dictionary(fc.constantFrom('0', 'a'), tie('value'), { maxKeys: 2 }),
+    ),
+  }));
+  const stored = each => JSON.parse(JSON.stringify(each ?? null));
+  fc.assert(
+    fc.property(
+      value,
+      value,
+      (one, other) =>
+        isSame(one, other) === isDeepStrictEqual(stored(one), stored(other)),
+    ),
+    { seed: 1, numRuns: 2000 },
+  );
+});

@@ -105,6 +105,6 @@ const useStyles = makeStyles(({ colors, radius, spacing, target }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  half: { minWidth: '48%' },
+  half: { minWidth: '48.5%' },
   label: { flexShrink: 1 },
 }));

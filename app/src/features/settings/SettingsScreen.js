@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { Card, ChoiceGroup, DetailRow, Rows, Screen } from '../../controls';
+import {
+  Card,
+  ChoiceGroup,
+  DetailRow,
+  Later,
+  Rows,
+  Screen,
+} from '../../controls';
 import { appVersion } from '../../device/appVersion';
 import { selectPreferences, setPreferences } from '../../store/preferences';
 import { selectServerUrl } from '../../store/session/selectors';
@@ -35,25 +42,27 @@ export const SettingsScreen = () => {
           ))}
         </Rows>
       </Card>
-      <Card title={t('appearance.title')}>
-        <ChoiceGroup
-          hideLabel
-          label={t('appearance.title')}
-          options={APPEARANCES.map(value => ({
-            value,
-            label: t(`appearance.${value}`),
-          }))}
-          value={appearance}
-          onChange={value => dispatch(setPreferences({ appearance: value }))}
-        />
-      </Card>
-      <Card>
-        <Rows>
-          <DetailRow label={t('server')} value={serverUrl} />
-          <DetailRow label={t('version')} value={appVersion} />
-        </Rows>
-      </Card>
-      <SignOutButton />
+      <Later>
+        <Card title={t('appearance.title')}>
+          <ChoiceGroup
+            hideLabel
+            label={t('appearance.title')}
+            options={APPEARANCES.map(value => ({
+              value,
+              label: t(`appearance.${value}`),
+            }))}
+            value={appearance}
+            onChange={value => dispatch(setPreferences({ appearance: value }))}
+          />
+        </Card>
+        <Card>
+          <Rows>
+            <DetailRow label={t('server')} value={serverUrl} />
+            <DetailRow label={t('version')} value={appVersion} />
+          </Rows>
+        </Card>
+        <SignOutButton />
+      </Later>{' '}
     </Screen>
   );
 };

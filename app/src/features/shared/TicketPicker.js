@@ -1,5 +1,5 @@
 import { toMs } from '@fieldjob/domain/dates';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Field, Icon, MenuSheet, Text, Touchable } from '../../controls';
@@ -10,6 +10,7 @@ import { makeStyles } from '../../theme';
 import { useTicketName } from './useTicketName';
 
 const OFFERED = 40;
+const FIRST_SCREENFUL = 9;
 
 const nearestInTime = (tickets, now) =>
   tickets
@@ -24,12 +25,15 @@ const TicketMenu = ({ value, onChange, onClose }) => {
   const now = useNow();
   const offered = useMemo(() => nearestInTime(tickets, now), [tickets, now]);
 
+  const drawn = useDeferredValue(OFFERED, FIRST_SCREENFUL);
+
   const choice = id => ({
     selected: id === value,
     onPress: () => onChange(id),
   });
-  const items = offered.map(
-    ({ id, reference, customerName, siteAddress, scheduledStart }) => ({
+  const items = offered
+    .slice(0, drawn)
+    .map(({ id, reference, customerName, siteAddress, scheduledStart }) => ({
       key: id,
       label: t('summary', { reference, customerName }),
       hint: t('detail', {
@@ -37,8 +41,7 @@ const TicketMenu = ({ value, onChange, onClose }) => {
         siteAddress,
       }),
       ...choice(id),
-    }),
-  );
+    }));
 
   return (
     <MenuSheet

@@ -40,11 +40,11 @@ const TicketPage = ({ ticket }) => {
         </>
       )}
       <Summary ticket={ticket} />
-      <Later>
-        <AfterHistory ticketId={ticket.id}>
+      <AfterHistory ticketId={ticket.id}>
+        <Later>
           <TicketSections ticket={ticket} />
-        </AfterHistory>
-      </Later>
+        </Later>
+      </AfterHistory>
     </Screen>
   );
 };

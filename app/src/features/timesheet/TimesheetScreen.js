@@ -4,10 +4,7 @@ import { Screen } from '../../controls';
 import { useNow } from '../../hooks/useNow';
 import { useRefresh } from '../../hooks/useRefresh';
 import { formatDateTime } from '../../locales/format';
-import {
-  selectOpenEntry,
-  selectTimeEntries,
-} from '../../store/timesheet/selectors';
+import { selectOpenEntry } from '../../store/timesheet/selectors';
 import { LocationNotice } from '../location/LocationNotice';
 import { RefusedWrites } from '../shared/RefusedWrites';
 import { ClockBanner } from './ClockBanner';
@@ -18,7 +15,6 @@ import { WeekCard } from './WeekCard';
 export const TimesheetScreen = () => {
   const { t } = useTranslation('timesheet');
   const refresh = useRefresh();
-  const entries = useSelector(selectTimeEntries);
   const openEntry = useSelector(selectOpenEntry);
   const now = useNow();
 
@@ -30,8 +26,8 @@ export const TimesheetScreen = () => {
       />
       <ClockBanner>{openEntry && <EntryNote entry={openEntry} />}</ClockBanner>
       <LocationNotice />
-      <TodayEntries entries={entries} now={now} />
-      <WeekCard entries={entries} now={now} />
+      <TodayEntries now={now} />
+      <WeekCard now={now} />
     </Screen>
   );
 };

@@ -1,7 +1,9 @@
 import { entryDurationMs, touchesDay } from '@fieldjob/domain/timeEntries';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { Card, Text } from '../../controls';
 import { formatDuration } from '../../locales/format';
+import { selectRecentEntries } from '../../store/timesheet/selectors';
 import { SyncBadge } from '../shared/SyncBadge';
 import { Figures } from '../status/Figures';
 import { timeSeenFrom } from './entryTimes';
@@ -30,8 +32,9 @@ const Entry = ({ entry, now }) => {
   );
 };
 
-export const TodayEntries = ({ entries, now }) => {
+export const TodayEntries = ({ now }) => {
   const { t } = useTranslation('timesheet');
+  const entries = useSelector(state => selectRecentEntries(state, now, 1));
   const todays = entries.filter(entry => touchesDay(entry, now));
 
   return (

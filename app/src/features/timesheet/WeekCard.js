@@ -2,6 +2,7 @@ import { localDate } from '@fieldjob/domain/dates';
 import { timesheetWeek } from '@fieldjob/domain/timeEntries';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import {
   Card,
   Column,
@@ -12,12 +13,16 @@ import {
   Text,
 } from '../../controls';
 import { formatDay, formatDuration } from '../../locales/format';
+import { selectRecentEntries } from '../../store/timesheet/selectors';
 import { entryTimes } from './entryTimes';
 import { WeekBars } from './WeekBars';
 
-export const WeekCard = ({ entries, now }) => {
+export const WeekCard = ({ now }) => {
   const { t } = useTranslation('timesheet');
   const [weeksAgo, setWeeksAgo] = useState(0);
+  const entries = useSelector(state =>
+    selectRecentEntries(state, now, (weeksAgo + 1) * 7),
+  );
   const { days, totalMs } = useMemo(
     () => timesheetWeek(entries, now, weeksAgo),
     [entries, now, weeksAgo],

@@ -3,6 +3,7 @@ import { mkdir, mkdtemp, readFile, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { extract } from 'tar';
+import { upsertRows } from '../store/batches.js';
 import { renewEpoch, TABLE_KEYS } from '../store/tables.js';
 import { reviseAccess } from './access.js';
 import {
@@ -56,10 +57,8 @@ async function unpack(file, folder) {
 async function loadTable(db, table, file, revise = row => row) {
   let count = 0;
   const rows = [];
-  const insert = async () => {
-    const kept = rows.splice(0).map(revise).filter(Boolean);
-    if (kept.length > 0) await db.insertInto(table).values(kept).execute();
-  };
+  const insert = () =>
+    upsertRows(db, table, rows.splice(0).map(revise).filter(Boolean));
   await db.deleteFrom(table).execute();
   for await (const line of createInterface({ input: createReadStream(file) })) {
     count += 1;

@@ -1,15 +1,17 @@
 import { endSessions } from '../auth/sessions.js';
 import { normaliseEmail } from '../auth/signIn.js';
 import { reject } from '../errors.js';
-import { inBatches, upsertRows } from '../store/batches.js';
+import { preparedForList, upsertRows } from '../store/batches.js';
 import { findRecords } from '../store/records.js';
 
 const UNIQUE_VIOLATION = '23505';
 
+const readAccounts = preparedForList((db, emails) =>
+  db.selectFrom('accounts').selectAll().where('email', 'in', emails),
+);
+
 export const findAccounts = (db, emails) =>
-  inBatches([...new Set(emails)], batch =>
-    db.selectFrom('accounts').selectAll().where('email', 'in', batch),
-  );
+  readAccounts(db, [...new Set(emails)]);
 
 /** Hashing is slow, so it is done before the company is locked. */
 async function prepare(store, companyId, sent, patch) {

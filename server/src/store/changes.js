@@ -1,4 +1,4 @@
-import { inBatches, upsertRows } from './batches.js';
+import { preparedForList, upsertRows } from './batches.js';
 import { columnsOf, keyOf, viewersOf } from './collections.js';
 import { toInstant } from './paging.js';
 import { findRecords, isSame } from './records.js';
@@ -17,6 +17,25 @@ function groupedBy(column, rows) {
   }
   return [...groups.values()].flat();
 }
+
+const matching = (query, ids, companyId, collection) =>
+  query
+    .where('companyId', '=', companyId)
+    .where('collection', '=', collection)
+    .where('id', 'in', ids);
+
+const deleteRecords = preparedForList((db, ...which) =>
+  matching(db.deleteFrom('records'), ...which),
+);
+
+const resend = preparedForList((db, ids, companyId, collection, changedAt) =>
+  matching(db.updateTable('feed'), ids, companyId, collection)
+    .where('removed', '=', 0)
+    .set({ changedAt })
+    .returning('viewer'),
+);
+
+const idsOf = changed => changed.map(({ id }) => id);
 
 /**
  * One transaction's view of a company. Records are loaded in sets, changed in
@@ -119,24 +138,24 @@ export class Changes {
   }
 
   async flush() {
+    const { db, companyId, clock } = this;
     const rows = [];
     for (const collection of this.#originals.keys()) {
       const changed = this.changed(collection);
       for (const { after } of changed) {
         if (after) rows.push(this.#rowOf(collection, after, rows.length));
       }
-      await this.#delete(
-        collection,
-        changed.filter(({ after }) => !after),
-      );
+      const gone = changed.filter(({ after }) => !after);
+      await deleteRecords(db, idsOf(gone), companyId, collection);
       // An engineer may be given a vehicle before the office describes it.
-      await this.#resend(
-        collection,
-        changed.filter(({ before }) => before || collection === 'vehicles'),
+      const seen = changed.filter(
+        ({ before }) => before || collection === 'vehicles',
       );
+      const views = await resend(db, idsOf(seen), companyId, collection, clock);
+      for (const { viewer } of views) this.affected.add(viewer);
     }
-    await upsertRows(this.db, 'records', groupedBy('engineerId', rows));
-    await upsertRows(this.db, 'feed', groupedBy('viewer', this.#feed.values()));
+    await upsertRows(db, 'records', groupedBy('engineerId', rows));
+    await upsertRows(db, 'feed', groupedBy('viewer', this.#feed.values()));
   }
 
   #replace(collection, id, record) {
@@ -162,32 +181,5 @@ export class Changes {
       ...columnsOf(collection, record),
       body: JSON.stringify(record),
     };
-  }
-
-  #matching(query, collection, changed) {
-    return query
-      .where('companyId', '=', this.companyId)
-      .where('collection', '=', collection)
-      .where(
-        'id',
-        'in',
-        changed.map(({ id }) => id),
-      );
-  }
-
-  #delete(collection, changed) {
-    return inBatches(changed, batch =>
-      this.#matching(this.db.deleteFrom('records'), collection, batch),
-    );
-  }
-
-  async #resend(collection, changed) {
-    const rows = await inBatches(changed, batch =>
-      this.#matching(this.db.updateTable('feed'), collection, batch)
-        .where('removed', '=', 0)
-        .set({ changedAt: this.clock })
-        .returning('viewer'),
-    );
-    for (const { viewer } of rows) this.affected.add(viewer);
   }
 }

@@ -1,9 +1,16 @@
 import { SqliteAdapter } from 'kysely';
 
-// One object for a database and all its transactions.
-const adapterOf = db => db.getExecutor().adapter;
+export const isSqlite = db => db.getExecutor().adapter instanceof SqliteAdapter;
 
-export const isSqlite = db => adapterOf(db) instanceof SqliteAdapter;
+/** Calls `make` once for each set of names or numbers. */
+export function remembered(make) {
+  const made = new Map();
+  return (...names) => {
+    const key = names.join();
+    if (!made.has(key)) made.set(key, make(...names));
+    return made.get(key);
+  };
+}
 
 class Slot {
   constructor(index) {
@@ -12,17 +19,16 @@ class Slot {
 }
 
 /**
- * For queries that run on nearly every request, where writing the SQL costs more
- * than running it. `build(db, ...values)` is called once, with stand-in values.
+ * For common queries, where writing the SQL costs more than running it. `build(db,
+ * ...values)` is called once for each dialect, with stand-ins for the values.
  */
 export function prepared(build) {
-  const queries = new WeakMap();
+  const queries = {};
   return async (db, ...values) => {
-    if (!queries.has(adapterOf(db))) {
-      const slots = values.map((_, index) => new Slot(index));
-      queries.set(adapterOf(db), build(db, ...slots).compile());
-    }
-    const query = queries.get(adapterOf(db));
+    const query = (queries[isSqlite(db) ? 'sqlite' : 'postgres'] ??= build(
+      db,
+      ...values.map((_, index) => new Slot(index)),
+    ).compile());
     const parameters = query.parameters.map(each =>
       each instanceof Slot ? values[each.index] : each,
     );

@@ -1,4 +1,5 @@
-import { inBatches } from './batches.js';
+import { preparedForList } from './batches.js';
+import { remembered } from './prepared.js';
 
 export const recordsOf = (db, companyId, collection) =>
   db
@@ -6,13 +7,18 @@ export const recordsOf = (db, companyId, collection) =>
     .where('companyId', '=', companyId)
     .where('collection', '=', collection);
 
-/** The records whose `column` (id, ticketId, engineerId or siteId) is listed. */
-export async function findRecords(db, companyId, collection, column, values) {
-  const rows = await inBatches([...new Set(values)].filter(Boolean), batch =>
+const readBy = remembered(column =>
+  preparedForList((db, values, companyId, collection) =>
     recordsOf(db, companyId, collection)
       .select('body')
-      .where(column, 'in', batch),
-  );
+      .where(column, 'in', values),
+  ),
+);
+
+/** The records whose `column` (id, ticketId, engineerId or siteId) is listed. */
+export async function findRecords(db, companyId, collection, column, values) {
+  const wanted = [...new Set(values)].filter(Boolean);
+  const rows = await readBy(column)(db, wanted, companyId, collection);
   return rows.map(row => JSON.parse(row.body));
 }
 

@@ -9,7 +9,7 @@ const OUTSIDE_WRITE_POLL_MS = 250;
 const CHECKPOINT_PAGES = 10_000;
 const CACHE_KB = 32_000;
 const KEPT_STATEMENTS = 300;
-const KEPT_SQL_LENGTH = 2000;
+const KEPT_SQL_LENGTH = 4000;
 
 /** Rows come as arrays, since JavaScript makes objects of them faster than the addon. */
 function compile(database, text) {

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { Changes } from './changes.js';
 import { EVERYONE } from './collections.js';
+import { prepared } from './prepared.js';
 
 // Keeps a notice within the 8,000 bytes of a PostgreSQL NOTIFY.
 const MAX_NAMED_VIEWERS = 9;
@@ -9,31 +10,33 @@ const MAX_NAMED_VIEWERS = 9;
  * Moving the clock comes first: it locks the company's row, so stamps rise in
  * commit order and no change can land behind a phone's cursor.
  */
-function moveClock(db, companyId) {
-  const now = Date.now();
-  return db
+const moveClock = prepared((db, companyId, now) =>
+  db
     .updateTable('companies')
     .set({
       clock: sql`case when clock < ${now} then ${now} else clock + 1 end`,
     })
     .where('id', '=', companyId)
-    .returning(['clock', 'sequence'])
-    .executeTakeFirstOrThrow();
+    .returning(['clock', 'sequence']),
+);
+
+const saveSequence = prepared((db, companyId, sequence) =>
+  db.updateTable('companies').set({ sequence }).where('id', '=', companyId),
+);
+
+async function beginChanges(db, companyId) {
+  const [company] = await moveClock(db, companyId, Date.now());
+  return new Changes(db, companyId, company);
 }
 
 /** Runs `work(changes)` inside a transaction that is already open. */
 export async function applyChanges(db, companyId, work) {
-  const company = await moveClock(db, companyId);
-  const changes = new Changes(db, companyId, company);
+  const changes = await beginChanges(db, companyId);
+  const { sequence } = changes;
   const result = await work(changes);
   await changes.flush();
-  if (changes.sequence !== company.sequence) {
-    await db
-      .updateTable('companies')
-      .set({ sequence: changes.sequence })
-      .where('id', '=', companyId)
-      .execute();
-  }
+  if (changes.sequence !== sequence)
+    await saveSequence(db, companyId, changes.sequence);
   return { result, affected: changes.affected };
 }
 
@@ -54,9 +57,7 @@ export async function write(store, companyId, work) {
 export async function rehearse(store, companyId, work) {
   const db = await store.db.startTransaction().execute();
   try {
-    return await work(
-      new Changes(db, companyId, await moveClock(db, companyId)),
-    );
+    return await work(await beginChanges(db, companyId));
   } finally {
     await db.rollback().execute();
   }

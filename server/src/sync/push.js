@@ -3,7 +3,7 @@ import { checkJourney } from '#domain/journeys';
 import { id, oneOf, shape } from '#domain/schemas/parts';
 import { WRITE_SCHEMAS } from '#domain/schemas/writes';
 import { assertValid, attempt, reject } from '../errors.js';
-import { inBatches, upsertRows } from '../store/batches.js';
+import { preparedForList, upsertRows } from '../store/batches.js';
 import { findInFeed } from '../store/feed.js';
 import { toInstant } from '../store/paging.js';
 import { write } from '../store/write.js';
@@ -71,19 +71,18 @@ function judge(sender, { collection, record, problems: malformed }) {
   return problems ? refusal(problems) : (value ?? { outcome: 'applied' });
 }
 
+const readReceipts = preparedForList((db, clientIds, companyId, engineerId) =>
+  db
+    .selectFrom('receipts')
+    .select(['clientId', 'result'])
+    .where('companyId', '=', companyId)
+    .where('engineerId', '=', engineerId)
+    .where('clientId', 'in', clientIds),
+);
+
 async function loadReceipts({ db, companyId }, engineerId, writes) {
-  const rows = await inBatches(writes, batch =>
-    db
-      .selectFrom('receipts')
-      .select(['clientId', 'result'])
-      .where('companyId', '=', companyId)
-      .where('engineerId', '=', engineerId)
-      .where(
-        'clientId',
-        'in',
-        batch.map(({ clientId }) => clientId),
-      ),
-  );
+  const clientIds = writes.map(({ clientId }) => clientId);
+  const rows = await readReceipts(db, clientIds, companyId, engineerId);
   return new Map(rows.map(row => [row.clientId, JSON.parse(row.result)]));
 }
 

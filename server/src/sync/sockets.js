@@ -1,4 +1,4 @@
-import { inBatches } from '../store/batches.js';
+import { preparedForList } from '../store/batches.js';
 import { EVERYONE } from '../store/collections.js';
 
 export const ACCESS_ENDED = 4401;
@@ -14,22 +14,24 @@ const lastChangeFor = (eb, viewer) =>
     .where('viewer', '=', viewer)
     .where('changedAt', '>', 0) // The index is partial on this column.
     .orderBy('changedAt', 'desc')
-    .limit(1);
+    .limit(eb.lit(1));
+
+const readLastChanges = preparedForList((db, tokenHashes) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('companies', 'companies.id', 'sessions.companyId')
+    .select(eb => [
+      'tokenHash',
+      lastChangeFor(eb, eb.ref('sessions.engineerId')).as('own'),
+      lastChangeFor(eb, EVERYONE).as('shared'),
+    ])
+    .where('tokenHash', 'in', tokenHashes)
+    .where('status', '=', 'active'),
+);
 
 /** When the view last changed, for each token that still has access. */
 async function lastChanges(db, tokenHashes) {
-  const rows = await inBatches(tokenHashes, batch =>
-    db
-      .selectFrom('sessions')
-      .innerJoin('companies', 'companies.id', 'sessions.companyId')
-      .select(eb => [
-        'tokenHash',
-        lastChangeFor(eb, eb.ref('sessions.engineerId')).as('own'),
-        lastChangeFor(eb, EVERYONE).as('shared'),
-      ])
-      .where('tokenHash', 'in', batch)
-      .where('status', '=', 'active'),
-  );
+  const rows = await readLastChanges(db, tokenHashes);
   return new Map(
     rows.map(row => [row.tokenHash, Math.max(row.own, row.shared)]),
   );

@@ -105,15 +105,22 @@ body {
   }
 }
 
+.layer,
 .scrim {
-  position: absolute;
+  position: fixed;
   inset: 0;
+}
+.layer {
+  contain: strict;
+}
+.scrim {
   background: rgb(0 0 0 / 60%);
 }
 .sheet {
   position: absolute;
   inset: auto 0 0;
   max-height: 100%;
+  outline: none;
 }
 @media (prefers-reduced-motion: no-preference) {
   .sheet {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { makeStyles } from '../theme';
 import { IconButton } from './IconButton';
+import { Later } from './Later';
 import { Box } from './primitives';
 import { SheetFrame, SheetScrollView } from './SheetFrame';
 import { Text } from './Text';
@@ -14,7 +15,11 @@ const OpenSheet = ({ title, onClose, keepOpen, footer, children }) => {
     <SheetFrame
       title={title}
       keepOpen={keepOpen}
-      overlay={<ToastHost />}
+      overlay={
+        <Later>
+          <ToastHost />
+        </Later>
+      }
       style={styles.sheet}
       onClose={onClose}
     >
@@ -22,7 +27,7 @@ const OpenSheet = ({ title, onClose, keepOpen, footer, children }) => {
         <Text
           role="heading"
           aria-level={2}
-          // The first thing that can take the focus gets it.
+          // The browser's focus starts here.
           tabIndex={-1}
           variant="heading"
           style={styles.title}

@@ -28,9 +28,12 @@ export const SignaturePad = ({ value, onChange, label }) => {
   const stroke = useSharedValue([]);
   // Ahead of `value` while a lifted stroke is on its way there.
   const lifted = useSharedValue([]);
-  const wetInk = useAnimatedProps(() => ({
-    d: inkPath([...lifted.get().slice(-1), stroke.get()]),
-  }));
+  const wetInk = useAnimatedProps(
+    () => ({
+      d: inkPath([...lifted.get().slice(-1), stroke.get()]),
+    }),
+    [lifted, stroke],
+  );
 
   const measure = event => padWidth.set(event.nativeEvent.layout.width);
   const report = strokes => onChange({ ...SHEET, strokes });

@@ -10,7 +10,7 @@ import { signedInRoutes, signedOutRoutes } from './routes';
 import { ScreenFrame } from './ScreenFrame';
 import { screenOptions, Stack } from './Stack';
 import { useNotificationTaps } from './useNotificationTaps';
-import { usePreloadedSheet } from './usePreloadedSheet';
+import { usePreloading } from './usePreloading';
 
 const keepPageTitle = { enabled: false };
 const frameScreen = props => <ScreenFrame {...props} />;
@@ -26,7 +26,7 @@ export const Navigator = ({ signedIn }) => {
   const routes = signedIn ? signedInRoutes : signedOutRoutes;
 
   useNotificationTaps();
-  usePreloadedSheet();
+  usePreloading(routes);
 
   return (
     <NavigationContainer

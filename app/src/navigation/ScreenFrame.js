@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, useMemo } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Provider, useStore } from 'react-redux';
-import { ErrorBoundary, useBrowserBack } from '../controls';
+import { Box, ErrorBoundary, useBrowserBack } from '../controls';
 import { AfterPast } from '../features/shared/FromStorage';
 import { navigationRef } from './navigationRef';
 
@@ -56,10 +56,7 @@ export const ScreenFrame = ({ navigation, route, children }) => {
 
   return (
     <Provider store={screenStore}>
-      <View
-        testID={`screen-${route.name}`}
-        style={[styles.frame, !focused && styles.covered]}
-      >
+      <Box testID={`screen-${route.name}`} style={styles.frame}>
         <ErrorBoundary onBack={goBack}>
           {SHOWS_THE_PAST.includes(route.name) ? (
             <AfterPast ticketId={route.params?.ticketId}>{children}</AfterPast>
@@ -67,16 +64,9 @@ export const ScreenFrame = ({ navigation, route, children }) => {
             children
           )}
         </ErrorBoundary>
-      </View>
+      </Box>
     </Provider>
   );
 };
 
-const styles = StyleSheet.create({
-  frame: { flex: 1 },
-  // Unlike display or visibility, this keeps the page's layout for the way back.
-  covered: Platform.select({
-    web: { contentVisibility: 'hidden' },
-    default: {},
-  }),
-});
+const styles = StyleSheet.create({ frame: { flex: 1 } });

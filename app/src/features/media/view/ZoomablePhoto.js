@@ -19,7 +19,7 @@ export const ZoomablePhoto = ({ uri, label, onError }) => {
     return {
       transform: [{ translateX: x }, { translateY: y }, { scale: zoom }],
     };
-  });
+  }, [view]);
 
   const moveBy = (dx, dy) => {
     'worklet';

@@ -23,6 +23,7 @@ export { List } from './List';
 export { ListRow } from './ListRow';
 export { Loading } from './Loading';
 export { MenuSheet } from './MenuSheet';
+export { Modal } from './Modal';
 export { Box } from './primitives';
 export { ProgressBar } from './ProgressBar';
 export { Rows } from './Rows';

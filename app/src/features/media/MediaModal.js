@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Row, Text, useBrowserBack } from '../../controls';
+import { IconButton, Modal, Row, Text } from '../../controls';
 import { makeStyles, ThemeProvider } from '../../theme';
 
-const Frame = ({ title, onClose, onBack, children }) => {
+const Frame = ({ title, onClose, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-
-  useBrowserBack(onBack);
 
   // On Android a modal is a window of its own, outside the app's gesture root.
   return (
@@ -53,7 +50,7 @@ export const MediaModal = ({ keepOpen, ...frame }) => {
       onRequestClose={back}
     >
       <ThemeProvider appearance="dark">
-        <Frame {...frame} onBack={back} />
+        <Frame {...frame} />
       </ThemeProvider>
     </Modal>
   );

@@ -1,5 +1,5 @@
-// A backup cannot know what was revoked after it was made. So its sessions and
-// office keys are not believed, and the store that it replaces has the last word.
+// A backup cannot know what was revoked after it was made, so the store that it
+// replaces has the last word on each company that is in both.
 import { newOfficeKey, sha256 } from '../auth/secrets.js';
 import { withOwners } from '../auth/sessions.js';
 
@@ -23,17 +23,24 @@ async function readAccess(db) {
 /**
  * Reads who has access now. Gives, for each table, a function from a backup's
  * row to the row to store, if any; and `newKeys`, which fills as they are called.
+ * `revokeAccess` ends every session, and renews every office key.
  */
-export async function reviseAccess(db) {
+export async function reviseAccess(db, { revokeAccess }) {
   const { companies, tokenHashes, accounts } = await readAccess(db);
   const newKeys = [];
 
   function company(row) {
-    const { officeKeyHash, status } = companies.get(row.id) ?? {};
-    if (officeKeyHash) return { ...row, officeKeyHash, status };
+    const { officeKeyHash, status } = companies.get(row.id) ?? row;
+    if (!revokeAccess) return { ...row, officeKeyHash, status };
     const officeKey = newOfficeKey();
     newKeys.push({ id: row.id, name: row.name, officeKey });
-    return { ...row, officeKeyHash: sha256(officeKey) };
+    return { ...row, officeKeyHash: sha256(officeKey), status };
+  }
+
+  function session(row) {
+    const hasEnded =
+      companies.has(row.companyId) && !tokenHashes.has(row.tokenHash);
+    return !revokeAccess && !hasEnded && row;
   }
 
   function account(row) {
@@ -56,7 +63,7 @@ export async function reviseAccess(db) {
     revisers: {
       companies: company,
       accounts: account,
-      sessions: row => tokenHashes.has(row.tokenHash) && row,
+      sessions: session,
       records: record,
     },
   };

@@ -72,7 +72,7 @@ async function loadTable(db, table, file, revise = row => row) {
 export async function restore(
   { db, files, announce },
   file,
-  { replace, keepAccess },
+  { replace, revokeAccess },
 ) {
   if (!replace && (await holdsCompanies(db))) {
     throw new Error(
@@ -96,19 +96,19 @@ export async function restore(
       );
     }
     const newKeys = await db.transaction().execute(async transaction => {
-      const access = keepAccess ? undefined : await reviseAccess(transaction);
+      const access = await reviseAccess(transaction, { revokeAccess });
       for (const table of TABLES) {
         const count = await loadTable(
           transaction,
           table,
           join(folder, tableFile(table)),
-          access?.revisers[table],
+          access.revisers[table],
         );
         if (count !== manifest.rows[table])
           throw damaged(file, `rows of ${table} are missing`);
       }
       await renewEpoch(transaction);
-      return access?.newKeys ?? [];
+      return access.newKeys;
     });
     await announce({});
     return { ...manifest, newKeys };

@@ -20,14 +20,16 @@ async function makeBackup(file, options) {
 }
 
 const describeKey = ({ name, officeKey }) =>
-  `${name} has a new office key, which cannot be shown again: ${officeKey}
-Its engineers must sign in again. Repeat any password reset or lock-out made since the backup.`;
+  `${name} has a new office key, which cannot be shown again: ${officeKey}`;
 
 const describeRestore = ({ madeAt, rows, files, newKeys }) =>
   [
     `Restored the backup of ${madeAt}. Records: ${rows.records}. Files: ${files}.`,
     'Phones will send again what it missed when they next connect.',
     ...newKeys.map(describeKey),
+    newKeys.length > 0
+      ? 'Engineers must sign in again. Repeat any password reset, lock-out or suspension made since the backup.'
+      : 'Repeat any password reset, sign-out, lock-out, suspension or change of office key that this store has not seen.',
   ].join('\n');
 
 async function restoreBackup(file, options) {
@@ -51,8 +53,8 @@ export function addBackupCommands(program) {
     .addOption(option('--replace', 'discard the companies that are there now'))
     .addOption(
       option(
-        '--keep-access',
-        "trust the backup's sessions and office keys, as when moving a stopped server",
+        '--revoke-access',
+        'end every session, and print a new office key for each company',
       ),
     )
     .addOption(option('--json', 'print the result as JSON'))

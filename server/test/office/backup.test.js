@@ -75,7 +75,7 @@ onEachDatabase('backup and restore', database => {
     assert.equal(backup.code, 0, backup.stderr);
 
     const copy = await serverFor(t, database);
-    await restore(copy.store, file, { keepAccess: true });
+    await restore(copy.store, file, {});
     const { length } = await officeClient(copy.url, officeKey).list('expenses');
     const receipts = await copy.store.db
       .selectFrom('receipts')
@@ -133,11 +133,22 @@ onEachDatabase('backup and restore', database => {
     );
   });
 
-  test('a restore to a new store ends every session, and gives a new office key', async t => {
+  test('a restore to a new store keeps sessions and keys, unless told to revoke them', async t => {
     const { server, file, ann, officeKey } = await busyServer(t, database);
     await backUp(server.store, file);
     const copy = await serverFor(t, database);
-    const { stdout } = await fieldjobOn(copy, 'restore', file);
+    const kept = await fieldjobOn(copy, 'restore', file);
+    assert.match(kept.stdout, /Repeat any password reset, sign-out/);
+    await engineerClient(copy.url, ann.token).pull();
+    assert.equal(await photoOn(copy, officeKey), 'the boiler');
+
+    const { stdout } = await fieldjobOn(
+      copy,
+      'restore',
+      file,
+      '--replace',
+      '--revoke-access',
+    );
     const [newKey] = stdout.match(/fjk_\S+/);
 
     await assert.rejects(engineerClient(copy.url, ann.token).pull(), /401/);
@@ -177,7 +188,7 @@ onPostgres('moving a server', postgres => {
     for (const database of [postgres, SQLITE]) {
       const to = await serverFor(t, database);
       await backUp(from.store, file);
-      await restore(to.store, file, { keepAccess: true });
+      await restore(to.store, file, {});
       assert.deepEqual(await rowsOf(to), await rowsOf(server));
       assert.equal(await photoOn(to, officeKey), 'the boiler');
       from = to;

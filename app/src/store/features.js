@@ -3,6 +3,7 @@ import { recordJourneys } from './journeys/recorder';
 import { announceMessages } from './messages/announce';
 import { openThreadReducer } from './messages/slice';
 import { stayReachable } from './messages/stayReachable';
+import { prepareLists } from './prepareLists';
 import { followDrive } from './status/followDrive';
 import { statusReducer } from './status/slice';
 import { followOffice } from './tickets/followOffice';
@@ -21,4 +22,5 @@ export const services = [
   announceMessages,
   announceSync,
   stayReachable,
+  prepareLists,
 ];

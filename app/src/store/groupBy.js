@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 /** Lists by key, in the order met. */
 export const groupBy = (items, keyOf) => {
   const groups = new Map();
@@ -8,3 +10,8 @@ export const groupBy = (items, keyOf) => {
   }
   return groups;
 };
+
+/** Lists by a field's value. The same records are only grouped once. */
+export const byField = weakMapMemoize((records, field) =>
+  groupBy(records, record => record[field]),
+);

@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { templateKey } from '../sync/collections';
-import { groupBy } from './groupBy';
+import { byField } from './groupBy';
 import { byId, listOf, NONE, stable } from './memo';
 import { overlayOf } from './overlay';
 import {
@@ -20,10 +20,6 @@ const storedList = weakMapMemoize((rows, past) =>
   inPushOrder(past.concat(listOf(rows).filter(record => !record.removed))),
 );
 
-const storedBy = weakMapMemoize((rows, field) =>
-  groupBy(listOf(rows), record => record[field]),
-);
-
 const layOver = (stored, rows, overlay) => {
   const records = [...stored];
   for (const record of overlay.filter(({ removed }) => !removed)) {
@@ -40,20 +36,18 @@ const listView = weakMapMemoize((rows, past, overlay) => {
   return overlay.length ? layOver(stored, rows, overlay) : stored;
 });
 
-// An id, unlike an object, is never collected, so these caches need a limit.
+// An id, unlike an object, is never collected, so this cache needs a limit.
 const RECENT_ONLY = { maxSize: 1000 };
 
-const having = (records, field, value) =>
-  records.filter(record => record[field] === value);
-
-const pastHaving = weakMapMemoize(having, RECENT_ONLY);
-
 const groupView = weakMapMemoize((rows, past, overlay, field, value) => {
-  const stored = inPushOrder([
-    ...pastHaving(past, field, value),
-    ...(storedBy(rows, field).get(value) ?? NONE),
-  ]);
-  return stable(field, having(layOver(stored, rows, overlay), field, value));
+  const stored = [past, listOf(rows)].flatMap(
+    records => byField(records, field).get(value) ?? NONE,
+  );
+  const records = layOver(inPushOrder(stored), rows, overlay);
+  return stable(
+    field,
+    records.filter(record => record[field] === value),
+  );
 }, RECENT_ONLY);
 
 const selectOverlay = (state, collection) =>

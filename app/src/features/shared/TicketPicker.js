@@ -5,27 +5,26 @@ import { useSelector } from 'react-redux';
 import { Field, Icon, MenuSheet, Text, Touchable } from '../../controls';
 import { useNow } from '../../hooks/useNow';
 import { formatRelativeDay } from '../../locales/format';
-import { selectRecords } from '../../store/records';
+import { LINKABLE, selectLinkableTickets } from '../../store/tickets/selectors';
 import { makeStyles } from '../../theme';
 import { useTicketName } from './useTicketName';
 
-const OFFERED = 40;
 const FIRST_SCREENFUL = 9;
 
 const nearestInTime = (tickets, now) =>
   tickets
     .map(ticket => [Math.abs(toMs(ticket.scheduledStart) - now), ticket])
     .sort(([a], [b]) => a - b)
-    .slice(0, OFFERED)
+    .slice(0, LINKABLE)
     .map(([, ticket]) => ticket);
 
 const TicketMenu = ({ value, onChange, onClose }) => {
   const { t } = useTranslation('tickets', { keyPrefix: 'picker' });
-  const tickets = useSelector(state => selectRecords(state, 'tickets'));
+  const tickets = useSelector(selectLinkableTickets);
   const now = useNow();
   const offered = useMemo(() => nearestInTime(tickets, now), [tickets, now]);
 
-  const drawn = useDeferredValue(OFFERED, FIRST_SCREENFUL);
+  const drawn = useDeferredValue(LINKABLE, FIRST_SCREENFUL);
 
   const choice = id => ({
     selected: id === value,

@@ -1,6 +1,6 @@
 import { localDate } from '@fieldjob/domain/dates';
 import { isRecording, metersByType } from '@fieldjob/domain/journeys';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { selectDraft, selectDrafts } from '../drafts';
 import { groupBy } from '../groupBy';
 import { stable } from '../memo';
@@ -39,13 +39,15 @@ export const selectTicketJourneys = (state, ticketId) =>
     ]),
   );
 
+const monthOf = weakMapMemoize(journey =>
+  localDate(journey.startedAt).slice(0, 'YYYY-MM'.length),
+);
+
 /** Finished journeys as `{month, journeys, meters: {work, private}}`, newest first. */
 export const selectJourneyMonths = createSelector(
   [selectSavedJourneys, state => selectRecords(state, 'journeys')],
   (saved, submitted) => {
-    const months = groupBy(newestFirst([...saved, ...submitted]), journey =>
-      localDate(journey.startedAt).slice(0, 'YYYY-MM'.length),
-    );
+    const months = groupBy(newestFirst([...saved, ...submitted]), monthOf);
     return [...months].map(([month, journeys]) => ({
       month,
       journeys,

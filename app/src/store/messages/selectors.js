@@ -1,8 +1,8 @@
 import { isUnread } from '@fieldjob/domain/messages';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectDraft } from '../drafts';
-import { groupBy } from '../groupBy';
-import { NONE } from '../memo';
+import { byField } from '../groupBy';
+import { byId, NONE } from '../memo';
 import { selectPastRecords } from '../past';
 import { selectCurrentRecords, selectRecordsBy } from '../records';
 import { selectEngineerId } from '../session/selectors';
@@ -13,7 +13,7 @@ const selectCurrentThreads = createSelector(
   [state => selectCurrentRecords(state, 'messages'), selectEngineerId],
   (all, engineerId) =>
     new Map(
-      [...groupBy(all, message => message.threadId)].map(([id, messages]) => [
+      [...byField(all, 'threadId')].map(([id, messages]) => [
         id,
         {
           id,
@@ -28,31 +28,31 @@ const selectCurrentThreads = createSelector(
 const latestFirst = ({ last: a }, { last: b }) =>
   Number(a.sentAt < b.sentAt) - Number(a.sentAt > b.sentAt);
 
+const later = (a, b) => (a?.sequence > b.sequence ? a : b);
+
 const selectPastThreads = createSelector(
   [state => selectPastRecords(state, 'messages')],
-  messages => {
-    const threads = new Map();
-    for (const last of messages) {
-      const id = last.threadId;
-      if (last.sequence < threads.get(id)?.last.sequence) continue;
-      threads.set(id, { id, last, unread: NONE });
-    }
-    return threads;
-  },
+  all =>
+    [...byField(all, 'threadId')]
+      .map(([id, messages]) => ({
+        id,
+        last: messages.reduce(later),
+        unread: NONE,
+      }))
+      .sort(latestFirst),
 );
 
 /** `{id, unread, last}`, the most recently active first. */
 export const selectThreads = createSelector(
   [selectPastThreads, selectCurrentThreads],
-  (past, current) => {
-    const threads = new Map(past);
-    for (const [id, thread] of current) {
-      const last = past.get(id)?.last;
-      const isBehind = last?.sequence > thread.last.sequence;
-      threads.set(id, isBehind ? { ...thread, last } : thread);
-    }
-    return [...threads.values()].sort(latestFirst);
-  },
+  (past, current) =>
+    [...current.values()]
+      .map(thread => {
+        const last = later(byId(past).get(thread.id)?.last, thread.last);
+        return last === thread.last ? thread : { ...thread, last };
+      })
+      .concat(past.filter(({ id }) => !current.has(id)))
+      .sort(latestFirst),
 );
 
 export const selectUnreadCount = createSelector(

@@ -1,4 +1,4 @@
-import { nextJob, workOfDay } from '@fieldjob/domain/schedule';
+import { nextJob, sortTickets, workOfDay } from '@fieldjob/domain/schedule';
 import { changedDetails, isNew } from '@fieldjob/domain/ticketChanges';
 import { isOpen } from '@fieldjob/domain/ticketStatus';
 import { createSelector } from '@reduxjs/toolkit';
@@ -8,6 +8,7 @@ import { selectStandingStops } from '../forms/selectors';
 import { listOf, NONE, stable } from '../memo';
 import { selectTicketNotices } from '../notices';
 import { selectTicketSyncState } from '../outbox';
+import { selectPastRecords } from '../past';
 import { selectCurrentRecords, selectRecord, selectRecords } from '../records';
 import { selectRows } from '../tables';
 import { selectHold, selectVisitNotes } from '../ticketNotes/selectors';
@@ -33,6 +34,20 @@ const selectRemovedWithWork = state => {
 export const selectListedTickets = createSelector(
   [state => selectRecords(state, 'tickets'), selectRemovedWithWork],
   (tickets, removed) => [...tickets, ...removed],
+);
+
+/** How many tickets an expense or a journey is offered. */
+export const LINKABLE = 40;
+
+const selectLatestPast = createSelector(
+  [state => selectPastRecords(state, 'tickets')],
+  tickets => sortTickets(tickets, 'time').slice(-LINKABLE),
+);
+
+/** The tickets among which are the nearest in time. */
+export const selectLinkableTickets = createSelector(
+  [selectLatestPast, state => selectCurrentRecords(state, 'tickets')],
+  (past, current) => [...past, ...current],
 );
 
 export const selectTicket = (state, id) => selectRecord(state, 'tickets', id);

@@ -2,47 +2,14 @@ import { EventEmitter } from 'node:events';
 import Database from 'better-sqlite3';
 import { Kysely, sql, SqliteDialect } from 'kysely';
 import { migrate } from './migrations.js';
+import { keepingStatements } from './sqliteStatements.js';
 
 const BUSY_TIMEOUT_MS = 10_000;
 const OUTSIDE_WRITE_POLL_MS = 250;
-// One large push fills the default of 1,000, and would pay for a checkpoint too.
+const CHECKPOINT_MS = 200;
+// Only a burst reaches this. One large push would fill the default of 1,000.
 const CHECKPOINT_PAGES = 10_000;
 const CACHE_KB = 32_000;
-const KEPT_STATEMENTS = 300;
-const KEPT_SQL_LENGTH = 4000;
-
-/** Rows come as arrays, since JavaScript makes objects of them faster than the addon. */
-function compile(database, text) {
-  const statement = database.prepare(text);
-  if (!statement.reader) return statement;
-  const names = statement
-    .raw()
-    .columns()
-    .map(column => column.name);
-  function toRow(values) {
-    const row = {};
-    names.forEach((name, index) => (row[name] = values[index]));
-    return row;
-  }
-  return { reader: true, all: values => statement.all(values).map(toRow) };
-}
-
-/** What Kysely needs of a connection, with short statements kept prepared. */
-function keepingStatements(database) {
-  const statements = new Map();
-  return {
-    prepare(text) {
-      if (text.length > KEPT_SQL_LENGTH) return compile(database, text);
-      if (statements.size > KEPT_STATEMENTS) statements.clear();
-      if (!statements.has(text)) statements.set(text, compile(database, text));
-      return statements.get(text);
-    },
-    get inTransaction() {
-      return database.inTransaction;
-    },
-    close: () => database.close(),
-  };
-}
 
 const connect = file => new Database(file, { timeout: BUSY_TIMEOUT_MS });
 
@@ -57,6 +24,19 @@ function openReader(main, file) {
     close: () => spare.close(),
   });
 }
+
+/**
+ * Copies the log into the database a little at a time, between requests. Left
+ * to fill, it would stop everything for a tenth of a second.
+ */
+const checkpointOften = database =>
+  setInterval(() => {
+    try {
+      if (!database.inTransaction) database.pragma('wal_checkpoint(PASSIVE)');
+    } catch {
+      // The log still holds everything, and a write will report a failing disk.
+    }
+  }, CHECKPOINT_MS).unref();
 
 // Kysely migrates SQLite outside a transaction, which a crash or a second
 // process would leave half done.
@@ -78,6 +58,7 @@ export async function openSqlite(file) {
   const db = kyselyOn(main);
   await migrateAtomically(db);
   const reader = database.memory ? db : openReader(main, file);
+  const checkpoints = checkpointOften(database);
 
   const notices = new EventEmitter();
   const readVersion = () => database.pragma('data_version', { simple: true });
@@ -102,6 +83,10 @@ export async function openSqlite(file) {
     reader,
     listen,
     announce: async notice => notices.emit('notice', notice),
-    close: () => reader.destroy().then(() => db.destroy()),
+    async close() {
+      clearInterval(checkpoints);
+      await reader.destroy();
+      await db.destroy();
+    },
   };
 }

@@ -49,7 +49,7 @@ test('each change of status and each error is announced, once', async t => {
   await hear('Undone: Travel started.');
   await manage(phone, "Can't finish: no access");
   await phone.tap('Put on hold');
-  await hear('Reason. Give a reason.');
+  await hear('Reason: Give a reason.');
   await phone.role('radio', 'Nobody on site').tap();
   await phone.tap('Put on hold');
   await hear('On hold: no access. Saved for the office.');

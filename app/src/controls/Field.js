@@ -11,7 +11,9 @@ export const FieldError = ({ label, message, standing }) => {
   if (!message) return null;
   return (
     <Box style={styles.error}>
-      {!standing && <Announcement title={label} message={message} />}
+      {!standing && (
+        <Announcement title={label ? `${label}: ${message}` : message} />
+      )}
       <Icon name="alert-circle" size={20} color="danger" />
       <Text variant="secondary" color="danger" style={styles.message}>
         {message}

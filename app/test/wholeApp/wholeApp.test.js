@@ -125,6 +125,24 @@ test('a whole job reaches the office, with a position on every step', async () =
   });
 });
 
+test('a screen reader starts at the title, and hears a step and an error once each', async () => {
+  const { announceForAccessibilityWithOptions: speak, sendAccessibilityEvent } =
+    require('react-native').AccessibilityInfo;
+  await app.openNewTicket({ assignedEngineerId: SAM.id });
+  speak.mockClear();
+
+  await app.tap('Already here');
+  await app.open('LeaveRequest');
+  await app.tap('Submit');
+
+  expect(speak.mock.calls.map(([words]) => words)).toEqual([
+    'Arrived.',
+    'Start date: This is required. End date: This is required.',
+  ]);
+  const [title, event] = sendAccessibilityEvent.mock.lastCall;
+  expect([title.props.children, event]).toEqual(['Request leave', 'focus']);
+});
+
 test('a receipt from the library goes on to be cropped, and outlives a stray Back', async () => {
   await app.open('Expense');
   await app.tap('Library');

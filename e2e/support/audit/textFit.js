@@ -8,7 +8,8 @@ export function unfitText() {
   const styleOf = getComputedStyle;
   const scrolls = overflow => overflow === 'auto' || overflow === 'scroll';
   const isPainted = element =>
-    styleOf(element).backgroundColor !== 'rgba(0, 0, 0, 0)';
+    styleOf(element).backgroundColor !== 'rgba(0, 0, 0, 0)' &&
+    styleOf(element).opacity !== '0';
   const ancestorsOf = element =>
     element ? [element, ...ancestorsOf(element.parentElement)] : [];
 

@@ -22,9 +22,12 @@ export function createGuide(phone, { visit = tapAndWait, look = () => {} }) {
   const row = words =>
     phone.page.getByRole('button').filter({ hasText: words }).last();
 
+  /** Taps through a sight that another stop has too, without a look. */
+  const pass = (name, control, shows) =>
+    visit(name, typeof control === 'string' ? button(control) : control, shows);
+
   const go = async (name, control, shows) => {
-    const locator = typeof control === 'string' ? button(control) : control;
-    await visit(name, locator, shows);
+    await pass(name, control, shows);
     if (shows) await look(name);
   };
 
@@ -55,9 +58,9 @@ export function createGuide(phone, { visit = tapAndWait, look = () => {} }) {
   /** Opens a ticket from that list, by a search, so that any number of others can be there. */
   const openTicket = async (name, reference) => {
     await phone.role('searchbox', 'Search tickets').fill(reference);
-    await visit(name, row(reference), 'Manage');
-    await see(name, 'Timeline');
+    await pass(name, row(reference), 'Manage');
+    await phone.see('Timeline');
   };
 
-  return { go, see, back, close, peek, row, listTickets, openTicket };
+  return { go, pass, see, back, close, peek, row, listTickets, openTicket };
 }

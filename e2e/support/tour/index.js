@@ -26,7 +26,7 @@ export async function seedTour({ server: { url }, company: { officeKey } }) {
  *
  * `visit(name, control, shows)` makes each tap, and returns once the text
  * `shows`, if there is one, has appeared. `look(name)` is then called at each
- * new sight: after such a tap, and after a change that took no tap.
+ * stop: a sight that is new, whether or not it took a tap.
  */
 export async function takeTour(
   scene,

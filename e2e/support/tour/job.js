@@ -3,6 +3,7 @@ import { choice, questionOf, ROUTINE_ANSWERS, sign } from '../forms.js';
 
 async function travel({ phone, go, see, back, peek, row, openTicket }) {
   await openTicket('Urgent ticket', 'NF-1014');
+  await see('Urgent ticket', 'Site history');
   await peek('ETA sheet', 'Send ETA', 'When will you be there?');
   await go('Start travel', 'Start travel');
   await go('Undo', 'Undo');
@@ -20,30 +21,30 @@ async function travel({ phone, go, see, back, peek, row, openTicket }) {
   await phone.seeNo('Give a reason');
 }
 
-async function scoreHazard({ phone, go, peek, close }) {
+async function scoreHazard({ phone, go, pass, close, peek }) {
   const cell = name => phone.role('radio', new RegExp(`^${name}:`));
   await peek('Name a hazard', 'Something else', 'Name the hazard');
   await go('Risk matrix', 'Dust', 'How bad is the risk');
   await go('Hazard controls', cell('Likely, Serious'), 'Your own control');
   await go('Tick a control', phone.role('checkbox', 'Damp down'));
-  await go('Risk left', 'Next', 'What risk is left');
+  await pass('Risk left', 'Next', 'What risk is left');
   await go('Hazard errors', 'Done', '"Dust"');
   await close('a scored hazard', cell('Unlikely, Minor'));
 }
 
 async function assess(tour) {
-  const { phone, go, peek } = tour;
+  const { phone, go, pass, peek } = tour;
   const answer = (name, key, word, shows) =>
     go(name, choice(phone, questionOf(key), word), shows);
 
-  await go('Assessment', 'Start work', '0 of 9 done');
+  await pass('Assessment', 'Start work', '0 of 9 done');
   await go('Assessment errors', 'Review', 'need attention');
   await peek('Stop sheet', 'Stop the job', 'Make safe and withdraw');
   await answer('Stopping answer', 'safeAccess', 'No', 'stops the job');
-  await go('Review of a stop', 'Review', 'Stop: not safe to work');
+  await pass('Review of a stop', 'Review', 'Stop: not safe to work');
   await go('Stopped ticket', 'Submit', 'Job stopped');
 
-  await go('Reassessment', 'Reassess', '0 of 9 done');
+  await pass('Reassessment', 'Reassess', '0 of 9 done');
   const answers = { ...ROUTINE_ANSWERS, hazardsPresent: 'Yes' };
   for (const [key, word] of Object.entries(answers))
     await answer('Answer a question', key, word);
@@ -52,12 +53,12 @@ async function assess(tour) {
   await sign(phone, 'Your signature');
   await tour.see('Finished assessment', '11 of 11 done');
   await go('Review of a go', 'Review', 'Go: safe to work');
-  await go('Submit an assessment', 'Submit', 'Risk assessment submitted');
+  await pass('Submit an assessment', 'Submit', 'Risk assessment submitted');
 }
 
-async function signOff({ phone, go, see, peek, close, row }) {
-  await go('Working', 'Start work', 'Work started');
-  await go('Sign-off', row('Not started'), 'Customer signature');
+async function signOff({ phone, go, pass, see, close, peek, row }) {
+  await pass('Working', 'Start work', 'Work started');
+  await pass('Sign-off', row('Not started'), 'Customer signature');
   await peek('Video camera', 'Record video', '00:00 / 01:00');
   await go('Open the camera', 'Take photo');
   await go('Photo review', 'Shutter', 'Check the photo');
@@ -67,11 +68,11 @@ async function signOff({ phone, go, see, peek, close, row }) {
   await phone.field('Customer name').fill('Małgorzata Wójcik');
   await go('Sign-off errors', 'Submit', '1 answer needs attention');
   await sign(phone, 'Customer signature');
-  await go('Submit a sign-off', 'Submit', 'Sign-off submitted');
+  await pass('Submit a sign-off', 'Submit', 'Sign-off submitted');
   await go('Open the other forms', 'Add a form');
   await see('Forms sheet', 'Add a form');
   await close('Forms sheet');
-  await go('Job completed', 'Complete', 'Job completed');
+  await pass('Job completed', 'Complete', 'Job completed');
 }
 
 export async function job(tour) {

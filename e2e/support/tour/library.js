@@ -1,11 +1,11 @@
 // Messages, documents and the knowledge base.
 
-async function messages({ phone, go, back }) {
+async function messages({ phone, go, pass, back }) {
   await go('Messages', phone.button(/^Inbox/), 'Message the office');
-  await go('Thread', 'Message the office', 'Send');
+  await pass('Thread', 'Message the office', 'Send');
   await go('Reply errors', 'Send', 'Write a message first');
   await phone.field('Reply').fill('Thanks. I am at the depot on Tuesday.');
-  await go('Send a reply', 'Send', 'Thanks. I am at the depot');
+  await pass('Send a reply', 'Send', 'Thanks. I am at the depot');
   await back('a thread');
   await back('Messages');
 }

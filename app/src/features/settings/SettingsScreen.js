@@ -62,7 +62,7 @@ export const SettingsScreen = () => {
           </Rows>
         </Card>
         <SignOutButton />
-      </Later>{' '}
+      </Later>
     </Screen>
   );
 };

@@ -1,5 +1,9 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { Text } from 'react-native';
+import { Provider } from 'react-redux';
 import { createApi } from '../../src/api/createApi';
+import { AfterHistory } from '../../src/features/shared/FromStorage';
 import {
   selectThreadMessages,
   selectThreads,
@@ -12,6 +16,7 @@ import {
   selectRecords,
   selectTicketRecords,
 } from '../../src/store/records';
+import { ThemeProvider } from '../../src/theme';
 import { accountDatabase } from '../support/disk';
 import { PASSWORD, SERVER_URL } from '../support/fakeServer';
 import { daysLater } from '../support/faults';
@@ -111,6 +116,27 @@ test('current work shows and saves while the past is unreadable', async () => {
   await phone.dispatch(loadPast());
   expect(phone.select(selectHasPast)).toBe(true);
   expect(phone.select(selectRecords, 'tickets')).toHaveLength(JOBS + 1);
+});
+
+test('a history that cannot be read says so, and is never shown as empty', async () => {
+  const { phone } = world;
+  await phone.sync();
+  phone.disk.isUnreadable = true;
+  render(
+    <Provider store={phone.store}>
+      <ThemeProvider>
+        <AfterHistory ticketId={tickets[0].id}>
+          <Text>Timeline</Text>
+        </AfterHistory>
+      </ThemeProvider>
+    </Provider>,
+  );
+  const retry = await screen.findByRole('button', { name: 'Try again' });
+  expect(screen.queryByText('Timeline')).toBeNull();
+
+  phone.disk.isUnreadable = false;
+  fireEvent.press(retry);
+  expect(await screen.findByText('Timeline')).toBeOnTheScreen();
 });
 
 test('a kill at any write of a move loses nothing and doubles nothing', async () => {

@@ -1,14 +1,16 @@
-// The fixture is a phone's storage as the first release left it. Never remake
-// it: a release that changes the format must still open this one.
+// One fixture is a phone's storage as the first release left it, and the other
+// what format 2 adds. Never remake them: every later release must open both.
 import { createApi } from '../../src/api/createApi';
 import { selectDrafts } from '../../src/store/drafts';
 import { selectActiveJourney } from '../../src/store/journeys/selectors';
 import { selectLeaveDraft } from '../../src/store/leave/selectors';
 import { selectPendingCounts } from '../../src/store/outbox';
+import { loadHistory } from '../../src/store/past';
 import { readPoints } from '../../src/store/points';
 import { selectPreferences } from '../../src/store/preferences';
-import { selectRecords } from '../../src/store/records';
+import { selectRecords, selectTicketRecords } from '../../src/store/records';
 import stored from '../fixtures/phone-format-1.json';
+import past from '../fixtures/phone-format-2.json';
 import { connectionDouble } from '../support/deviceDoubles';
 import { createDisk } from '../support/disk';
 import { PASSWORD, SERVER_URL } from '../support/fakeServer';
@@ -21,7 +23,7 @@ const toMap = (object, convert) =>
   new Map(Object.entries(object).map(([key, value]) => [key, convert(value)]));
 
 /** The stored phone, offline, with a server that knows its engineer and ticket. */
-const openStoredPhone = async server => {
+const openStoredPhone = async (server, addedRows) => {
   const { id, displayName, email } = stored.session.engineer;
   await server.office.put('engineers', [
     { id, displayName, email, password: PASSWORD },
@@ -33,10 +35,14 @@ const openStoredPhone = async server => {
     adapter: server.adapter,
   });
   const { token } = await api.login(email, PASSWORD);
+  const databases = {
+    ...stored.databases,
+    'account-id-1': { ...stored.databases['account-id-1'], ...addedRows },
+  };
   const disk = {
     ...createDisk(),
     secret: JSON.stringify({ ...stored.session, token }),
-    databases: toMap(stored.databases, rows => toMap(rows, String)),
+    databases: toMap(databases, rows => toMap(rows, String)),
     files: toMap(stored.files, Buffer.from),
   };
   const connection = connectionDouble(false);
@@ -68,4 +74,15 @@ test("the first release's storage opens whole, and its unsent work is sent", asy
   });
   expect((await office.get('journeys', 'id-9')).points).toHaveLength(4);
   expect(await office.list('media')).toHaveLength(1);
+});
+
+test("format 2's past opens whole", async () => {
+  const phone = await openStoredPhone(world.server, past);
+  await phone.dispatch(loadHistory('old-ticket'));
+  expect(phone.select(selectRecords, 'tickets')).toHaveLength(2);
+  for (const name of ['ticketNotes', 'expenses', 'messages']) {
+    expect(phone.select(selectTicketRecords, name, 'old-ticket')).toHaveLength(
+      1,
+    );
+  }
 });

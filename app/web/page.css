@@ -92,6 +92,20 @@ body {
     font-family: MaterialDesignIcons;
     user-select: none;
   }
+  .scroller {
+    flex: 1 1 auto;
+    overflow: hidden auto;
+  }
+  .sideways {
+    overflow: auto hidden;
+  }
+  .sideways,
+  .sideways > * {
+    flex-direction: row;
+  }
+  .scroller[role='tablist'] {
+    scrollbar-width: none;
+  }
   .touchable {
     position: relative;
     cursor: pointer;

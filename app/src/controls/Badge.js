@@ -29,7 +29,6 @@ const useStyles = makeStyles(({ radius, spacing, type }) => ({
   pill: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    overflow: 'hidden',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,

@@ -17,7 +17,7 @@ export const Card = ({
   const styles = useStyles();
   const edge = useEdges()[tone];
   const Body = onPress ? Touchable : Box;
-  const frame = [styles.card, edge, style];
+  const frame = [styles.card, flush && styles.flush, edge, style];
 
   // Lists are full of cards, so one with no footer is its own frame.
   const body = (
@@ -56,8 +56,8 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: '0 1px 2px rgba(0, 0, 0, 0.06)',
-    overflow: 'hidden',
   },
+  flush: { overflow: 'hidden' },
   body: { padding: spacing.md, gap: spacing.sm },
   flushTitle: { padding: spacing.md },
   footer: { paddingTop: 0 },

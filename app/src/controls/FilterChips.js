@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { ScrollView } from 'react-native';
 import { formatNumber } from '../locales/format';
 import { makeStyles } from '../theme';
 import { Box } from './primitives';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -35,8 +35,9 @@ export const FilterChips = ({ label, options, value, wrap, onChange }) => {
   const styles = useStyles();
 
   return (
-    <ScrollView
+    <Scroller
       horizontal
+      tabIndex={-1}
       role="tablist"
       aria-label={label}
       showsHorizontalScrollIndicator={false}
@@ -54,7 +55,7 @@ export const FilterChips = ({ label, options, value, wrap, onChange }) => {
           onChange={onChange}
         />
       ))}
-    </ScrollView>
+    </Scroller>
   );
 };
 

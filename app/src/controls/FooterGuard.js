@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './primitives';
 import { DOUBLE_TAP_MS } from './useTapGuard';
 
 /**
@@ -17,7 +18,7 @@ export const FooterGuard = ({ style, ...props }) => {
     return () => clearTimeout(timer);
   }, [isFocused]);
 
-  return <View style={[style, !isReady && styles.resting]} {...props} />;
+  return <Box style={[style, !isReady && styles.resting]} {...props} />;
 };
 
 const styles = StyleSheet.create({ resting: { pointerEvents: 'box-only' } });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -41,7 +42,6 @@ export const Screen = ({
   const footerBar = footer && (
     <FooterGuard
       style={[styles.footer, { paddingBottom: bottom + spacing.md }]}
-      onLayout={scroll ? measureFooter : undefined}
     >
       {footer}
     </FooterGuard>
@@ -77,7 +77,10 @@ export const Screen = ({
         )}
       </Box>
       {footerBar && scroll ? (
-        <KeyboardStickyView offset={{ opened: bottom }}>
+        <KeyboardStickyView
+          offset={{ opened: bottom }}
+          onLayout={measureFooter}
+        >
           {footerBar}
         </KeyboardStickyView>
       ) : (
@@ -90,7 +93,8 @@ export const Screen = ({
 const useStyles = makeStyles(({ colors, spacing }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   toolbar: { gap: spacing.sm, padding: spacing.md, paddingBottom: spacing.xs },
-  body: { flex: 1 },
+  // Its size owes nothing to its content, so a browser lays each out alone.
+  body: { flex: 1, ...Platform.select({ web: { contain: 'strict' } }) },
   content: { padding: spacing.md },
   blocks: { gap: spacing.md },
   footer: {

@@ -1,4 +1,39 @@
-import { ScrollView } from 'react-native';
+import { cloneElement, useImperativeHandle, useRef } from 'react';
+import { Box, domProps } from './primitives';
 
-/** A keyboard can scroll it, even when nothing in it takes the focus. */
-export const Scroller = props => <ScrollView tabIndex={0} {...props} />;
+/** As much of ScrollView as the app uses. A keyboard can scroll it, even when nothing in it takes the focus. */
+export const Scroller = ({
+  ref,
+  horizontal,
+  role,
+  'aria-label': label,
+  tabIndex = 0,
+  style,
+  contentContainerStyle,
+  refreshControl,
+  children,
+}) => {
+  const element = useRef(null);
+  const kind = horizontal ? 'box scroller sideways' : 'box scroller';
+
+  useImperativeHandle(ref, () => ({
+    scrollTo: ({ y }) =>
+      element.current.scrollTo({ top: y, behavior: 'smooth' }),
+  }));
+
+  const scroller = (
+    <div
+      ref={element}
+      role={role}
+      aria-label={label}
+      tabIndex={tabIndex}
+      {...domProps(kind, { style })}
+    >
+      <Box style={contentContainerStyle}>{children}</Box>
+    </div>
+  );
+
+  return refreshControl
+    ? cloneElement(refreshControl, null, scroller)
+    : scroller;
+};

@@ -6,11 +6,13 @@ import {
   useEffect,
   useImperativeHandle,
   useRef,
+  useState,
 } from 'react';
 import { Keyboard } from 'react-native';
 
 // Guesses for the first draw, which is corrected before it is painted.
 const ROW_HEIGHT = 120;
+const HEADING_HEIGHT = 44;
 const SHARE_OF_WINDOW = 0.75;
 const ROWS_AHEAD = 4;
 
@@ -28,6 +30,7 @@ export const VirtualList = ({
   data,
   renderItem,
   keyExtractor,
+  getItemType,
   ListHeaderComponent: header,
   ListEmptyComponent: empty,
   contentContainerStyle: { paddingBottom },
@@ -37,7 +40,8 @@ export const VirtualList = ({
   onEndReached,
 }) => {
   const scroller = useRef(null);
-  const hasScrolled = useRef(false);
+  // Rows out of sight are drawn only for someone who is heading for them.
+  const [isBrowsing, setBrowsing] = useState(false);
   const height = window.innerHeight * SHARE_OF_WINDOW;
   const getItemKey = useCallback(
     index => (index === 0 ? 'header' : keyExtractor(data[index - 1])),
@@ -47,10 +51,15 @@ export const VirtualList = ({
     count: data.length + 1,
     getItemKey,
     getScrollElement: () => scroller.current,
-    estimateSize: index => (index === 0 ? 0 : ROW_HEIGHT),
+    estimateSize: index => {
+      if (index === 0) return 0;
+      return getItemType(data[index - 1]) === 'heading'
+        ? HEADING_HEIGHT
+        : ROW_HEIGHT;
+    },
     initialRect: { width: 0, height },
     rangeExtractor: withHeader,
-    overscan: hasScrolled.current ? ROWS_AHEAD : 1,
+    overscan: isBrowsing ? ROWS_AHEAD : 0,
     paddingEnd: paddingBottom,
     ...(isFromEnd && {
       anchorTo: 'end',
@@ -64,13 +73,13 @@ export const VirtualList = ({
   const roomBelow = virtualizer.getTotalSize() - (rows.at(-1)?.end ?? 0);
 
   const drag = () => {
-    hasScrolled.current = true;
+    setBrowsing(true);
     if (keyboardDismissMode === 'on-drag') Keyboard.dismiss();
   };
 
   useImperativeHandle(ref, () => ({
     scrollToTop() {
-      hasScrolled.current = false;
+      setBrowsing(false);
       if (virtualizer.scrollOffset > 0) virtualizer.scrollToOffset(0);
     },
     scrollToEnd: () => virtualizer.scrollToEnd(),
@@ -89,13 +98,13 @@ export const VirtualList = ({
       className="list"
       onTouchMove={drag}
       onWheel={drag}
+      onKeyUp={({ key }) => key === 'Tab' && setBrowsing(true)}
     >
       {rows.map(({ key, index, start }, at) => (
         <div
           key={key}
           ref={virtualizer.measureElement}
           data-index={index}
-          className="box"
           style={{ marginTop: start - (rows[at - 1]?.end ?? 0) }}
         >
           {index === 0 ? (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 export const Loading = ({ label }) => {
@@ -9,12 +10,12 @@ export const Loading = ({ label }) => {
   const { colors } = useTheme();
 
   return (
-    <View style={styles.box}>
+    <Box style={styles.box}>
       <ActivityIndicator aria-hidden color={colors.accent} />
       <Text variant="label" color="accent">
         {label ?? t('loading')}
       </Text>
-    </View>
+    </Box>
   );
 };
 

@@ -17,8 +17,11 @@ export const Scroller = ({
   const kind = horizontal ? 'box scroller sideways' : 'box scroller';
 
   useImperativeHandle(ref, () => ({
-    scrollTo: ({ y }) =>
-      element.current.scrollTo({ top: y, behavior: 'smooth' }),
+    scrollTo: ({ y, animated = true }) =>
+      element.current.scrollTo({
+        top: y,
+        behavior: animated ? 'smooth' : 'instant',
+      }),
   }));
 
   const scroller = (

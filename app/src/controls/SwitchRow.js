@@ -1,7 +1,8 @@
 import Switch from '@rneui/themed/dist/Switch';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '../theme';
 import { ListRow } from './ListRow';
+import { Box } from './primitives';
 
 /** The whole row is the switch; the one drawn in it only shows the state. */
 export const SwitchRow = ({ label, hint, value, onChange, ...props }) => {
@@ -17,7 +18,7 @@ export const SwitchRow = ({ label, hint, value, onChange, ...props }) => {
       chevron={false}
       onPress={() => onChange(!value)}
       trailing={
-        <View aria-hidden inert style={styles.drawing}>
+        <Box aria-hidden inert style={styles.drawing}>
           <Switch
             value={Boolean(value)}
             color={colors.success}
@@ -26,7 +27,7 @@ export const SwitchRow = ({ label, hint, value, onChange, ...props }) => {
             trackColor={{ true: colors.success, false: colors.outline }}
             style={styles.switch}
           />
-        </View>
+        </Box>
       }
       {...props}
     />

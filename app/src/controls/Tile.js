@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { makeStyles } from '../theme';
 import { CountBubble } from './CountBubble';
 import { IconDisc } from './IconDisc';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export const TileGrid = ({ children }) => {
   const styles = useStyles();
 
-  return <View style={styles.grid}>{children}</View>;
+  return <Box style={styles.grid}>{children}</Box>;
 };
 
 export const Tile = ({ label, icon, count, ...props }) => {
@@ -17,7 +17,7 @@ export const Tile = ({ label, icon, count, ...props }) => {
   const styles = useStyles();
 
   return (
-    <View style={styles.cell}>
+    <Box style={styles.cell}>
       <Touchable
         aria-label={count ? t('withCount', { label, count }) : label}
         style={styles.tile}
@@ -29,7 +29,7 @@ export const Tile = ({ label, icon, count, ...props }) => {
         </Text>
         <CountBubble count={count} style={styles.count} />
       </Touchable>
-    </View>
+    </Box>
   );
 };
 

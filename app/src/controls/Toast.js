@@ -1,11 +1,11 @@
 /* global performance */
 import { useEffect } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage from 'react-native-toast-message';
 import { announce } from '../device/announce';
 import { makeStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { toneIcons } from './toneIcons';
 
@@ -36,20 +36,20 @@ const Notice = ({ title, message, tone }) => {
   const { colors } = useTheme();
 
   return (
-    <View
+    <Box
       testID="toast"
       style={[styles.notice, { borderLeftColor: colors[tone] }]}
     >
       <Icon name={toneIcons[tone]} color={tone} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="title">{title}</Text>
         {message ? (
           <Text variant="secondary" color="muted">
             {message}
           </Text>
         ) : null}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 };
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Text } from '../../controls';
+import { Box, Text } from '../../controls';
 import { formatDateTime } from '../../locales/format';
 import { selectEngineerId } from '../../store/session/selectors';
 import { makeStyles } from '../../theme';
@@ -15,12 +14,12 @@ export const MessageBubble = ({ message }) => {
     message.senderRole === 'office' ? t('office') : message.engineerName;
 
   return (
-    <View style={[styles.message, isMine && styles.mine]}>
-      <View style={[styles.bubble, isMine && styles.myBubble]}>
+    <Box style={[styles.message, isMine && styles.mine]}>
+      <Box style={[styles.bubble, isMine && styles.myBubble]}>
         <Text selectable color={isMine ? 'onPrimary' : 'text'}>
           {message.body}
         </Text>
-      </View>
+      </Box>
       <Text variant="caption" color="muted">
         {t('byline', {
           sender: isMine ? t('you') : other,
@@ -28,11 +27,11 @@ export const MessageBubble = ({ message }) => {
         })}
       </Text>
       {isMine && (
-        <View>
+        <Box>
           <SyncBadge collection="messages" id={message.id} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 };
 

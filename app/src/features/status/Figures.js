@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { Text } from '../../controls';
+import { Box, Text } from '../../controls';
 import { makeStyles } from '../../theme';
 
 /** `figures` are `{label, value}`, side by side. */
@@ -7,9 +6,9 @@ export const Figures = ({ figures }) => {
   const styles = useStyles();
 
   return (
-    <View style={styles.figures}>
+    <Box style={styles.figures}>
       {figures.map(({ label, value }) => (
-        <View
+        <Box
           key={label}
           accessible
           role="group"
@@ -20,9 +19,9 @@ export const Figures = ({ figures }) => {
           <Text variant="secondary" color="muted">
             {label}
           </Text>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 };
 

@@ -2,8 +2,9 @@ import { isUnderWay, nextStatus } from '@fieldjob/domain/ticketStatus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { announce, Column } from '../../controls';
+import { announce, Column, Later } from '../../controls';
 import { selectStoppedOn } from '../../store/forms/selectors';
+import { selectUndoableStep } from '../../store/status/selectors';
 import { selectHold } from '../../store/ticketNotes/selectors';
 import { addTicketNote } from '../../store/ticketNotes/thunks';
 import { ReassessButton } from '../risk/ReassessButton';
@@ -51,18 +52,21 @@ const MainAction = ({ ticket, to, isHeld }) => {
  */
 export const NextStepButton = ({ ticket, inCard }) => {
   const isHeld = useSelector(state => Boolean(selectHold(state, ticket)));
+  const canUndo = useSelector(state => Boolean(selectUndoableStep(state)));
   const to = !ticket.removed && nextStatus(ticket);
 
   return (
     <Column style={inCard && styles.buttonFirst}>
-      {to === 'on_site' && !isHeld && (
-        <>
-          <JourneyOffer ticket={ticket} />
-          <ArrivalOffer ticket={ticket} />
-        </>
-      )}
-      <FarArrivalPrompt ticket={ticket} />
-      <UndoBar ticket={ticket} />
+      <Later>
+        {to === 'on_site' && !isHeld && (
+          <>
+            <JourneyOffer ticket={ticket} />
+            <ArrivalOffer ticket={ticket} />
+          </>
+        )}
+        <FarArrivalPrompt ticket={ticket} />
+        {canUndo && <UndoBar ticket={ticket} />}
+      </Later>
       {to && <MainAction ticket={ticket} to={to} isHeld={isHeld} />}
       <FirstLocationAsk />
     </Column>

@@ -1,25 +1,22 @@
-import { View } from 'react-native';
-import { Announcement, Icon, Later, Row, Text } from '../../controls';
+import { Announcement, Box, Icon, Row, Text } from '../../controls';
 import { makeStyles, useTheme } from '../../theme';
 
-/** One line beside the main button, with its answers. It never holds up that button, or blocks the screen. */
+/** One line beside the main button, with its answers. It never blocks the screen. */
 export const Prompt = ({ tone = 'info', icon, text, announced, children }) => {
   const styles = useStyles();
   const { tint } = useTheme().tones[tone];
 
   return (
-    <Later>
-      <View style={[styles.prompt, { backgroundColor: tint }]}>
-        {announced && <Announcement title={text} />}
-        <Row style={styles.words}>
-          <Icon name={icon} color={tone} />
-          <Text variant="strong" style={styles.text}>
-            {text}
-          </Text>
-        </Row>
-        <Row gap="none">{children}</Row>
-      </View>
-    </Later>
+    <Box style={[styles.prompt, { backgroundColor: tint }]}>
+      {announced && <Announcement title={text} />}
+      <Row style={styles.words}>
+        <Icon name={icon} color={tone} />
+        <Text variant="strong" style={styles.text}>
+          {text}
+        </Text>
+      </Row>
+      <Row gap="none">{children}</Row>
+    </Box>
   );
 };
 

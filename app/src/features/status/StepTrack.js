@@ -1,9 +1,8 @@
 import { localDate } from '@fieldjob/domain/dates';
 import { STEPS } from '@fieldjob/domain/ticketStatus';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { IconDisc, Later, Row, Text } from '../../controls';
+import { Box, IconDisc, Later, Row, Text } from '../../controls';
 import { formatDay, formatTime } from '../../locales/format';
 import { selectVisitEvents } from '../../store/status/selectors';
 import { makeStyles } from '../../theme';
@@ -32,13 +31,13 @@ const Steps = ({ ticket, times }) => {
   ];
 
   return (
-    <View role="list" aria-label={t('track.label')} style={styles.track}>
+    <Box role="list" aria-label={t('track.label')} style={styles.track}>
       {TRACK.map((step, index) => {
         const name = t(`track.${step}`);
         const time = times[step] && timeText(times[step]);
         const state = time ?? t(isReached(step) ? 'track.done' : 'track.toDo');
         return (
-          <View
+          <Box
             key={step}
             accessible
             role="listitem"
@@ -46,14 +45,14 @@ const Steps = ({ ticket, times }) => {
             style={styles.step}
           >
             <Row gap="none" style={styles.rail}>
-              <View style={link(index > 0 && step)} />
+              <Box style={link(index > 0 && step)} />
               <IconDisc
                 name={STEP_ICONS[step]}
                 size={36}
                 tone={isReached(step) ? 'info' : 'neutral'}
                 filled={isReached(step)}
               />
-              <View style={link(TRACK[index + 1])} />
+              <Box style={link(TRACK[index + 1])} />
             </Row>
             <Text
               variant={step === ticket.status ? 'label' : 'secondary'}
@@ -67,10 +66,10 @@ const Steps = ({ ticket, times }) => {
                 {time}
               </Text>
             )}
-          </View>
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 };
 

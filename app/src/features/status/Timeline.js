@@ -1,9 +1,8 @@
 import { localDate } from '@fieldjob/domain/dates';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
-import { Card, Later, Text } from '../../controls';
+import { Box, Card, Later, Text } from '../../controls';
 import { formatRelativeDay } from '../../locales/format';
 import { selectVisitEvents } from '../../store/status/selectors';
 import { selectTimeline } from '../../store/status/timeline';
@@ -22,7 +21,7 @@ const Entries = ({ ticket, entries }) => {
     eventId && entries.find(({ key }) => key === eventId)?.record;
 
   return (
-    <View role="list" aria-label={t('timeline.title')}>
+    <Box role="list" aria-label={t('timeline.title')}>
       {entries.map((entry, index) => (
         <Fragment key={entry.key}>
           {dayOf(entry) !== dayOf(entries[index - 1]) && (
@@ -44,7 +43,7 @@ const Entries = ({ ticket, entries }) => {
           />
         </Fragment>
       ))}
-    </View>
+    </Box>
   );
 };
 

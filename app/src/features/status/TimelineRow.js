@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Column, Icon, IconDisc, Row, Text } from '../../controls';
+import { Box, Column, Icon, IconDisc, Row, Text } from '../../controls';
 import { formatTime } from '../../locales/format';
 import { problemText } from '../../locales/problemText';
 import { selectUnsentWrite } from '../../store/outbox';
@@ -46,11 +45,11 @@ export const TimelineRow = memo(
       record.engineerName && record.engineerId !== ticket.assignedEngineerId;
 
     return (
-      <View role="listitem" style={styles.row}>
-        <View style={styles.rail}>
+      <Box role="listitem" style={styles.row}>
+        <Box style={styles.rail}>
           <IconDisc name={icon} size={30} {...look} />
-          {!isLast && <View style={styles.line} />}
-        </View>
+          {!isLast && <Box style={styles.line} />}
+        </Box>
         <Column grow gap="none" style={[styles.words, isLast && styles.last]}>
           <Row spread style={styles.heading}>
             <Text variant="strong" style={styles.title}>
@@ -79,12 +78,12 @@ export const TimelineRow = memo(
             </Remark>
           )}
           {record.mediaIds?.length > 0 && (
-            <View style={styles.photos}>
+            <Box style={styles.photos}>
               <MediaGrid mediaIds={record.mediaIds} />
-            </View>
+            </Box>
           )}
         </Column>
-      </View>
+      </Box>
     );
   },
 );

@@ -1,6 +1,5 @@
 import { HOUR_MS } from '@fieldjob/domain/dates';
-import { View } from 'react-native';
-import { Text } from '../../controls';
+import { Box, Text } from '../../controls';
 import { formatWeekday } from '../../locales/format';
 import { makeStyles } from '../../theme';
 
@@ -14,23 +13,23 @@ export const WeekBars = ({ days, today }) => {
   const fullMs = Math.max(LONG_DAY_MS, ...days.map(day => day.totalMs));
 
   return (
-    <View aria-hidden style={styles.week}>
+    <Box aria-hidden style={styles.week}>
       {days.map(({ date, totalMs }) => (
-        <View key={date} style={styles.day}>
-          <View style={styles.track}>
-            <View
+        <Box key={date} style={styles.day}>
+          <Box style={styles.track}>
+            <Box
               style={[styles.bar, { height: (BAR_HEIGHT * totalMs) / fullMs }]}
             />
-          </View>
+          </Box>
           <Text
             variant={date === today ? 'badge' : 'caption'}
             color={date === today ? 'accent' : 'muted'}
           >
             {formatWeekday(date)[0]}
           </Text>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 };
 

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Icon, Text, Touchable } from '../../controls';
+import { Box, Icon, Text, Touchable } from '../../controls';
 import { selectPendingCounts } from '../../store/outbox';
 import { selectIsOnline, selectSyncError } from '../../store/syncStatus';
 import { makeStyles, useTheme } from '../../theme';
@@ -45,12 +44,12 @@ export const SyncPill = () => {
       style={styles.target}
       onPress={() => navigation.navigate('Settings')}
     >
-      <View style={[styles.pill, { backgroundColor: fill }]}>
+      <Box style={[styles.pill, { backgroundColor: fill }]}>
         <Icon name={isWaiting ? busyIcon : icon} size={18} color={onFill} />
         <Text variant="secondary" style={[styles.label, { color: onFill }]}>
           {label}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 };

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Later, Screen } from '../../controls';
+import { Box, Later, Screen } from '../../controls';
 import { useNow } from '../../hooks/useNow';
 import { useRefresh } from '../../hooks/useRefresh';
 import { makeStyles } from '../../theme';
@@ -21,7 +20,7 @@ export const TodayScreen = () => {
   // The hero scrolls away, which leaves the room to large text.
   return (
     <Screen
-      header={<View style={[styles.statusBar, { height: top }]} />}
+      header={<Box style={[styles.statusBar, { height: top }]} />}
       onRefresh={refresh}
     >
       <Hero now={now} />

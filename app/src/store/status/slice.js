@@ -12,11 +12,12 @@ const slice = createSlice({
       ...state,
       lastStep: payload,
       isUndoOpen: true,
+      isResting: true,
     }),
     undoClosed(state, { payload: stepId }) {
       if (state.lastStep?.id === stepId) state.isUndoOpen = false;
     },
-    restBegan(state) {
+    stepUndone(state) {
       state.isResting = true;
     },
     restEnded(state) {
@@ -27,4 +28,4 @@ const slice = createSlice({
 });
 
 export const statusReducer = slice.reducer;
-export const { stepTaken, undoClosed, restBegan, restEnded } = slice.actions;
+export const { stepTaken, undoClosed, stepUndone, restEnded } = slice.actions;

@@ -21,7 +21,7 @@ import {
   selectLastStep,
   selectUndoableStep,
 } from './selectors';
-import { restBegan, restEnded, stepTaken, undoClosed } from './slice';
+import { restEnded, stepTaken, stepUndone, undoClosed } from './slice';
 
 const UNDO_MS = 10 * SECOND_MS;
 const REST_MS = 600;
@@ -33,10 +33,10 @@ const eventFields = (fix, failure = 'timeout') => ({
 });
 
 /** The buttons rest just after they change, so a double tap cannot take the next step. */
-const rest =
-  () =>
+const restAfter =
+  action =>
   (dispatch, getState, { clock }) => {
-    dispatch(restBegan());
+    dispatch(action);
     clock.after(REST_MS, () => dispatch(restEnded()));
   };
 
@@ -101,16 +101,17 @@ export const takeStep = (seen, to) => (dispatch, getState, deps) => {
   };
 
   const onSaved = clientIds => {
-    dispatch(rest());
     dispatch(
-      stepTaken({
-        id: stepId,
-        ticketId: seen.id,
-        reference: seen.reference,
-        to,
-        clientIds,
-        journeys: journeysAround(before, getState()),
-      }),
+      restAfter(
+        stepTaken({
+          id: stepId,
+          ticketId: seen.id,
+          reference: seen.reference,
+          to,
+          clientIds,
+          journeys: journeysAround(before, getState()),
+        }),
+      ),
     );
 
     deps.clock.after(UNDO_MS, () => dispatch(undoClosed(stepId)));
@@ -136,7 +137,7 @@ export const undoStep = () => async dispatch => {
       );
     }),
   );
-  if (result.saved) dispatch(rest());
+  if (result.saved) dispatch(restAfter(stepUndone()));
   return result;
 };
 

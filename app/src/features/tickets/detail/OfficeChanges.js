@@ -1,9 +1,8 @@
 import { changedDetails } from '@fieldjob/domain/ticketChanges';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, Card, Column, Text } from '../../../controls';
+import { Box, Button, Card, Column, Text } from '../../../controls';
 import { selectLatestTemplates } from '../../../store/records';
 import { selectFormerDetails } from '../../../store/tickets/selectors';
 import { markChangesRead } from '../../../store/tickets/thunks';
@@ -20,20 +19,20 @@ const Change = ({ name, former, ticket }) => {
   return (
     <Column gap="xs" role="group" aria-label={t(`detail.${name}`)}>
       <Text variant="label">{t(`detail.${name}`)}</Text>
-      <View style={styles.pair}>
-        <View style={[styles.side, styles.was]}>
+      <Box style={styles.pair}>
+        <Box style={[styles.side, styles.was]}>
           <Text variant="badge" color="muted">
             {t('changes.was')}
           </Text>
           <LongText color="muted" text={was || t('changes.nothing')} />
-        </View>
-        <View style={[styles.side, styles.now]}>
+        </Box>
+        <Box style={[styles.side, styles.now]}>
           <Text variant="badge" color="warning">
             {t('changes.now')}
           </Text>
           <LongText variant="strong" text={now || t('changes.nothing')} />
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Column>
   );
 };

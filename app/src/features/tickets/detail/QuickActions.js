@@ -3,9 +3,8 @@ import { ticketThreadId } from '@fieldjob/domain/messages';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Icon, Text, Touchable } from '../../../controls';
+import { Box, Icon, Text, Touchable } from '../../../controls';
 import { CountBubble } from '../../../controls/CountBubble';
 import { selectThreadUnreadCount } from '../../../store/messages/selectors';
 import { makeStyles } from '../../../theme';
@@ -40,7 +39,7 @@ export const QuickActions = memo(({ ticket }) => {
   const unread = useSelector(state => selectThreadUnreadCount(state, threadId));
 
   return (
-    <View style={styles.actions}>
+    <Box style={styles.actions}>
       {isPosition(siteOf(ticket)) && (
         <Action
           icon="navigation-variant"
@@ -71,7 +70,7 @@ export const QuickActions = memo(({ ticket }) => {
       {isManaging && (
         <ManageSheet ticket={ticket} onClose={() => setIsManaging(false)} />
       )}
-    </View>
+    </Box>
   );
 });
 

@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 import { Card, Text } from '../../controls';
 import { formatDuration } from '../../locales/format';
 import { selectRecentEntries } from '../../store/timesheet/selectors';
+import { Figures } from '../shared/Figures';
 import { SyncBadge } from '../shared/SyncBadge';
-import { Figures } from '../status/Figures';
 import { timeSeenFrom } from './entryTimes';
 
 const Entry = ({ entry, now }) => {

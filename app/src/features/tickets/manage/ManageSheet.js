@@ -6,7 +6,7 @@ import { ListRow, Rows, Sheet, showToast } from '../../../controls';
 import { selectDrafts } from '../../../store/drafts';
 import { selectVisitNotes } from '../../../store/ticketNotes/selectors';
 import { addTicketNote } from '../../../store/ticketNotes/thunks';
-import { NOTE_LOOKS } from '../../status/timelineText';
+import { NOTE_LOOKS } from '../../status/timeline/timelineText';
 import { NoteSheet } from './NoteSheet';
 import { NOTE_DRAFT } from './useNoteDraft';
 

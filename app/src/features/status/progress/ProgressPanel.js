@@ -1,16 +1,16 @@
 import { isOpen } from '@fieldjob/domain/ticketStatus';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { ButtonRow, Card } from '../../controls';
-import { useNow } from '../../hooks/useNow';
-import { selectEta, selectHold } from '../../store/ticketNotes/selectors';
-import { LocationNotice } from '../location/LocationNotice';
-import { useLivePosition } from '../location/useLivePosition';
-import { ClockWarning } from './ClockWarning';
+import { ButtonRow, Card } from '../../../controls';
+import { useNow } from '../../../hooks/useNow';
+import { selectEta, selectHold } from '../../../store/ticketNotes/selectors';
+import { LocationNotice } from '../../location/LocationNotice';
+import { useLivePosition } from '../../location/useLivePosition';
+import { ClockWarning } from '../ClockWarning';
+import { StepButton } from '../step/StepButton';
 import { DriveSwitch } from './DriveSwitch';
 import { EtaButton } from './EtaButton';
 import { OnTheWay } from './OnTheWay';
-import { StepButton } from './StepButton';
 import { StepTrack } from './StepTrack';
 import { WindowWarning } from './WindowWarning';
 

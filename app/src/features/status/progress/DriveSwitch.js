@@ -1,11 +1,11 @@
 import { toMiles } from '@fieldjob/domain/geo';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { SwitchRow } from '../../controls';
-import { selectActiveJourney } from '../../store/journeys/selectors';
-import { RECORDS_DRIVES, selectRemembered } from '../../store/status/memory';
-import { chooseToRecordDrives } from '../../store/status/thunks';
-import { BackgroundNotice } from '../mileage/BackgroundNotice';
+import { SwitchRow } from '../../../controls';
+import { selectActiveJourney } from '../../../store/journeys/selectors';
+import { RECORDS_DRIVES, selectRemembered } from '../../../store/status/memory';
+import { chooseToRecordDrives } from '../../../store/status/thunks';
+import { BackgroundNotice } from '../../mileage/BackgroundNotice';
 
 export const DriveSwitch = ({ ticket }) => {
   const { t } = useTranslation('status');

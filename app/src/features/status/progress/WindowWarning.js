@@ -1,8 +1,8 @@
 import { windowWarning } from '@fieldjob/domain/arrival';
 import { localDate } from '@fieldjob/domain/dates';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../controls';
-import { formatDay, formatTime } from '../../locales/format';
+import { Banner } from '../../../controls';
+import { formatDay, formatTime } from '../../../locales/format';
 
 export const WindowWarning = ({ ticket, position, eta, now }) => {
   const { t } = useTranslation('status');

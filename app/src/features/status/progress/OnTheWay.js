@@ -2,11 +2,11 @@ import { metersFromSite, siteOf } from '@fieldjob/domain/geo';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { formatDuration, formatTime } from '../../locales/format';
-import { selectVisitTotals } from '../../store/status/timeline';
-import { distanceText } from '../location/distanceText';
-import { PlaceMap } from '../location/PlaceMap';
-import { Figures } from './Figures';
+import { formatDuration, formatTime } from '../../../locales/format';
+import { selectVisitTotals } from '../../../store/status/timeline';
+import { distanceText } from '../../location/distanceText';
+import { PlaceMap } from '../../location/PlaceMap';
+import { Figures } from '../../shared/Figures';
 
 /** `children` go above the map, where they need no scrolling. */
 export const OnTheWay = ({ ticket, position, eta, now, children }) => {

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Box, Column, Icon, IconDisc, Row, Text } from '../../controls';
-import { formatTime } from '../../locales/format';
-import { problemText } from '../../locales/problemText';
-import { selectUnsentWrite } from '../../store/outbox';
-import { makeStyles } from '../../theme';
-import { MediaGrid } from '../media/MediaGrid';
+import { Box, Column, Icon, IconDisc, Row, Text } from '../../../controls';
+import { formatTime } from '../../../locales/format';
+import { problemText } from '../../../locales/problemText';
+import { selectUnsentWrite } from '../../../store/outbox';
+import { makeStyles } from '../../../theme';
+import { MediaGrid } from '../../media/MediaGrid';
 import { headingOf, placeOf, warningsOf } from './timelineText';
 
 const SYNC_LOOKS = {

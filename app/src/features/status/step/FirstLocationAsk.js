@@ -1,13 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { usePermission } from '../../hooks/usePermission';
+import { usePermission } from '../../../hooks/usePermission';
 import {
   KNOWS_ABOUT_LOCATION,
   selectRemembered,
-} from '../../store/status/memory';
-import { selectIsResting, selectLastStep } from '../../store/status/selectors';
-import { noteLocationExplained } from '../../store/status/thunks';
-import { LocationSheet } from '../location/LocationSheet';
+} from '../../../store/status/memory';
+import {
+  selectIsResting,
+  selectLastStep,
+} from '../../../store/status/selectors';
+import { noteLocationExplained } from '../../../store/status/thunks';
+import { LocationSheet } from '../../location/LocationSheet';
 
 const selectIsDue = state =>
   Boolean(selectLastStep(state)) &&

@@ -1,6 +1,6 @@
 import { isOpen } from '@fieldjob/domain/ticketStatus';
 import { useSelector } from 'react-redux';
-import { selectUndoableStep } from '../../store/status/selectors';
+import { selectUndoableStep } from '../../../store/status/selectors';
 
 /** Whether NextStepButton has anything to show for a ticket. */
 export const useHasNextStep = ticket =>

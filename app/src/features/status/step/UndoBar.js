@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { announce } from '../../controls';
-import { selectUndoableStep } from '../../store/status/selectors';
-import { undoStep } from '../../store/status/thunks';
+import { announce } from '../../../controls';
+import { selectUndoableStep } from '../../../store/status/selectors';
+import { undoStep } from '../../../store/status/thunks';
 import { ActionButton } from './ActionButton';
 import { Prompt } from './Prompt';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, ListRow, Rows, TextField } from '../../controls';
-import { useCorrection } from './useCorrection';
+import { ConfirmSheet, ListRow, Rows, TextField } from '../../../controls';
+import { useCorrection } from '../useCorrection';
 
 const REASON_ICONS = {
   wrongPin: 'map-marker-off',

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
-import { Button, ConfirmSheet } from '../../controls';
+import { Button, ConfirmSheet } from '../../../controls';
 import {
   selectIsResting,
   selectOthersInHand,
-} from '../../store/status/selectors';
+} from '../../../store/status/selectors';
 
 /**
  * A button that moves a job on. It rests for a moment after any such tap, and

@@ -1,5 +1,5 @@
-import { Announcement, Box, Icon, Row, Text } from '../../controls';
-import { makeStyles, useTheme } from '../../theme';
+import { Announcement, Box, Icon, Row, Text } from '../../../controls';
+import { makeStyles, useTheme } from '../../../theme';
 
 /** One line beside the main button, with its answers. It never blocks the screen. */
 export const Prompt = ({ tone = 'info', icon, text, announced, children }) => {

@@ -2,9 +2,9 @@ import { MINUTE_MS, toMs } from '@fieldjob/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { Button, MenuSheet, showToast } from '../../controls';
-import { formatDuration, formatTime } from '../../locales/format';
-import { addTicketNote } from '../../store/ticketNotes/thunks';
+import { Button, MenuSheet, showToast } from '../../../controls';
+import { formatDuration, formatTime } from '../../../locales/format';
+import { addTicketNote } from '../../../store/ticketNotes/thunks';
 
 const MINUTES_AWAY = [10, 20, 30, 45, 60, 90];
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, MenuSheet } from '../../controls';
-import { formatDateTime } from '../../locales/format';
+import { Button, MenuSheet } from '../../../controls';
+import { formatDateTime } from '../../../locales/format';
+import { STEP_ICONS } from '../steps';
 import { CorrectionSheet } from './CorrectionSheet';
-import { STEP_ICONS } from './steps';
 
 /** Steps only run forward, so once Undo has gone a note puts the record right. */
 export const CorrectionButton = ({ events }) => {

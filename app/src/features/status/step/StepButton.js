@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
-import { announce, showToast } from '../../controls';
-import { problemText } from '../../locales/problemText';
-import { selectTemplate } from '../../store/records';
-import { takeStep } from '../../store/status/thunks';
+import { announce, showToast } from '../../../controls';
+import { problemText } from '../../../locales/problemText';
+import { selectTemplate } from '../../../store/records';
+import { takeStep } from '../../../store/status/thunks';
+import { STEP_ICONS } from '../steps';
 import { ActionButton } from './ActionButton';
-import { STEP_ICONS } from './steps';
 
 /** Takes a ticket to `to`. A blocked step says why, and opens what is missing. */
 export const StepButton = ({ ticket, to, ...button }) => {

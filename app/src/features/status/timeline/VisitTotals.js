@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
-import { useNow } from '../../hooks/useNow';
-import { formatDuration } from '../../locales/format';
-import { selectVisitTotals } from '../../store/status/timeline';
-import { Figures } from './Figures';
+import { useNow } from '../../../hooks/useNow';
+import { formatDuration } from '../../../locales/format';
+import { selectVisitTotals } from '../../../store/status/timeline';
+import { Figures } from '../../shared/Figures';
 
 export const VisitTotals = ({ ticket }) => {
   const { t } = useTranslation('status');

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, TextField } from '../../controls';
-import { formatDateTime } from '../../locales/format';
-import { useCorrection } from './useCorrection';
+import { ConfirmSheet, TextField } from '../../../controls';
+import { formatDateTime } from '../../../locales/format';
+import { useCorrection } from '../useCorrection';
 
 export const CorrectionSheet = ({ event, onClose }) => {
   const { t } = useTranslation('status');

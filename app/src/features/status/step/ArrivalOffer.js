@@ -1,6 +1,6 @@
 import { isNearSite } from '@fieldjob/domain/arrival';
 import { useTranslation } from 'react-i18next';
-import { useLivePosition } from '../location/useLivePosition';
+import { useLivePosition } from '../../location/useLivePosition';
 import { Prompt } from './Prompt';
 
 /** Points to the Arrive button beside it. Only the engineer ever arrives. */

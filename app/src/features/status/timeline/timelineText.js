@@ -1,10 +1,10 @@
 // What a row of the timeline says.
 import { eventFlags } from '@fieldjob/domain/flags';
 import { isPosition, metersFromSite } from '@fieldjob/domain/geo';
-import { formatTime } from '../../locales/format';
-import { i18n } from '../../locales/i18n';
-import { distanceText } from '../location/distanceText';
-import { STEP_ICONS } from './steps';
+import { formatTime } from '../../../locales/format';
+import { i18n } from '../../../locales/i18n';
+import { distanceText } from '../../location/distanceText';
+import { STEP_ICONS } from '../steps';
 
 const t = i18n.getFixedT(null, 'status');
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectActiveJourney } from '../../store/journeys/selectors';
-import { RECORDS_DRIVES, selectRemembered } from '../../store/status/memory';
-import { chooseToRecordDrives } from '../../store/status/thunks';
+import { selectActiveJourney } from '../../../store/journeys/selectors';
+import { RECORDS_DRIVES, selectRemembered } from '../../../store/status/memory';
+import { chooseToRecordDrives } from '../../../store/status/thunks';
 import { ActionButton } from './ActionButton';
 import { Prompt } from './Prompt';
 

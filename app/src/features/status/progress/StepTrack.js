@@ -2,11 +2,11 @@ import { localDate } from '@fieldjob/domain/dates';
 import { STEPS } from '@fieldjob/domain/ticketStatus';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
-import { Box, IconDisc, Later, Row, Text } from '../../controls';
-import { formatDay, formatTime } from '../../locales/format';
-import { selectVisitEvents } from '../../store/status/selectors';
-import { makeStyles } from '../../theme';
-import { STEP_ICONS } from './steps';
+import { Box, IconDisc, Later, Row, Text } from '../../../controls';
+import { formatDay, formatTime } from '../../../locales/format';
+import { selectVisitEvents } from '../../../store/status/selectors';
+import { makeStyles } from '../../../theme';
+import { STEP_ICONS } from '../steps';
 
 const TRACK = STEPS.slice(1);
 

@@ -63,11 +63,13 @@ export const ZoomablePhoto = ({ uri, label, onError }) => {
         style={styles.fill}
         onLayout={event => room.set(event.nativeEvent.layout)}
       >
-        <Animated.View style={[styles.fill, placement]}>
+        <Animated.View
+          accessible
+          role="img"
+          aria-label={label}
+          style={[styles.fill, placement]}
+        >
           <Image
-            accessible
-            role="img"
-            aria-label={label}
             source={{ uri }}
             resizeMode="contain"
             style={styles.fill}

@@ -77,6 +77,7 @@ export async function submitSignOff(phone, customerName = 'Pat Lee') {
 /** Draws on the signature pad of that name. */
 export async function sign({ page, role }, label) {
   const pad = role('img', label);
+  await pad.getByTestId('pen').waitFor();
   await pad.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await pad.boundingBox();
   const at = (across, down) => [x + width * across, y + height * down];

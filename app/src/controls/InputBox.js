@@ -1,7 +1,7 @@
-import Input from '@rneui/themed/dist/Input';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
+import { Box } from './primitives';
 
 /** The box that TextField and SearchBar type in. With `grows` it starts as one line. */
 export const InputBox = ({
@@ -28,32 +28,31 @@ export const InputBox = ({
   };
 
   return (
-    <Input
-      renderErrorMessage={false}
-      placeholderTextColor={colors.muted}
-      keyboardAppearance={mode}
-      leftIcon={leading}
-      rightIcon={trailing}
-      containerStyle={styles.container}
-      inputContainerStyle={[styles.box, focused && styles.focused, boxStyle]}
-      inputStyle={[
-        styles.input,
-        multiline && styles.multiline,
-        multiline && !grows && styles.tall,
-      ]}
-      multiline={multiline}
-      leftIconContainerStyle={[styles.side, styles.leading]}
-      rightIconContainerStyle={styles.side}
-      onFocus={focus}
-      onBlur={blur}
-      {...props}
-    />
+    <Box style={[styles.box, focused && styles.focused, boxStyle]}>
+      {leading && <Box style={styles.leading}>{leading}</Box>}
+      <TextInput
+        underlineColorAndroid="transparent"
+        placeholderTextColor={colors.muted}
+        keyboardAppearance={mode}
+        style={[
+          styles.input,
+          multiline && styles.multiline,
+          multiline && !grows && styles.tall,
+        ]}
+        multiline={multiline}
+        onFocus={focus}
+        onBlur={blur}
+        {...props}
+      />
+      {trailing}
+    </Box>
   );
 };
 
 const useStyles = makeStyles(({ colors, radius, spacing, target, type }) => ({
-  container: { paddingHorizontal: 0 },
   box: {
+    flexDirection: 'row',
+    alignItems: 'center',
     borderWidth: 1,
     borderRadius: radius.card,
     borderColor: colors.outline,
@@ -64,6 +63,7 @@ const useStyles = makeStyles(({ colors, radius, spacing, target, type }) => ({
     boxShadow: `inset 0 0 0 1px ${colors.accent}`,
   },
   input: {
+    flex: 1,
     fontFamily: type.input.fontFamily,
     fontSize: type.input.fontSize,
     minWidth: 0,
@@ -78,6 +78,5 @@ const useStyles = makeStyles(({ colors, radius, spacing, target, type }) => ({
     ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
   tall: { minHeight: 96 },
-  side: { height: 'auto', marginVertical: 0, paddingRight: 0 },
   leading: { paddingLeft: spacing.md },
 }));

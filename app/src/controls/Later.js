@@ -1,15 +1,18 @@
 import { startTransition, useEffect, useState } from 'react';
 
-/** Its children are drawn, and redrawn, once the rest of the screen is painted, and give way to taps. */
-export const Later = ({ children }) => {
-  const [shown, setShown] = useState(null);
+/** Gives `first`, and then follows `value` a paint behind, giving way to taps. */
+export const useLater = (value, first) => {
+  const [shown, setShown] = useState(first);
 
   useEffect(() => {
     const frame = requestAnimationFrame(() =>
-      startTransition(() => setShown(children)),
+      startTransition(() => setShown(value)),
     );
     return () => cancelAnimationFrame(frame);
-  }, [children]);
+  }, [value]);
 
   return shown;
 };
+
+/** Its children are drawn, and redrawn, once the rest of the screen is painted. */
+export const Later = ({ children }) => useLater(children, null);

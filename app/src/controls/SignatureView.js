@@ -5,7 +5,7 @@ import { makeStyles, useTheme } from '../theme';
 import { inkPath, PEN, SHEET } from './signatureInk';
 
 /** Draws a `{width, height, strokes}`. Children are more SVG on the same sheet. */
-export const SignatureView = ({ value, label, children }) => {
+export const SignatureView = ({ value, label, overlay, children }) => {
   const { t } = useTranslation('media');
   const styles = useStyles();
   const { colors } = useTheme();
@@ -27,6 +27,7 @@ export const SignatureView = ({ value, label, children }) => {
         />
         {children}
       </Svg>
+      {overlay}
     </View>
   );
 };

@@ -17,7 +17,7 @@ export { FullPage } from './FullPage';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconDisc } from './IconDisc';
-export { Later } from './Later';
+export { Later, useLater } from './Later';
 export { Column, Row } from './Layout';
 export { List } from './List';
 export { ListRow } from './ListRow';

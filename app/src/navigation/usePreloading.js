@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { prepareStyles, useTheme } from '../theme';
+import { darkTheme, prepareStyles, useTheme } from '../theme';
 
 const AFTER_FIRST_SCREEN_MS = 200;
 
@@ -14,6 +14,8 @@ export const usePreloading = routes => {
     const loadNext = () => {
       waiting.shift()();
       prepareStyles(theme);
+      // The camera and the photo viewer are always dark.
+      prepareStyles(darkTheme);
       if (waiting.length > 0) timer = setTimeout(loadNext);
     };
     let timer = setTimeout(loadNext, AFTER_FIRST_SCREEN_MS);

@@ -23,6 +23,9 @@ const themeFor = mode =>
 
 const themes = { light: themeFor('light'), dark: themeFor('dark') };
 
+/** As `useTheme` gives it in the dark. */
+export const darkTheme = { ...themes.dark, colors: themes.dark.darkColors };
+
 /** `appearance` is light, dark, or system to follow the phone. */
 export const ThemeProvider = ({ appearance = 'system', children }) => {
   const systemScheme = useColorScheme();

@@ -1,3 +1,3 @@
-export { ThemeProvider } from './ThemeProvider';
+export { darkTheme, ThemeProvider } from './ThemeProvider';
 export { makeStyles, prepareStyles, useTheme } from './makeStyles';
 export { isTextLarge } from './tokens';

@@ -11,6 +11,21 @@ const CHUNK_MS = 500;
 
 const stopTracks = stream => stream.getTracks().forEach(track => track.stop());
 
+const afterPaint = () =>
+  new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
+
+// The picture freezes on what was taken before the slow work of saving it.
+const takePhoto = async video => {
+  video.pause();
+  await afterPaint();
+  try {
+    return await savePhoto(video);
+  } catch (error) {
+    await video.play();
+    throw error;
+  }
+};
+
 const record = recorder =>
   new Promise((resolve, reject) => {
     const chunks = [];
@@ -56,7 +71,7 @@ export const Viewfinder = ({
   });
 
   useImperativeHandle(ref, () => ({
-    takePhoto: async () => savePhoto(await createImageBitmap(video.current)),
+    takePhoto: () => takePhoto(video.current),
     startRecording: async () => {
       recorder.current = new MediaRecorder(video.current.srcObject, {
         videoBitsPerSecond: VIDEO_BIT_RATE,

@@ -13,7 +13,7 @@ const load = async uri => {
 const saveArea = async (image, area) => {
   const { width, height } = keptSize(area);
   const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d');
+  const context = canvas.getContext('2d', { alpha: false });
   // JPEG has no transparency, and would show it as black.
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
@@ -27,8 +27,14 @@ const saveArea = async (image, area) => {
   return tempFile(blob, { width, height });
 };
 
+/** Saves an image, or a video's present frame. */
 export const savePhoto = image =>
-  saveArea(image, { x: 0, y: 0, width: image.width, height: image.height });
+  saveArea(image, {
+    x: 0,
+    y: 0,
+    width: image.videoWidth ?? image.width,
+    height: image.videoHeight ?? image.height,
+  });
 
 export const preparePhoto = async uri => savePhoto(await load(uri));
 

@@ -1,7 +1,7 @@
-import { useImperativeHandle, useRef } from 'react';
-import { View } from 'react-native';
+import { memo, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Dimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { List, Screen } from '../../controls';
+import { List, Screen, useLater } from '../../controls';
 import { KeyboardAwareScrollView } from '../../controls/keyboard';
 import { selectRecord } from '../../store/records';
 import { makeStyles } from '../../theme';
@@ -10,6 +10,7 @@ import { makeStyles } from '../../theme';
 const MOST_FIELDS_AT_ONCE = 50;
 // Above the keyboard: the footer, and the error beneath the focused field.
 const KEYBOARD_ROOM = 180;
+const HEADER_HEIGHT = 56;
 
 const KeyboardScroller = props => (
   <KeyboardAwareScrollView bottomOffset={KEYBOARD_ROOM} {...props} />
@@ -25,9 +26,28 @@ const selectSubject = (state, { ticketId, vehicleId }) => {
     : selectRecord(state, 'vehicles', vehicleId)?.registration;
 };
 
+const rowsInFirstScreenful = (rows, minHeightAround) => {
+  let room = Dimensions.get('window').height - HEADER_HEIGHT - minHeightAround;
+  const last = rows.findIndex(row => (room -= row.minHeight) <= 0);
+  return last < 0 ? Infinity : last + 1;
+};
+
+const PageRow = memo(({ item, renderItem, views }) => (
+  <View
+    ref={view => {
+      views.set(item.id, view);
+    }}
+    collapsable={false}
+  >
+    {renderItem({ item })}
+  </View>
+));
+
 /**
- * The screen around a form's `rows`, each `{id, type}`, with its children above
- * them. Its `ref` has `scrollToRow(id)`. Other props go to the Screen.
+ * The screen around a form's `rows`, each `{id, type, minHeight}`, with its
+ * children above them. It opens with the rows that could be in sight, given the
+ * `minHeightAround` of its toolbar, children and footer, and then draws the rest.
+ * Its `ref` has `scrollToRow(id)`. Other props go to the Screen.
  */
 export const FormPage = ({
   ref,
@@ -35,6 +55,7 @@ export const FormPage = ({
   template,
   rows,
   renderItem,
+  minHeightAround = 0,
   children,
   ...screen
 }) => {
@@ -42,23 +63,25 @@ export const FormPage = ({
   const subject = useSelector(state => selectSubject(state, form));
   const scroller = useRef(null);
   const content = useRef(null);
-  const views = useRef(new Map());
+  const [views] = useState(() => new Map());
+  const [target, setTarget] = useState(null);
+  const drawn = useLater(Infinity, rowsInFirstScreenful(rows, minHeightAround));
   const isLong = template.fields.length > MOST_FIELDS_AT_ONCE;
 
   const scrollToRow = id => {
-    if (isLong) {
-      const index = rows.findIndex(row => row.id === id);
-      scroller.current.scrollToIndex({ index });
-    } else {
-      views.current
-        .get(id)
-        .measureLayout(content.current, (x, y) =>
-          scroller.current.scrollTo({ y }),
-        );
-    }
+    if (!isLong) return setTarget({ id });
+    const index = rows.findIndex(row => row.id === id);
+    scroller.current.scrollToIndex({ index });
   };
 
   useImperativeHandle(ref, () => ({ scrollToRow }));
+  useEffect(() => {
+    views
+      .get(target?.id)
+      ?.measureLayout(content.current, (x, y) =>
+        scroller.current.scrollTo({ y }),
+      );
+  }, [views, target]);
 
   return (
     <Screen
@@ -81,16 +104,8 @@ export const FormPage = ({
       ) : (
         <View ref={content} collapsable={false} style={styles.rows}>
           {children}
-          {rows.map(item => (
-            <View
-              key={item.id}
-              ref={view => {
-                views.current.set(item.id, view);
-              }}
-              collapsable={false}
-            >
-              {renderItem({ item })}
-            </View>
+          {(target ? rows : rows.slice(0, drawn)).map(item => (
+            <PageRow key={item.id} {...{ item, renderItem, views }} />
           ))}
         </View>
       )}

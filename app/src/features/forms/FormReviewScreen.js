@@ -8,12 +8,21 @@ import { OutcomeBanner } from '../risk/OutcomeBanner';
 import { AnswersPage } from './read/AnswersPage';
 import { useSubmit } from './useSubmit';
 
+const OUTCOME_AND_FOOTER_HEIGHT = 180;
+
+// Once submitted, the page is on its way out and not worth redrawing.
+const isUnchanged = (shown, latest) =>
+  shown === latest || latest.draft.state === 'submitted';
+
 /** An assessment's last look before it is submitted. */
 export const FormReviewScreen = ({ route, navigation }) => {
   const { form } = route.params;
   const { t } = useTranslation('risk');
   const template = useSelector(state => selectTemplateOf(state, form));
-  const { draft, causes } = useSelector(state => selectFilling(state, form));
+  const { draft, causes } = useSelector(
+    state => selectFilling(state, form),
+    isUnchanged,
+  );
   const lock = useSelector(state => selectFormLock(state, form));
   const isStop = causes.length > 0;
   const { submit } = useSubmit(form, template, isStop);
@@ -28,6 +37,7 @@ export const FormReviewScreen = ({ route, navigation }) => {
       form={draft}
       template={template}
       title={t('review.title')}
+      minHeightAround={OUTCOME_AND_FOOTER_HEIGHT}
       footer={
         <Button
           large

@@ -10,6 +10,8 @@ import { MissingForm } from './MissingForm';
 import { AnswersPage } from './read/AnswersPage';
 import { RecordDetails } from './read/RecordDetails';
 
+const DETAILS_HEIGHT = 250;
+
 export const SubmittedFormScreen = ({ route }) => {
   const { t } = useTranslation('vehicles');
   const submission = useSelector(state =>
@@ -21,7 +23,11 @@ export const SubmittedFormScreen = ({ route }) => {
 
   if (!template) return <MissingForm />;
   return (
-    <AnswersPage form={submission} template={template}>
+    <AnswersPage
+      form={submission}
+      template={template}
+      minHeightAround={DETAILS_HEIGHT}
+    >
       {submission.outcome && (
         <OutcomeBanner causes={stopCauses(template, submission)} />
       )}

@@ -1,21 +1,25 @@
 import { FIX_MAX_AGE_MS } from '@fieldjob/domain/geo';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { showToast } from '../../controls';
 import { watchLocation } from '../../device/location';
-import { useNow } from '../../hooks/useNow';
 import { submitForm } from '../../store/forms/thunks';
 import { selectIsOnline } from '../../store/syncStatus';
 
 const FORM_ROUTES = ['Form', 'FormReview'];
 
 // A watch goes quiet while the phone stands still, and each new one brings a fix.
-const useFreshFix = enabled => {
-  const tick = useNow(FIX_MAX_AGE_MS / 2);
-
-  useEffect(() => (enabled ? watchLocation() : undefined), [enabled, tick]);
+const keepFixFresh = () => {
+  let stopWatching = watchLocation();
+  const timer = setInterval(() => {
+    stopWatching();
+    stopWatching = watchLocation();
+  }, FIX_MAX_AGE_MS / 2);
+  return () => {
+    clearInterval(timer);
+    stopWatching();
+  };
 };
 
 /** Closes the form, and shows its ticket whichever screen it was opened from. */
@@ -48,7 +52,7 @@ export const useSubmit = (form, template, isStop) => {
     }
   };
 
-  useFreshFix(useIsFocused());
+  useFocusEffect(keepFixFresh);
 
   return { submit, close };
 };

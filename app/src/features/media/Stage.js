@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Box } from '../../controls';
 import { makeStyles } from '../../theme';
 
 /** A MediaModal's content: the picture, with its controls at the foot. */
@@ -8,7 +9,7 @@ export const Stage = ({ footer, children }) => {
   return (
     <>
       <View style={styles.picture}>{children}</View>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <Box style={styles.footer}>{footer}</Box>}
     </>
   );
 };

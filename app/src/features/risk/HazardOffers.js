@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, ButtonRow, Card, Column, Rows, Text } from '../../controls';
@@ -7,12 +8,19 @@ import { putHazard, ruleOutHazard } from '../../store/forms/thunks';
 import { makeStyles } from '../../theme';
 import { HazardSummary } from './HazardSummary';
 
+const areSame = (shown, latest) =>
+  shown.length === latest.length &&
+  shown.every(
+    ({ hazard, source }, at) =>
+      source === latest[at].source && hazard.name === latest[at].hazard.name,
+  );
+
 /** Hazards from earlier assessments here, to confirm or rule out one by one. */
-export const HazardOffers = ({ form, template }) => {
+export const HazardOffers = memo(({ form, template }) => {
   const { t } = useTranslation('risk');
   const styles = useStyles();
   const dispatch = useDispatch();
-  const offers = useSelector(state => selectHazardOffers(state, form));
+  const offers = useSelector(state => selectHazardOffers(state, form), areSame);
 
   const sourceText = ({ submittedAt, finishedAt, engineerName }) =>
     t(submittedAt ? 'offers.thisVisit' : 'offers.earlierVisit', {
@@ -52,7 +60,7 @@ export const HazardOffers = ({ form, template }) => {
       </Rows>
     </Card>
   );
-};
+});
 
 const useStyles = makeStyles(({ spacing }) => ({
   offer: { paddingVertical: spacing.md },

@@ -1,8 +1,7 @@
 import { bandOf, RISK_LEVELS } from '@fieldjob/domain/forms/risk';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Text, Touchable } from '../../controls';
-import { makeStyles, useTheme } from '../../theme';
+import { Box, Text, Touchable } from '../../controls';
+import { makeStyles } from '../../theme';
 import { BAND_TONES } from './bands';
 
 const LIKELIEST_FIRST = [...RISK_LEVELS].reverse();
@@ -19,8 +18,8 @@ const Small = ({ style, ...props }) => (
 
 const Cell = ({ score, band, word, checked, isFaded, ...touchable }) => {
   const styles = useStyles();
-  const { fill, onFill, tint, text } = useTheme().tones[BAND_TONES[band]];
-  const ink = { color: isFaded ? text : onFill };
+  const shade = isFaded ? 'Faded' : '';
+  const ink = styles[`${band}${shade}Ink`];
 
   return (
     <Touchable
@@ -28,7 +27,7 @@ const Cell = ({ score, band, word, checked, isFaded, ...touchable }) => {
       aria-checked={checked}
       style={[
         styles.cell,
-        { backgroundColor: isFaded ? tint : fill },
+        styles[`${band}${shade}`],
         checked && styles.checked,
       ]}
       {...touchable}
@@ -55,11 +54,12 @@ export const RiskMatrix = ({
   const { t } = useTranslation('risk');
   const styles = useStyles();
   const words = t('matrix', { returnObjects: true });
+  const bandWords = t('band', { returnObjects: true });
 
   const cellAt = (row, column) => {
     const score = row * column;
     const band = bandOf(score, template);
-    const word = t(`band.${band}`);
+    const word = bandWords[band];
     const checked = row === likelihood && column === severity;
     const disabled = score > maxScore;
     return (
@@ -79,37 +79,46 @@ export const RiskMatrix = ({
   };
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.matrix}>
+    <Box role="radiogroup" aria-label={label} style={styles.matrix}>
       <Small aria-hidden variant="badge" color="muted" style={styles.head}>
         {words.likelihood}
       </Small>
       {LIKELIEST_FIRST.map(row => (
-        <View key={row} style={styles.row}>
+        <Box key={row} style={styles.row}>
           <Small aria-hidden style={styles.side}>
             {words.likelihoods[row - 1]}
           </Small>
           {RISK_LEVELS.map(column => cellAt(row, column))}
-        </View>
+        </Box>
       ))}
-      <View aria-hidden style={styles.row}>
-        <View style={styles.side} />
+      <Box aria-hidden style={styles.row}>
+        <Box style={styles.side} />
         {words.severities.map(word => (
           <Small key={word} numberOfLines={1} style={styles.foot}>
             {word}
           </Small>
         ))}
-      </View>
-      <View aria-hidden style={styles.row}>
-        <View style={styles.side} />
+      </Box>
+      <Box aria-hidden style={styles.row}>
+        <Box style={styles.side} />
         <Small variant="badge" color="muted" style={styles.foot}>
           {words.severity}
         </Small>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 };
 
-const useStyles = makeStyles(({ colors, radius, spacing, target }) => ({
+const bandColours = tones =>
+  Object.entries(BAND_TONES).flatMap(([band, tone]) => [
+    [band, { backgroundColor: tones[tone].fill }],
+    [`${band}Ink`, { color: tones[tone].onFill }],
+    [`${band}Faded`, { backgroundColor: tones[tone].tint }],
+    [`${band}FadedInk`, { color: tones[tone].text }],
+  ]);
+
+const useStyles = makeStyles(({ colors, tones, radius, spacing, target }) => ({
+  ...Object.fromEntries(bandColours(tones)),
   matrix: { gap: 2, marginHorizontal: -spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   small: { fontSize: 12, lineHeight: 16 },

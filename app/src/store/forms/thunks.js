@@ -1,5 +1,9 @@
 import { finaliseSubmission } from '@fieldjob/domain/forms/checkSubmission';
-import { withHazard, withoutHazard } from '@fieldjob/domain/forms/hazards';
+import {
+  hazardNamed,
+  withHazard,
+  withoutHazard,
+} from '@fieldjob/domain/forms/hazards';
 import { fixForTap } from '@fieldjob/domain/geo';
 import { found, problem } from '@fieldjob/domain/problems';
 import { isBlank } from '@fieldjob/domain/text';
@@ -61,6 +65,14 @@ export const answerField = (form, key, value) =>
 
 export const putHazard = (form, hazard) =>
   editForm(form, (draft, template) => withHazard(template, draft, hazard));
+
+/** Gives the field's hazard of that name, having added it if it is new. */
+export const nameHazard = (form, field, name) => (dispatch, getState) => {
+  const draft = selectFormDraft(getState(), form);
+  const hazard = hazardNamed(field, draft, name);
+  if (!draft.hazards.includes(hazard)) dispatch(putHazard(form, hazard));
+  return hazard;
+};
 
 export const removeHazard = (form, hazard) =>
   editForm(form, draft => withoutHazard(draft, hazard));

@@ -1,6 +1,5 @@
 import { answerOf, isAnswered } from '@fieldjob/domain/forms/answers';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import {
   Banner,
@@ -11,6 +10,7 @@ import {
   Row,
   Text,
 } from '../../../controls';
+import { i18n } from '../../../locales/i18n';
 import { problemText } from '../../../locales/problemText';
 import { answerField } from '../../../store/forms/thunks';
 import { makeStyles } from '../../../theme';
@@ -61,7 +61,6 @@ const Question = memo(({ field, icon, hasValue, isAtFault }) => {
 
 /** One question: its words, the input for its type, and what is wrong with it. */
 export const FieldCard = memo(({ form, template, field, showsProblem }) => {
-  const { t } = useTranslation('risk');
   const styles = useStyles();
   const dispatch = useDispatch();
   const { value, error, stop } = useFilling(form, filling =>
@@ -95,8 +94,8 @@ export const FieldCard = memo(({ form, template, field, showsProblem }) => {
         <Banner
           tone="danger"
           icon="hand-back-right"
-          title={t(`stops.${stop}`)}
-          message={t('stops.advice')}
+          title={i18n.t(`risk:stops.${stop}`)}
+          message={i18n.t('risk:stops.advice')}
         />
       )}
     </Card>

@@ -19,6 +19,11 @@ import { FormNotices } from './FormNotices';
 import { FormProgress, SectionProgress } from './Progress';
 import { useFilling } from './useFilling';
 
+const SECTION_ROW = { type: 'section', minHeight: 44 };
+const OFFERS_ROW = { id: 'offers', type: 'offers', minHeight: 240 };
+const MIN_FIELD_HEIGHT = 122;
+const PROGRESS_AND_FOOTER_HEIGHT = 140;
+
 const fieldRowId = key => `field/${key}`;
 
 // Earlier hazards are offered just before the question that leads to this visit's.
@@ -30,10 +35,15 @@ const offersKeyOf = template =>
 
 const rowsOf = (fields, offersKey) =>
   sectionsOf(fields).flatMap(({ title, fields: own }, index) => [
-    ...(title ? [{ id: `section/${index}`, type: 'section', index }] : []),
+    ...(title ? [{ ...SECTION_ROW, id: `section/${index}`, index }] : []),
     ...own.flatMap(field => [
-      ...(field.key === offersKey ? [{ id: 'offers', type: 'offers' }] : []),
-      { id: fieldRowId(field.key), type: field.type, field },
+      ...(field.key === offersKey ? [OFFERS_ROW] : []),
+      {
+        id: fieldRowId(field.key),
+        type: field.type,
+        minHeight: MIN_FIELD_HEIGHT,
+        field,
+      },
     ]),
   ]);
 
@@ -97,6 +107,7 @@ export const FormFiller = ({ form, template }) => {
         template={template}
         rows={rows}
         renderItem={renderItem}
+        minHeightAround={PROGRESS_AND_FOOTER_HEIGHT}
         actions={deletion.actions}
         toolbar={!isTextLarge() && progress}
         footer={

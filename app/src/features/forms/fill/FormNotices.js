@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectEarlierStop } from '../../../store/forms/filling';
@@ -5,7 +6,7 @@ import { EarlierStop } from '../../risk/VisitRisks';
 import { RefusalBanner } from '../../shared/RefusalBanner';
 
 /** What to know before answering: a refusal, or that this site was once stopped. */
-export const FormNotices = ({ form, isAssessment }) => {
+export const FormNotices = memo(({ form, isAssessment }) => {
   const { t } = useTranslation('forms');
   const earlierStop = useSelector(state => selectEarlierStop(state, form));
 
@@ -20,4 +21,4 @@ export const FormNotices = ({ form, isAssessment }) => {
       {isAssessment && earlierStop && <EarlierStop stop={earlierStop} />}
     </>
   );
-};
+});

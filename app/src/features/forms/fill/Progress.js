@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
@@ -24,7 +25,7 @@ const liveOutcome = ({ causes, problems }) => {
 };
 
 /** How much is answered, and an assessment's outcome so far. */
-export const FormProgress = ({ form, isAssessment }) => {
+export const FormProgress = memo(({ form, isAssessment }) => {
   const { t } = useTranslation('forms');
   const { done, total } = useFilling(form, filling => filling.progress);
   const outcome = useFilling(form, liveOutcome);
@@ -53,9 +54,9 @@ export const FormProgress = ({ form, isAssessment }) => {
       )}
     </Column>
   );
-};
+});
 
-export const SectionProgress = ({ form, index }) => {
+export const SectionProgress = memo(({ form, index }) => {
   const { t } = useTranslation('forms');
   const styles = useStyles();
   const { title, done, total } = useFilling(form, ({ sections }) => ({
@@ -72,7 +73,7 @@ export const SectionProgress = ({ form, index }) => {
       style={index > 0 && styles.apart}
     />
   );
-};
+});
 
 const useStyles = makeStyles(({ spacing }) => ({
   apart: { marginTop: spacing.sm },

@@ -4,8 +4,8 @@ import {
   isMediaField,
 } from '@fieldjob/domain/forms/answers';
 import { hazardsOf } from '@fieldjob/domain/forms/risk';
-import { useTranslation } from 'react-i18next';
 import { Badge, Column, Row, SignatureView, Text } from '../../../controls';
+import { i18n } from '../../../locales/i18n';
 import { makeStyles } from '../../../theme';
 import { MediaGrid } from '../../media/MediaGrid';
 import { HazardSummary } from '../../risk/HazardSummary';
@@ -34,23 +34,19 @@ const Value = ({ template, field, value, answers }) => {
 
 /** A question as it was asked, with its answer beside it or beneath it. */
 export const Answer = ({ template, field, answers }) => {
-  const { t } = useTranslation('forms');
   const styles = useStyles();
   const value = answerOf(answers.values, field.key);
   const isGiven = isAnswered(value) || hazardsOf(field, answers).length > 0;
   const isShortChoice =
     ['boolean', 'single'].includes(field.type) &&
     String(value).length <= SHORT_ANSWER;
-  const question = (
-    <Text variant="secondary" color="muted">
-      {field.label}
-    </Text>
-  );
 
   if (isGiven && !isShortChoice) {
     return (
       <Column style={styles.answer}>
-        {question}
+        <Text variant="secondary" color="muted">
+          {field.label}
+        </Text>
         <Value {...{ template, field, value, answers }} />
       </Column>
     );
@@ -58,7 +54,9 @@ export const Answer = ({ template, field, answers }) => {
   const tone = isGiven && optionTone(field, value);
   return (
     <Row wrap style={styles.answer}>
-      <Column style={styles.question}>{question}</Column>
+      <Text variant="secondary" color="muted" style={styles.question}>
+        {field.label}
+      </Text>
       <Column>
         {isGiven ? (
           <Badge
@@ -68,7 +66,7 @@ export const Answer = ({ template, field, answers }) => {
           />
         ) : (
           <Text variant="secondary" color="muted">
-            {t('notAnswered')}
+            {i18n.t('forms:notAnswered')}
           </Text>
         )}
       </Column>

@@ -23,6 +23,7 @@ export const CameraStep = ({ kind, onBusy, onCapture }) => {
   const microphone = usePermission('microphone');
   const [hasAsked, setHasAsked] = useState(false);
   const [isBroken, setIsBroken] = useState(false);
+  const isKnown = hasAsked && camera.status !== null;
 
   const tryAgain = {
     title: t('tryAgain'),
@@ -40,11 +41,11 @@ export const CameraStep = ({ kind, onBusy, onCapture }) => {
     if (!hasAsked) askFor(kind).finally(() => setHasAsked(true));
   }, [hasAsked, kind]);
 
-  if (!hasAsked || camera.status === null) return <Stage />;
-  if (camera.allowed && !isBroken) {
+  if (!isKnown || (camera.allowed && !isBroken)) {
     return (
       <LiveCamera
         kind={kind}
+        isAllowed={isKnown}
         sound={microphone.allowed}
         onBusy={onBusy}
         onCapture={onCapture}

@@ -1,14 +1,21 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Banner, FieldError, IconButton, Row } from '../../../controls';
+import { Banner, Box, FieldError, IconButton, Row } from '../../../controls';
 import { Viewfinder } from '../../../device/media/Viewfinder';
 import { makeStyles } from '../../../theme';
 import { Stage } from '../Stage';
 import { RecordingClock } from './RecordingClock';
 import { Shutter } from './Shutter';
 
-export const LiveCamera = ({ kind, sound, onBusy, onCapture, onError }) => {
+/** Its controls show at once, and the picture when it `isAllowed`. */
+export const LiveCamera = ({
+  kind,
+  isAllowed,
+  sound,
+  onBusy,
+  onCapture,
+  onError,
+}) => {
   const { t } = useTranslation('media');
   const styles = useStyles();
   const viewfinder = useRef(null);
@@ -39,12 +46,12 @@ export const LiveCamera = ({ kind, sound, onBusy, onCapture, onError }) => {
   const controls = (
     <>
       {hasFailed && <FieldError message={t(`${kind}.captureFailed`)} />}
-      {isVideo && !sound && (
+      {isVideo && isAllowed && !sound && (
         <Banner tone="warning" message={t('camera.silent')} />
       )}
       {isVideo && <RecordingClock startedAt={startedAt} />}
       <Row>
-        <View style={styles.side} />
+        <Box style={styles.side} />
         <Shutter
           label={t(isVideo ? videoAction : 'camera.shutter')}
           isVideo={isVideo}
@@ -52,7 +59,7 @@ export const LiveCamera = ({ kind, sound, onBusy, onCapture, onError }) => {
           disabled={!camera || isExposing}
           onPress={isRecording ? stop : capture}
         />
-        <View style={styles.side}>
+        <Box style={styles.side}>
           {camera?.hasTorch && (
             <IconButton
               role="switch"
@@ -64,22 +71,24 @@ export const LiveCamera = ({ kind, sound, onBusy, onCapture, onError }) => {
               onPress={() => setTorch(!torch)}
             />
           )}
-        </View>
+        </Box>
       </Row>
     </>
   );
 
   return (
     <Stage footer={controls}>
-      <Viewfinder
-        ref={viewfinder}
-        mode={kind}
-        sound={sound}
-        torch={torch}
-        style={styles.viewfinder}
-        onReady={setCamera}
-        onError={onError}
-      />
+      {isAllowed && (
+        <Viewfinder
+          ref={viewfinder}
+          mode={kind}
+          sound={sound}
+          torch={torch}
+          style={styles.viewfinder}
+          onReady={setCamera}
+          onError={onError}
+        />
+      )}
     </Stage>
   );
 };

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { Touchable } from '../../../controls';
+import { Box, Touchable } from '../../../controls';
 import { makeStyles } from '../../../theme';
 
 /** White for a photo, red for a video, and a red square while recording. */
@@ -8,7 +7,7 @@ export const Shutter = ({ label, isVideo, isRecording, ...props }) => {
 
   return (
     <Touchable aria-label={label} style={styles.ring} {...props}>
-      <View
+      <Box
         style={[styles.disc, isVideo && styles.red, isRecording && styles.stop]}
       />
     </Touchable>

@@ -1,8 +1,13 @@
 import Badge from '@rneui/themed/dist/Badge';
+import { i18n } from '../locales/i18n';
 import { makeStyles } from '../theme';
 
 const MOST_SHOWN = 99;
 const textProps = { maxFontSizeMultiplier: 1.5 };
+
+/** The name of a control that has a CountBubble. */
+export const withCount = (label, count) =>
+  count ? i18n.t('withCount', { label, count }) : label;
 
 /** The red count on an icon. Its control says the number in its own name. */
 export const CountBubble = ({ count, style }) => {

@@ -1,18 +1,16 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { makeStyles } from '../theme';
-import { CountBubble } from './CountBubble';
+import { CountBubble, withCount } from './CountBubble';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 export const IconButton = memo(
   ({ icon, label, count, color, style, ...props }) => {
-    const { t } = useTranslation();
     const styles = useStyles();
 
     return (
       <Touchable
-        aria-label={count ? t('withCount', { label, count }) : label}
+        aria-label={withCount(label, count)}
         style={[styles.button, style]}
         {...props}
       >

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { makeStyles } from '../theme';
-import { CountBubble } from './CountBubble';
+import { CountBubble, withCount } from './CountBubble';
 import { IconDisc } from './IconDisc';
 import { Box } from './primitives';
 import { Text } from './Text';
@@ -13,13 +12,12 @@ export const TileGrid = ({ children }) => {
 };
 
 export const Tile = ({ label, icon, count, ...props }) => {
-  const { t } = useTranslation();
   const styles = useStyles();
 
   return (
     <Box style={styles.cell}>
       <Touchable
-        aria-label={count ? t('withCount', { label, count }) : label}
+        aria-label={withCount(label, count)}
         style={styles.tile}
         {...props}
       >

@@ -5,19 +5,18 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Box, Icon, Text, Touchable } from '../../../controls';
-import { CountBubble } from '../../../controls/CountBubble';
+import { CountBubble, withCount } from '../../../controls/CountBubble';
 import { selectThreadUnreadCount } from '../../../store/messages/selectors';
 import { makeStyles } from '../../../theme';
 import { ManageSheet } from '../manage/ManageSheet';
 import { callSite, navigateToSite } from '../siteActions';
 
 const Action = ({ icon, label, count, onPress }) => {
-  const { t } = useTranslation();
   const styles = useStyles();
 
   return (
     <Touchable
-      aria-label={count ? t('withCount', { label, count }) : label}
+      aria-label={withCount(label, count)}
       style={styles.action}
       onPress={onPress}
     >

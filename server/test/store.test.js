@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { isSame } from '../src/store/records.js';
 import { write } from '../src/store/write.js';
 import { onEachServer } from './support/databases.js';
-import { setScene } from './support/scene.js';
+import { idsOf, setScene } from './support/scene.js';
 
 onEachServer('a write that is under way', server => {
   test('holds up no read, and shows nothing until it is committed', async () => {
@@ -23,6 +23,22 @@ onEachServer('a write that is under way', server => {
     });
     assert.deepEqual(during, [ticket.description, ticket.description]);
     assert.deepEqual(await descriptions(), ['New', 'New']);
+  });
+
+  test('stands or falls alone, though others arrive with it', async () => {
+    const { id, office } = await setScene(server);
+    const publish = title =>
+      write(server.store, id, async changes => {
+        changes.save('articles', { id: title, title });
+        await changes.flush();
+        assert.notEqual(title, 'bad');
+      });
+    const ends = await Promise.allSettled(['a', 'bad', 'c'].map(publish));
+    assert.deepEqual(
+      ends.map(end => end.status),
+      ['fulfilled', 'rejected', 'fulfilled'],
+    );
+    assert.deepEqual(idsOf(await office.list('articles')).sort(), ['a', 'c']);
   });
 });
 

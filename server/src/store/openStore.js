@@ -16,8 +16,8 @@ async function openDatabase({ dataDir, databaseUrl, inMemory }) {
 }
 
 /**
- * The migrated database and the files, as `{db, reader, files, passwords,
- * announce, listen, close}`. `reader` is `db` for reads that must not wait for a
+ * The migrated database and the files, as `{db, reader, transact, files,
+ * passwords, announce, listen, close}`. `reader` is `db` for reads that must not wait for a
  * write. `inMemory` and a low `passwordCost` are for tests.
  */
 export async function openStore(options) {

@@ -64,6 +64,7 @@ export async function openPostgres(connectionString) {
   return {
     db,
     reader: db,
+    transact: work => db.transaction().execute(work),
     listen: onNotice => listen(config, onNotice),
     // The write is already safe. If the database has gone since, listeners
     // look for changes themselves when they reconnect.

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import Database from 'better-sqlite3';
 import { Kysely, sql, SqliteDialect } from 'kysely';
+import { groupCommits } from './groupCommits.js';
 import { migrate } from './migrations.js';
 import { keepingStatements } from './sqliteStatements.js';
 
@@ -81,6 +82,7 @@ export async function openSqlite(file) {
   return {
     db,
     reader,
+    transact: groupCommits(db),
     listen,
     announce: async notice => notices.emit('notice', notice),
     async close() {

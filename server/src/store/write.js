@@ -42,9 +42,9 @@ export async function applyChanges(db, companyId, work) {
 
 /** Commits `work(changes)`, then tells every server process whom it affected. */
 export async function write(store, companyId, work) {
-  const { result, affected } = await store.db
-    .transaction()
-    .execute(db => applyChanges(db, companyId, work));
+  const { result, affected } = await store.transact(db =>
+    applyChanges(db, companyId, work),
+  );
   if (affected.has(EVERYONE) || affected.size > MAX_NAMED_VIEWERS) {
     await store.announce({ companyId });
   } else if (affected.size) {

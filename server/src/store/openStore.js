@@ -17,8 +17,8 @@ async function openDatabase({ dataDir, databaseUrl, inMemory }) {
 
 /**
  * The migrated database and the files, as `{db, reader, transact, files,
- * passwords, announce, listen, close}`. `reader` is `db` for reads that must not wait for a
- * write. `inMemory` and a low `passwordCost` are for tests.
+ * passwords, announce, listen, close}`. `reader` is `db` for reads that must not
+ * wait for a write. `inMemory` and a low `passwordCost` are for tests.
  */
 export async function openStore(options) {
   await mkdir(options.dataDir, { recursive: true, mode: 0o700 });

@@ -1,5 +1,5 @@
 import { memo, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { Dimensions, View } from 'react-native';
+import { Dimensions, Platform, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { List, Screen, useLater } from '../../controls';
 import { KeyboardAwareScrollView } from '../../controls/keyboard';
@@ -32,16 +32,19 @@ const rowsInFirstScreenful = (rows, minHeightAround) => {
   return last < 0 ? Infinity : last + 1;
 };
 
-const PageRow = memo(({ item, renderItem, views }) => (
-  <View
-    ref={view => {
-      views.set(item.id, view);
-    }}
-    collapsable={false}
-  >
-    {renderItem({ item })}
-  </View>
-));
+const PageRow = memo(({ item, renderItem, views }) => {
+  const styles = useStyles();
+
+  const keep = view => {
+    views.set(item.id, view);
+  };
+
+  return (
+    <View ref={keep} collapsable={false} style={styles.row}>
+      {renderItem({ item })}
+    </View>
+  );
+});
 
 /**
  * The screen around a form's `rows`, each `{id, type, minHeight}`, with its
@@ -113,4 +116,12 @@ export const FormPage = ({
   );
 };
 
-const useStyles = makeStyles(({ spacing }) => ({ rows: { gap: spacing.sm } }));
+const useStyles = makeStyles(({ spacing }) => ({
+  rows: { gap: spacing.sm },
+  // A browser can then move a row without painting it again. The margin is for its shadow.
+  row: {
+    ...Platform.select({
+      web: { contain: 'content', overflowClipMargin: '4px' },
+    }),
+  },
+}));

@@ -8,17 +8,20 @@ import { submitForm } from '../../store/forms/thunks';
 import { selectIsOnline } from '../../store/syncStatus';
 
 const FORM_ROUTES = ['Form', 'FormReview'];
+const AFTER_OPENING_MS = 150;
 
 // A watch goes quiet while the phone stands still, and each new one brings a fix.
 const keepFixFresh = () => {
-  let stopWatching = watchLocation();
-  const timer = setInterval(() => {
-    stopWatching();
+  let stopWatching;
+  const watchAfresh = () => {
+    stopWatching?.();
     stopWatching = watchLocation();
-  }, FIX_MAX_AGE_MS / 2);
+    timer = setTimeout(watchAfresh, FIX_MAX_AGE_MS / 2);
+  };
+  let timer = setTimeout(watchAfresh, AFTER_OPENING_MS);
   return () => {
-    clearInterval(timer);
-    stopWatching();
+    clearTimeout(timer);
+    stopWatching?.();
   };
 };
 

@@ -1,12 +1,25 @@
 import { bandOf, RISK_LEVELS } from '@fieldjob/domain/forms/risk';
-import { useTranslation } from 'react-i18next';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { Box, Text, Touchable } from '../../controls';
+import { i18n } from '../../locales/i18n';
 import { makeStyles } from '../../theme';
 import { BAND_TONES } from './bands';
 
 const LIKELIEST_FIRST = [...RISK_LEVELS].reverse();
 // Five cells must still fit across a phone.
 const MAX_TEXT_SCALE = 1.2;
+
+const words = i18n.t('risk:matrix', { returnObjects: true });
+const bandWords = i18n.t('risk:band', { returnObjects: true });
+
+const nameOf = weakMapMemoize((likelihood, severity, band) =>
+  i18n.t('risk:cell', {
+    likelihood: words.likelihoods[likelihood - 1],
+    severity: words.severities[severity - 1],
+    score: likelihood * severity,
+    band: bandWords[band],
+  }),
+);
 
 const Small = ({ style, ...props }) => (
   <Text
@@ -16,7 +29,7 @@ const Small = ({ style, ...props }) => (
   />
 );
 
-const Cell = ({ score, band, word, checked, isFaded, ...touchable }) => {
+const Cell = ({ score, band, checked, isFaded, ...touchable }) => {
   const styles = useStyles();
   const shade = isFaded ? 'Faded' : '';
   const ink = styles[`${band}${shade}Ink`];
@@ -36,7 +49,7 @@ const Cell = ({ score, band, word, checked, isFaded, ...touchable }) => {
         {score}
       </Small>
       <Small numberOfLines={1} style={ink}>
-        {word}
+        {bandWords[band]}
       </Small>
     </Touchable>
   );
@@ -51,27 +64,18 @@ export const RiskMatrix = ({
   maxScore,
   onChange,
 }) => {
-  const { t } = useTranslation('risk');
   const styles = useStyles();
-  const words = t('matrix', { returnObjects: true });
-  const bandWords = t('band', { returnObjects: true });
 
   const cellAt = (row, column) => {
     const score = row * column;
     const band = bandOf(score, template);
-    const word = bandWords[band];
     const checked = row === likelihood && column === severity;
     const disabled = score > maxScore;
     return (
       <Cell
         key={column}
-        aria-label={t('cell', {
-          likelihood: words.likelihoods[row - 1],
-          severity: words.severities[column - 1],
-          score,
-          band: word,
-        })}
-        {...{ score, band, word, checked, disabled }}
+        aria-label={nameOf(row, column, band)}
+        {...{ score, band, checked, disabled }}
         isFaded={disabled || (Boolean(likelihood) && !checked)}
         onPress={() => onChange(row, column)}
       />

@@ -1,5 +1,5 @@
 import { answerOf, isAnswered } from '@fieldjob/domain/forms/answers';
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import {
   Banner,
@@ -70,7 +70,10 @@ export const FieldCard = memo(({ form, template, field, showsProblem }) => {
   const isAtFault = Boolean(error || stop);
   const isTall = field.options?.length > MOST_OPTIONS_IN_VIEW;
 
-  const answer = next => dispatch(answerField(form, field.key, next));
+  const answer = useCallback(
+    next => dispatch(answerField(form, field.key, next)),
+    [dispatch, form, field.key],
+  );
 
   return (
     <Card style={isAtFault && styles.atFault}>

@@ -3,7 +3,7 @@ import { dependencyChain } from '@fieldjob/domain/forms/hazards';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useSelector, useStore } from 'react-redux';
+import { shallowEqual, useSelector, useStore } from 'react-redux';
 import {
   selectFilling,
   selectHazardOffers,
@@ -17,7 +17,6 @@ import { FieldCard } from './FieldCard';
 import { FormFooter } from './FormFooter';
 import { FormNotices } from './FormNotices';
 import { FormProgress, SectionProgress } from './Progress';
-import { useFilling } from './useFilling';
 
 const SECTION_ROW = { type: 'section', minHeight: 44 };
 const OFFERS_ROW = { id: 'offers', type: 'offers', minHeight: 240 };
@@ -25,6 +24,11 @@ const MIN_FIELD_HEIGHT = 122;
 const PROGRESS_AND_FOOTER_HEIGHT = 140;
 
 const fieldRowId = key => `field/${key}`;
+
+// A vehicle check makes some of its fields afresh with each answer.
+const areAlike = (shown, latest) =>
+  shown.length === latest.length &&
+  shown.every((field, at) => shallowEqual(field, latest[at]));
 
 // Earlier hazards are offered just before the question that leads to this visit's.
 const offersKeyOf = template =>
@@ -53,7 +57,10 @@ export const FormFiller = ({ form, template }) => {
   const page = useRef(null);
   // Only what was wrong at the last try is marked, never a question that has just appeared.
   const [marked, setMarked] = useState(() => new Set());
-  const fields = useFilling(form, filling => filling.fields);
+  const fields = useSelector(
+    state => selectFilling(state, form).fields,
+    areAlike,
+  );
   const offersKey = useSelector(
     state =>
       selectHazardOffers(state, form).length > 0 && offersKeyOf(template),

@@ -3,7 +3,7 @@ import { maxItemsOf } from '@fieldjob/domain/forms/answers';
 import { numberFromText } from '@fieldjob/domain/forms/filling';
 import { CUSTOMER_NAME_FIELD } from '@fieldjob/domain/forms/signOff';
 import { ODOMETER_FIELD } from '@fieldjob/domain/forms/vehicleCheck';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -87,7 +87,7 @@ const NumberInput = ({ form, field, value = '', invalid, onChange }) => {
   );
 };
 
-const ChoiceInput = ({ field, value, onChange }) => {
+const Choices = memo(({ field, value, onChange }) => {
   const options = (
     field.type === 'boolean' ? [true, false] : field.options
   ).map(option => ({
@@ -111,7 +111,12 @@ const ChoiceInput = ({ field, value, onChange }) => {
       onChange={choose}
     />
   );
-};
+});
+
+// Choices look the same when at fault, so a page of errors redraws none of them.
+const ChoiceInput = ({ field, value, onChange }) => (
+  <Choices field={field} value={value} onChange={onChange} />
+);
 
 const DateInput = ({ field, value, invalid, onChange }) => {
   const { t } = useTranslation('forms');

@@ -2,11 +2,13 @@ import { HISTORY, IN_VOLUMES, pastTable, putAway, takeOut } from './past';
 import { inGroups } from './shelf';
 import { cursorOf, put, rowsOf, valuesOf } from './tables';
 
+const VOLUME_SIZE = 100;
 // Few enough to parse between two frames.
 const VOLUMES_PER_READ = 3;
 
 /** Reads the past, and moves records to and from it, in steps that let taps through. */
-export const createArchive = ({ replica, newId, report }) => {
+export const createArchive = context => {
+  const { replica, newId, report, volumeSize = VOLUME_SIZE } = context;
   let opening = null;
 
   const historiesOf = async tickets => {
@@ -45,9 +47,10 @@ export const createArchive = ({ replica, newId, report }) => {
     const changes = [];
     // A move that was cut short leaves records in both places.
     const doubled = [];
+    const stored = replica.storedIds();
     for (const collection of IN_VOLUMES) {
       const table = pastTable(collection);
-      for (const ids of inGroups(replica.storedIds(table), VOLUMES_PER_READ)) {
+      for (const ids of inGroups(stored.get(table) ?? [], VOLUMES_PER_READ)) {
         for (const [volumeId, records] of await replica.read(table, ids)) {
           changes.push(put(table, volumeId, records));
           doubled.push(
@@ -62,27 +65,38 @@ export const createArchive = ({ replica, newId, report }) => {
     );
   };
 
+  // Part of it may be on the disk, so the next `open` merges as after a kill.
+  const reopenAfter = error => {
+    opening = null;
+    throw error;
+  };
+
+  const commit = decide => replica.commit(decide).catch(reopenAfter);
+
+  const filingOf = (tables, serverTime, most) =>
+    putAway(tables, { serverTime, newId, volumeSize, most });
+
   return {
     bringBack,
+    /** The changes that put finished work away. Save them with this `commit`. */
+    filingOf,
+    commit,
 
     /** Every record in a collection's volumes. */
     records: name => valuesOf(replica.tables(), pastTable(name)).flat(),
 
     /** Resolves once the volumes are in memory. Nothing is moved before then. */
     open() {
-      opening ??= load().catch(error => {
-        opening = null;
-        throw error;
-      });
+      opening ??= load().catch(reopenAfter);
       return opening;
     },
 
     async putAwayFinished() {
       let changes;
       do {
-        await replica.commit(tables => {
+        await commit(tables => {
           const { serverTime } = cursorOf(tables);
-          return (changes = putAway(tables, { serverTime, newId, most: 1 }));
+          return (changes = filingOf(tables, serverTime, 1));
         });
       } while (changes.length > 0);
     },

@@ -17,7 +17,6 @@ import { applyChanges, drop, put, rowsOf, valuesOf } from './tables';
 export const HISTORY = 'history';
 export const IN_HISTORY = ['statusEvents', 'ticketNotes', 'submissions'];
 
-const VOLUME_SIZE = 100;
 // Today lists the day's finished jobs, whatever the phone's time zone.
 const STAYS_CURRENT_MS = 2 * DAY_MS;
 
@@ -65,7 +64,7 @@ const fileVolume = (tables, collection, records, volumeId) => {
  * The changes that put away full volumes, at `most` so many of each collection.
  * Whatever belongs to a current ticket stays with it.
  */
-export const putAway = (before, { serverTime, newId, most }) => {
+export const putAway = (before, { serverTime, newId, volumeSize, most }) => {
   const inUse = idsInUse(before);
   const context = {
     longAgo: new Date(Date.parse(serverTime) - STAYS_CURRENT_MS).toISOString(),
@@ -80,8 +79,8 @@ export const putAway = (before, { serverTime, newId, most }) => {
         !inUse.has(record.id) &&
         !rowsOf(tables, 'tickets').has(record.ticketId),
     );
-    const changes = inGroups(finished, VOLUME_SIZE)
-      .filter(records => records.length === VOLUME_SIZE)
+    const changes = inGroups(finished, volumeSize)
+      .filter(records => records.length === volumeSize)
       .slice(0, most)
       .flatMap(records => fileVolume(tables, collection, records, newId()));
     tables = applyChanges(tables, changes);
@@ -91,16 +90,17 @@ export const putAway = (before, { serverTime, newId, most }) => {
 
 /**
  * The changes that make `records` of one volume current again, with the
- * `histories` of those that are tickets. A copy that is current already wins.
+ * `histories` of those that are tickets. A copy that is current already wins,
+ * and is saved again, since a move that failed may have cleared it from the disk.
  */
 export const takeOut = (
   tables,
   { collection, volumeId, records, histories },
 ) => {
   const restore = (table, some) =>
-    some
-      .filter(({ id }) => !rowsOf(tables, table).has(id))
-      .map(record => put(table, record.id, record));
+    some.map(record =>
+      put(table, record.id, rowsOf(tables, table).get(record.id) ?? record),
+    );
   const rest = rowsOf(tables, pastTable(collection))
     .get(volumeId)
     .filter(record => !records.includes(record));

@@ -1,7 +1,7 @@
 import { keyOf, PULLED_COLLECTIONS } from './collections';
 import { beginEpoch, isNewEpoch } from './epoch';
 import { isUnsent, putWrite } from './outbox';
-import { IN_HISTORY, putAway } from './past';
+import { IN_HISTORY } from './past';
 import { separatePoints } from './points';
 import {
   applyChanges,
@@ -66,7 +66,7 @@ const notCurrentIn = (tables, page) => collection => {
 };
 
 export const createPuller = context => {
-  const { replica, archive, api, clock, newId, onPulled } = context;
+  const { replica, archive, api, clock, onPulled } = context;
   // After a restore: the position of the fresh pull, and the keys that it saw.
   let fresh = null;
 
@@ -96,7 +96,7 @@ export const createPuller = context => {
   const filingOf = (tables, { serverTime }, rows) => {
     const { syncedAt, stale } = cursorOf(tables);
     if (syncedAt || stale) return [];
-    return putAway(applyChanges(tables, rows), { serverTime, newId });
+    return archive.filingOf(applyChanges(tables, rows), serverTime);
   };
 
   const endingOf = (tables, { epoch, serverTime, nextSince: since, more }) => {
@@ -128,7 +128,7 @@ export const createPuller = context => {
 
     await archive.bringBack(notCurrentIn(replica.tables(), page));
     let described;
-    await replica.commit((tables, points) => {
+    await archive.commit((tables, points) => {
       const rows = rowsFrom(tables, page, points);
       described = describe(tables, rows);
       // The cursor goes last, so that it is never saved ahead of its rows.

@@ -26,10 +26,10 @@ const readRows = async (shelf, table, ids) => {
   );
 };
 
-const readCurrentTables = async (shelf, stored) =>
+const readCurrentTables = async shelf =>
   Object.fromEntries(
     await Promise.all(
-      [...stored]
+      [...idsByTable(shelf)]
         .filter(([table]) => !READ_LATER.includes(table))
         .map(async ([table, ids]) => [
           table,
@@ -45,8 +45,7 @@ const readCurrentTables = async (shelf, stored) =>
 export const openReplica = async (database, onChange) => {
   const shelf = await openShelf(database);
   const points = openPoints(shelf);
-  const stored = idsByTable(shelf);
-  let tables = await readCurrentTables(shelf, stored);
+  let tables = await readCurrentTables(shelf);
   let queue = Promise.resolve();
   let isClosed = false;
   const staged = new Map();
@@ -101,8 +100,8 @@ export const openReplica = async (database, onChange) => {
     row: (table, id) => rowsOf(tables, table).get(id),
     readPoints: journeyId => inTurn(() => points.read(journeyId)),
     read: (table, ids) => inTurn(() => readRows(shelf, table, ids)),
-    /** The ids that a table had on disk at the start. */
-    storedIds: table => stored.get(table) ?? [],
+    /** The ids on disk, as a Map by table. */
+    storedIds: () => idsByTable(shelf),
 
     /** From now on, keeps this ticket's history in memory whenever it has one. */
     recall: ticketId =>

@@ -30,6 +30,17 @@ const splitText = text => {
   return parts;
 };
 
+/** Fills transactions with lists of `[key, text]`, never parting one value's list. */
+const inTransactions = lists => {
+  const groups = [];
+  for (const texts of lists.filter(each => each.length > 0)) {
+    const hasRoom = groups.at(-1)?.length + texts.length <= KEYS_PER_CALL;
+    if (!hasRoom) groups.push([]);
+    groups.at(-1).push(...texts);
+  }
+  return groups;
+};
+
 /**
  * JSON values by key, of any size, on one AsyncStorage database. A `write` of
  * up to 900 keys is one transaction; a longer one lands in the order given.
@@ -117,18 +128,18 @@ export const openShelf = async database => {
 
     /** Takes `[key, value]` pairs; an undefined value removes its key. */
     async write(entries) {
-      const texts = new Map(entries.flatMap(entry => encode(...entry)));
-      for (const [key, text] of texts) {
-        if (text === TOMBSTONE && !keys.has(key)) texts.delete(key);
-      }
-      for (const group of inGroups([...texts], KEYS_PER_CALL)) {
+      const lists = [...new Map(entries)].map(entry =>
+        [...new Map(encode(...entry))].filter(
+          ([key, text]) => text !== TOMBSTONE || keys.has(key),
+        ),
+      );
+      for (const group of inTransactions(lists)) {
         await markFormat();
         await database.setMany(Object.fromEntries(group));
         group.forEach(([key]) => keys.add(key));
       }
-      await sweep(
-        [...texts.keys()].filter(key => texts.get(key) === TOMBSTONE),
-      );
+      const dead = lists.flat().filter(([, text]) => text === TOMBSTONE);
+      await sweep(dead.map(([key]) => key));
     },
   };
 };

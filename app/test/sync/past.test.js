@@ -16,6 +16,7 @@ import {
   selectRecords,
   selectTicketRecords,
 } from '../../src/store/records';
+import { selectSyncError } from '../../src/store/syncStatus';
 import { ThemeProvider } from '../../src/theme';
 import { accountDatabase } from '../support/disk';
 import { PASSWORD, SERVER_URL } from '../support/fakeServer';
@@ -167,6 +168,43 @@ test('a kill at any write of a move loses nothing and doubles nothing', async ()
   }
   expect(database.get('format')).toBe('2');
 }, 60_000);
+
+describe('when the disk fills part of the way through a move', () => {
+  beforeEach(async () => {
+    const { phone } = world;
+    let hasBegun = false;
+    phone.beforeDiskCall = (name, [entries]) => {
+      if (name !== 'setMany') return;
+      phone.disk.isFull = hasBegun;
+      hasBegun ||= `history/${tickets[0].id}` in entries;
+    };
+    await phone.sync();
+    expect(phone.select(selectSyncError)).toBe('storage');
+    phone.beforeDiskCall = null;
+    phone.disk.isFull = false;
+  });
+
+  test('trying again doubles nothing', async () => {
+    const { phone } = world;
+    await phone.sync();
+    await phone.restart();
+    await expectWhole(phone);
+  });
+
+  test('a ticket that is then reassigned stays gone, and the others whole', async () => {
+    const { phone, server } = world;
+    const { id: assignedEngineerId } = await server.addEngineer();
+    const { id } = tickets.pop();
+    await server.office.patch('tickets', id, { assignedEngineerId });
+    server.fail('/sync', daysLater(1));
+    await phone.sync();
+    await phone.restart();
+    expect(idsOf(phone.select(selectRecords, 'tickets')).sort()).toEqual(
+      idsOf(tickets).sort(),
+    );
+    expect(await noteIdsOf(phone, tickets[0])).toEqual(recordIdsOf(notes[0]));
+  });
+});
 
 test('a reopened ticket is current again, with all that belongs to it', async () => {
   const { phone, server } = world;

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@fieldjob/domain/dates';
 import { isOpenEntry } from '@fieldjob/domain/timeEntries';
-import { nextStatus } from '@fieldjob/domain/ticketStatus';
+import { isOpen, nextStatus } from '@fieldjob/domain/ticketStatus';
 import fc from 'fast-check';
 import { putDraft } from '../../src/store/drafts';
 import { keepMedia } from '../../src/store/media';
@@ -21,12 +21,17 @@ const onTicket = act => (world, phone, n) => {
   return ticket && act(world, phone, ticket, n);
 };
 
-const takeStep = extra =>
-  onTicket((world, phone, ticket) => {
-    const to = nextStatus(ticket);
-    const write = { ...work.step(ticket, ticket.status, to), ...extra };
-    return to && world.save(phone, write);
-  });
+const takeStep = extra => (world, phone, n) => {
+  const ticket = choose(
+    phone.select(selectRecords, 'tickets').filter(isOpen),
+    n,
+  );
+  const to = ticket && nextStatus(ticket);
+  return (
+    to &&
+    world.save(phone, { ...work.step(ticket, ticket.status, to), ...extra })
+  );
+};
 
 const endHold = part => async (world, phone) => {
   const held = phone
@@ -101,6 +106,12 @@ const tapDuringSlowReply = async (world, phone, n) => {
   reply.release();
 };
 
+/** Sent writes expire, so that finished work is put away. */
+const passWeek = (world, phone) => {
+  world.server.fail('/sync', faults.daysLater(8));
+  return phone.sync();
+};
+
 const swapEngineer = async (world, phone, n) => {
   await phone.dispatch(signOut());
   await world.signIn(phone, choose(world.engineers, n));
@@ -117,14 +128,20 @@ const ACTIONS = {
   expense: [
     2,
     (world, phone, n) =>
-      world.save(phone, work.expense({ amountPence: (n % 4) * 100 })),
+      world.save(
+        phone,
+        work.expense({
+          amountPence: (n % 4) * 100,
+          ticketId: choose(phone.select(selectRecords, 'tickets'), n)?.id,
+        }),
+      ),
   ],
   clockInOrOut: [2, clockInOrOut],
   tapDuringSlowReply: [1, tapDuringSlowReply],
 
-  addTicket: [1, (world, phone, n) => world.addTicket(n)],
-  cancel: [1, officePatch(() => ({ status: 'cancelled' }))],
-  reissue: [1, officePatch(() => ({ status: 'assigned' }))],
+  addTicket: [1, (world, phone, n) => world.addTickets(n, ['assigned'])],
+  cancel: [2, officePatch(() => ({ status: 'cancelled' }))],
+  reissue: [2, officePatch(() => ({ status: 'assigned' }))],
   reassign: [
     2,
     officePatch((world, n) => ({
@@ -140,6 +157,7 @@ const ACTIONS = {
   fillDisk: [2, (world, phone, n) => (phone.disk.isFull = n % 3 === 0)],
   jumpClock: [1, (world, phone, n) => phone.clock.jump((n - 500) * DAY_MS)],
   wait: [2, (world, phone, n) => phone.advance(n * 1000)],
+  passWeek: [3, passWeek],
   swapEngineer: [2, swapEngineer],
 };
 

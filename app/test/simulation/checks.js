@@ -8,12 +8,14 @@ import {
   selectUnsentMedia,
   selectUnsentWrites,
 } from '../../src/store/outbox';
-import { selectRecords } from '../../src/store/records';
+import { loadHistory } from '../../src/store/past';
+import { selectRecords, selectTicketRecords } from '../../src/store/records';
 import { selectEngineerId } from '../../src/store/session/selectors';
+import { IN_HISTORY } from '../../src/sync/past';
 import { idsOf } from '../support/work';
 
 const PRIVATE = ['expenses', 'timeEntries'];
-const WRITTEN = [...PRIVATE, 'statusEvents', 'submissions', 'ticketNotes'];
+const WRITTEN = [...PRIVATE, ...IN_HISTORY];
 
 /** Nothing on screen belongs to another engineer. */
 export const checkPrivacy = ({ authors }, phone) => {
@@ -97,11 +99,14 @@ export const checkAgreement = async ({ server: { office } }, phone) => {
       summarise(await office.list(collection, { engineerId })),
     );
   }
-  const isOwn = event => event.engineerId === engineerId;
-  const events = phone.select(selectRecords, 'statusEvents').filter(isOwn);
+  const isOwn = record => record.engineerId === engineerId;
   for (const { id: ticketId } of phone.select(selectRecords, 'tickets')) {
-    expect(summarise(events.filter(e => e.ticketId === ticketId))).toEqual(
-      summarise(await office.list('statusEvents', { ticketId, engineerId })),
-    );
+    await phone.dispatch(loadHistory(ticketId));
+    for (const collection of IN_HISTORY) {
+      const shown = phone.select(selectTicketRecords, collection, ticketId);
+      expect(summarise(shown.filter(isOwn))).toEqual(
+        summarise(await office.list(collection, { ticketId, engineerId })),
+      );
+    }
   }
 };

@@ -1,7 +1,9 @@
+import { DAY_MS } from '@fieldjob/domain/dates';
 import { save } from '../../src/store/save';
 import { selectEngineerId } from '../../src/store/session/selectors';
 import { signOut } from '../../src/store/session/thunks';
 import { startPhone } from '../support/startPhone';
+import { idsOf } from '../support/work';
 import { perform } from './actions';
 import {
   checkAgreement,
@@ -13,6 +15,7 @@ import {
 
 export const PHONES = 2;
 const ENGINEERS = 3;
+const LAST_MONTH = new Date(Date.now() - 30 * DAY_MS).toISOString();
 
 const createWorld = async server => {
   const world = {
@@ -48,23 +51,34 @@ const createWorld = async server => {
       return phone.signIn(engineer);
     },
 
-    async addTicket(n) {
+    /** One ticket for each status. All are overdue, so closing one finishes it. */
+    async addTickets(n, statuses) {
       const assignedEngineerId = world.engineers[n % ENGINEERS].id;
-      const siteAddress = `${assignedEngineerId} Road`;
-      const ticket = await server.addTicket({
-        assignedEngineerId,
-        siteAddress,
-      });
-      world.ticketIds.push(ticket.id);
+      const tickets = statuses.map(status =>
+        server.ticketFields({
+          assignedEngineerId,
+          siteAddress: `${assignedEngineerId} Road`,
+          status,
+          scheduledStart: LAST_MONTH,
+          scheduledEnd: LAST_MONTH,
+        }),
+      );
+      await server.office.put('tickets', tickets);
+      world.ticketIds.push(...idsOf(tickets));
     },
   };
 
   for (let n = 0; n < ENGINEERS; n++) {
     world.engineers.push(await server.addEngineer());
-    await world.addTicket(n);
+    await world.addTickets(n, ['assigned', 'completed']);
   }
   for (let n = 0; n < PHONES; n++) {
-    const phone = await startPhone(server, { engineer: null, services: [] });
+    const phone = await startPhone(server, {
+      engineer: null,
+      services: [],
+      // So that a short run puts work away.
+      volumeSize: n + 1,
+    });
     world.phones.push(phone);
     await world.signIn(phone, world.engineers[n]);
   }

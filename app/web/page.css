@@ -136,6 +136,20 @@ body {
   max-height: 100%;
   outline: none;
 }
+/* For a moment, takes the second tap of a pair where a sheet was opened. */
+.shield {
+  position: absolute;
+  width: 64px;
+  height: 64px;
+  margin: -32px;
+  visibility: hidden;
+  animation: shield 400ms step-end;
+}
+@keyframes shield {
+  from {
+    visibility: visible;
+  }
+}
 @media (prefers-reduced-motion: no-preference) {
   .sheet {
     animation: rise 120ms ease-out;

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { Modal } from './Modal';
 import { domProps } from './primitives';
+import { lastPress } from './Touchable';
 
 export { Scroller as SheetScrollView } from './Scroller';
 
@@ -12,12 +14,14 @@ export const SheetFrame = ({
   style,
   children,
 }) => {
+  const [openedFrom] = useState(lastPress);
   const dismiss = () => keepOpen || onClose();
 
   return (
     <Modal aria-label={title} onRequestClose={dismiss}>
       <div className="scrim" onClick={dismiss} />
       <div {...domProps('box sheet', { style })}>{children}</div>
+      <div className="shield" style={openedFrom} />
       {overlay}
     </Modal>
   );

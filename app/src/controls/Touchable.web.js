@@ -3,6 +3,10 @@ import { domProps } from './primitives';
 const TAP_SLOP = 10;
 
 let landing = null;
+let pressed = {};
+
+/** Where in the window a control was last pressed. */
+export const lastPress = () => pressed;
 
 const noteLanding = ({ touches }) => {
   landing = touches.length === 1 ? touches[0] : null;
@@ -33,14 +37,18 @@ export const Touchable = ({ role = 'button', disabled, onPress, ...props }) => {
   const isButton = role === 'button';
   const Element = isButton ? 'button' : 'div';
 
+  const press = (event, { clientX, clientY }) => {
+    pressed = { left: clientX, top: clientY };
+    if (!disabled) onPress?.(event);
+  };
   const click = event => {
     event.stopPropagation();
-    if (!disabled) onPress?.(event);
+    press(event, event);
   };
   const lift = event => {
     if (event.defaultPrevented || !isTap(event)) return;
     event.preventDefault();
-    if (!disabled) onPress?.(event);
+    press(event, event.changedTouches[0]);
   };
 
   return (

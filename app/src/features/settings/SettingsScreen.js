@@ -24,11 +24,30 @@ const PERMISSION_ICONS = {
 };
 const APPEARANCES = ['system', 'light', 'dark'];
 
-export const SettingsScreen = () => {
+const Appearance = () => {
   const { t } = useTranslation('settings');
   const dispatch = useDispatch();
-  const serverUrl = useSelector(selectServerUrl);
   const { appearance } = useSelector(selectPreferences);
+
+  return (
+    <Card title={t('appearance.title')}>
+      <ChoiceGroup
+        hideLabel
+        label={t('appearance.title')}
+        options={APPEARANCES.map(value => ({
+          value,
+          label: t(`appearance.${value}`),
+        }))}
+        value={appearance}
+        onChange={value => dispatch(setPreferences({ appearance: value }))}
+      />
+    </Card>
+  );
+};
+
+export const SettingsScreen = () => {
+  const { t } = useTranslation('settings');
+  const serverUrl = useSelector(selectServerUrl);
 
   return (
     <Screen title={t('title')}>
@@ -43,18 +62,7 @@ export const SettingsScreen = () => {
         </Rows>
       </Card>
       <Later>
-        <Card title={t('appearance.title')}>
-          <ChoiceGroup
-            hideLabel
-            label={t('appearance.title')}
-            options={APPEARANCES.map(value => ({
-              value,
-              label: t(`appearance.${value}`),
-            }))}
-            value={appearance}
-            onChange={value => dispatch(setPreferences({ appearance: value }))}
-          />
-        </Card>
+        <Appearance />
         <Card>
           <Rows>
             <DetailRow label={t('server')} value={serverUrl} />

@@ -60,8 +60,9 @@ const changesFor = (tables, plan, { points, newId }) => {
  * Saves a plan as one batch, then repaints; docs/sync.md lists a plan's parts.
  * Given a function, it asks for the plan once all earlier saves are done, so
  * that a second tap sees the first. Resolves with `{saved, problems}`.
+ * What `onSaved` dispatches is drawn along with the plan's own changes.
  */
-export const save = planOrDecide => async (dispatch, getState) => {
+export const save = (planOrDecide, onSaved) => async (dispatch, getState) => {
   let problems = [];
   const saved = await dispatch(
     saving(async ({ replica, engine, newId }) => {
@@ -76,7 +77,7 @@ export const save = planOrDecide => async (dispatch, getState) => {
           changes = changesFor(tables, plan, { points, newId });
         }
         return changes;
-      });
+      }, onSaved);
       if (changes.some(({ table }) => table === 'outbox')) engine.nudge();
       return changes.length > 0;
     }),

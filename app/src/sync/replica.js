@@ -74,7 +74,7 @@ export const openReplica = async (database, onChange) => {
    * Saves the changes that `decide(tables, points)` gives as one batch, then
    * shows them. It sees every earlier commit.
    */
-  const commit = decide =>
+  const commit = (decide, onShown) =>
     inTurn(async () => {
       const taken = [...staged.values()];
       const changes = await decide(tables, points);
@@ -88,6 +88,7 @@ export const openReplica = async (database, onChange) => {
       const removals = changes.filter(({ value }) => value === undefined);
       removals.forEach(change => staged.delete(keyOf(change)));
       show(changes.filter(change => !staged.has(keyOf(change))));
+      if (changes.length > 0) onShown?.();
     });
 
   const flush = () => commit(() => []);

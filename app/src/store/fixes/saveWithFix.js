@@ -87,23 +87,26 @@ export const saveWithFix =
     const tappedAt = clock.now();
     const firstFix = fixForTap(location.recentFixes(), tappedAt);
     let writes;
+    const savedIds = () => writes.map(write => write.clientId);
 
     const result = await dispatch(
-      save(state => {
-        const plan = decide(state);
-        writes = plan?.writes?.map(write => ({
-          ...write,
-          clientId: newId(),
-          held: true,
-          record: { ...write.record, ...toFields(firstFix) },
-        }));
-        return plan && { ...plan, writes };
-      }),
+      save(
+        state => {
+          const plan = decide(state);
+          writes = plan?.writes?.map(write => ({
+            ...write,
+            clientId: newId(),
+            held: true,
+            record: { ...write.record, ...toFields(firstFix) },
+          }));
+          return plan && { ...plan, writes };
+        },
+        () => onSaved?.(savedIds()),
+      ),
     );
 
     if (result.saved) {
-      const clientIds = writes.map(write => write.clientId);
-      onSaved?.(clientIds);
+      const clientIds = savedIds();
       dispatch(
         awaitFix({ clientIds, tappedAt, firstFix, toFields, holdWhile }),
       );

@@ -127,18 +127,15 @@ export const takeStep = (seen, to) => (dispatch, getState, deps) => {
 };
 
 /** Takes back all that the last step's tap did, if it is not too late. */
-export const undoStep = () => async dispatch => {
-  const result = await dispatch(
-    save(state => {
-      const step = selectUndoableStep(state);
-      return (
-        step &&
-        together({ withdraw: step.clientIds }, undoJourneysPlan(state, step))
-      );
-    }),
-  );
-  if (result.saved) dispatch(restAfter(stepUndone()));
-  return result;
+export const undoStep = () => dispatch => {
+  const decide = state => {
+    const step = selectUndoableStep(state);
+    return (
+      step &&
+      together({ withdraw: step.clientIds }, undoJourneysPlan(state, step))
+    );
+  };
+  return dispatch(save(decide, () => dispatch(restAfter(stepUndone()))));
 };
 
 /** Starts or stops recording the drive to a ticket, and does the same in future. */

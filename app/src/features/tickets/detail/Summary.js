@@ -1,7 +1,6 @@
 import { visitOf } from '@fieldjob/domain/ticketStatus';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Row, Text } from '../../../controls';
+import { Card, Column, Row, Text, useLater } from '../../../controls';
 import { useNow } from '../../../hooks/useNow';
 import { formatAddress, formatWindow } from '../../../locales/format';
 import { StatusBadge, TicketMarks } from '../TicketBadges';
@@ -12,7 +11,7 @@ export const Summary = ({ ticket }) => {
   const { t } = useTranslation('tickets');
   const now = useNow();
   // The actions look the same after a step, so they need not hold up its paint.
-  const deferredTicket = useDeferredValue(ticket);
+  const ticketOfActions = useLater(ticket, ticket);
   const visit = visitOf(ticket);
 
   return (
@@ -34,7 +33,7 @@ export const Summary = ({ ticket }) => {
         now={now}
         caption={visit > 1 && t('visit', { visit })}
       />
-      <QuickActions ticket={deferredTicket} />
+      <QuickActions ticket={ticketOfActions} />
     </Card>
   );
 };

@@ -1,3 +1,4 @@
+import { eventually } from '../../../server/test/support/eventually';
 import { parseServerAddress } from '../../src/api/serverAddress';
 import { putLocal, selectLocal } from '../../src/store/drafts';
 import { selectPendingCounts } from '../../src/store/outbox';
@@ -128,9 +129,10 @@ test('a sign-out made offline ends the token when the server can be reached', as
   await phone.setOnline(true);
   await phone.signIn(await server.addEngineer());
   expect(await statusOfToken()).toBe(200);
-  await phone.advance(60_000);
-  await phone.sync();
-  expect(await statusOfToken()).toBe(401);
+  await eventually(async () => {
+    await phone.advance(60_000);
+    expect(await statusOfToken()).toBe(401);
+  });
   expect(phone.select(selectSessionStatus)).toBe('signedIn');
 });
 

@@ -1,5 +1,6 @@
 // A backup cannot know what was revoked after it was made, so the store that it
-// replaces has the last word on each company that is in both.
+// replaces has the last word on each company that is in both. Any other company
+// loses its sessions and its office key.
 import { newOfficeKey, sha256 } from '../auth/secrets.js';
 import { withOwners } from '../auth/sessions.js';
 
@@ -23,15 +24,17 @@ async function readAccess(db) {
 /**
  * Reads who has access now. Gives, for each table, a function from a backup's
  * row to the row to store, if any; and `newKeys`, which fills as they are called.
- * `revokeAccess` ends every session, and renews every office key.
+ * `revokeAccess` believes neither store nor backup. `keepAccess` believes the backup.
  */
-export async function reviseAccess(db, { revokeAccess }) {
+export async function reviseAccess(db, { revokeAccess, keepAccess }) {
   const { companies, tokenHashes, accounts } = await readAccess(db);
   const newKeys = [];
+  const isTrusted = companyId =>
+    !revokeAccess && (keepAccess || companies.has(companyId));
 
   function company(row) {
     const { officeKeyHash, status } = companies.get(row.id) ?? row;
-    if (!revokeAccess) return { ...row, officeKeyHash, status };
+    if (isTrusted(row.id)) return { ...row, officeKeyHash, status };
     const officeKey = newOfficeKey();
     newKeys.push({ id: row.id, name: row.name, officeKey });
     return { ...row, officeKeyHash: sha256(officeKey), status };
@@ -40,7 +43,7 @@ export async function reviseAccess(db, { revokeAccess }) {
   function session(row) {
     const hasEnded =
       companies.has(row.companyId) && !tokenHashes.has(row.tokenHash);
-    return !revokeAccess && !hasEnded && row;
+    return isTrusted(row.companyId) && !hasEnded && row;
   }
 
   function account(row) {

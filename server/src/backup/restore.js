@@ -72,7 +72,7 @@ async function loadTable(db, table, file, revise = row => row) {
 export async function restore(
   { db, files, announce },
   file,
-  { replace, revokeAccess },
+  { replace, ...accessOptions },
 ) {
   if (!replace && (await holdsCompanies(db))) {
     throw new Error(
@@ -96,7 +96,7 @@ export async function restore(
       );
     }
     const newKeys = await db.transaction().execute(async transaction => {
-      const access = await reviseAccess(transaction, { revokeAccess });
+      const access = await reviseAccess(transaction, accessOptions);
       for (const table of TABLES) {
         const count = await loadTable(
           transaction,

@@ -20,16 +20,14 @@ async function makeBackup(file, options) {
 }
 
 const describeKey = ({ name, officeKey }) =>
-  `${name} has a new office key, which cannot be shown again: ${officeKey}`;
+  `The engineers of ${name} must sign in again. Its new office key cannot be shown again: ${officeKey}`;
 
 const describeRestore = ({ madeAt, rows, files, newKeys }) =>
   [
     `Restored the backup of ${madeAt}. Records: ${rows.records}. Files: ${files}.`,
     'Phones will send again what it missed when they next connect.',
     ...newKeys.map(describeKey),
-    newKeys.length > 0
-      ? 'Engineers must sign in again. Repeat any password reset, lock-out or suspension made since the backup.'
-      : 'Repeat any password reset, sign-out, lock-out, suspension or change of office key that this store has not seen.',
+    'Repeat any password reset, lock-out or suspension that this store has not seen.',
   ].join('\n');
 
 async function restoreBackup(file, options) {
@@ -53,8 +51,14 @@ export function addBackupCommands(program) {
     .addOption(option('--replace', 'discard the companies that are there now'))
     .addOption(
       option(
+        '--keep-access',
+        "keep the backup's sessions and office keys: for a move, when none was revoked since",
+      ).conflicts('revokeAccess'),
+    )
+    .addOption(
+      option(
         '--revoke-access',
-        'end every session, and print a new office key for each company',
+        'end the sessions and office keys that --replace would keep',
       ),
     )
     .addOption(option('--json', 'print the result as JSON'))

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { backUp } from '../../src/backup/backUp.js';
 import { restore } from '../../src/backup/restore.js';
-import { renewOfficeKey } from '../../src/companies.js';
+import { addCompany, renewOfficeKey } from '../../src/companies.js';
 import { TABLE_KEYS } from '../../src/store/tables.js';
 import {
   aWrite,
@@ -62,6 +62,20 @@ const photoOn = async (server, officeKey) =>
     ).body,
   );
 
+/** The old token and key are refused. The key in `printed` and the password work. */
+async function assertAccessRenewed(server, printed, { ann, officeKey }) {
+  await assert.rejects(engineerClient(server.url, ann.token).pull(), /401/);
+  await assert.rejects(
+    officeClient(server.url, officeKey).list('media'),
+    /401/,
+  );
+  assert.equal(
+    await photoOn(server, printed.match(/fjk_\S+/)[0]),
+    'the boiler',
+  );
+  assert.equal((await signIn(server.url, ann)).id, ann.id);
+}
+
 onEachDatabase('backup and restore', database => {
   test('a backup made during writes holds each of them whole or not at all', async t => {
     const { server, file, ann, officeKey } = await busyServer(t, database);
@@ -75,7 +89,7 @@ onEachDatabase('backup and restore', database => {
     assert.equal(backup.code, 0, backup.stderr);
 
     const copy = await serverFor(t, database);
-    await restore(copy.store, file, {});
+    await restore(copy.store, file, { keepAccess: true });
     const { length } = await officeClient(copy.url, officeKey).list('expenses');
     const receipts = await copy.store.db
       .selectFrom('receipts')
@@ -133,31 +147,38 @@ onEachDatabase('backup and restore', database => {
     );
   });
 
-  test('a restore to a new store keeps sessions and keys, unless told to revoke them', async t => {
+  test('a restore to a new store ends every session and office key', async t => {
     const { server, file, ann, officeKey } = await busyServer(t, database);
     await backUp(server.store, file);
     const copy = await serverFor(t, database);
-    const kept = await fieldjobOn(copy, 'restore', file);
-    assert.match(kept.stdout, /Repeat any password reset, sign-out/);
+    const { stdout } = await fieldjobOn(copy, 'restore', file);
+    await assertAccessRenewed(copy, stdout, { ann, officeKey });
+  });
+
+  test('a restore keeps or ends access when it is told which', async t => {
+    const { server, file, ann, officeKey } = await busyServer(t, database);
+    await backUp(server.store, file);
+    const copy = await serverFor(t, database);
+    const restoreWith = (...flags) =>
+      fieldjobOn(copy, 'restore', file, ...flags);
+    const both = await restoreWith('--keep-access', '--revoke-access');
+    assert.match(both.stderr, /cannot be used with/);
+
+    await restoreWith('--keep-access');
     await engineerClient(copy.url, ann.token).pull();
     assert.equal(await photoOn(copy, officeKey), 'the boiler');
 
-    const { stdout } = await fieldjobOn(
-      copy,
-      'restore',
-      file,
-      '--replace',
-      '--revoke-access',
-    );
-    const [newKey] = stdout.match(/fjk_\S+/);
+    const { stdout } = await restoreWith('--replace', '--revoke-access');
+    await assertAccessRenewed(copy, stdout, { ann, officeKey });
+  });
 
-    await assert.rejects(engineerClient(copy.url, ann.token).pull(), /401/);
-    await assert.rejects(
-      officeClient(copy.url, officeKey).list('media'),
-      /401/,
-    );
-    assert.equal(await photoOn(copy, newKey), 'the boiler');
-    assert.equal((await signIn(copy.url, ann)).id, ann.id);
+  test('a restore over another company ends the access of the one that it brings', async t => {
+    const { server, file, ann, officeKey } = await busyServer(t, database);
+    await backUp(server.store, file);
+    const other = await serverFor(t, database);
+    await addCompany(other.store, 'Another');
+    const { stdout } = await fieldjobOn(other, 'restore', file, '--replace');
+    await assertAccessRenewed(other, stdout, { ann, officeKey });
   });
 
   test('a restore over a store revives nothing that was revoked there', async t => {
@@ -188,7 +209,7 @@ onPostgres('moving a server', postgres => {
     for (const database of [postgres, SQLITE]) {
       const to = await serverFor(t, database);
       await backUp(from.store, file);
-      await restore(to.store, file, {});
+      await restore(to.store, file, { keepAccess: true });
       assert.deepEqual(await rowsOf(to), await rowsOf(server));
       assert.equal(await photoOn(to, officeKey), 'the boiler');
       from = to;

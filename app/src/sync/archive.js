@@ -1,6 +1,6 @@
 import { HISTORY, IN_VOLUMES, pastTable, putAway, takeOut } from './past';
 import { inGroups } from './shelf';
-import { cursorOf, put, rowsOf, valuesOf } from './tables';
+import { cursorOf, drop, put, putCursor, rowsOf, valuesOf } from './tables';
 
 const VOLUME_SIZE = 100;
 // Few enough to parse between two frames.
@@ -11,13 +11,31 @@ export const createArchive = context => {
   const { replica, newId, report, volumeSize = VOLUME_SIZE } = context;
   let opening = null;
 
+  const records = name => valuesOf(replica.tables(), pastTable(name)).flat();
+
+  // The server has all of the past, so the puller can fill the gap.
+  const giveUp = (table, id) =>
+    replica.commit(tables => [
+      putCursor({ ...cursorOf(tables), hasGaps: true }),
+      drop(table, id),
+    ]);
+
+  /** Values as `[id, value]`. One that cannot be read, even by itself, is given up. */
+  const read = (table, ids) =>
+    replica.read(table, ids).catch(async () => {
+      const found = [];
+      for (const id of ids) {
+        const rows = replica.read(table, [id]).catch(() => giveUp(table, id));
+        found.push(...((await rows) ?? []));
+      }
+      return found;
+    });
+
   const historiesOf = async tickets => {
-    const histories = new Map();
-    for (const { id } of tickets) {
-      const history = (await replica.read(HISTORY, [id])).get(id);
-      if (history) histories.set(id, history);
-    }
-    return histories;
+    const histories = [];
+    for (const { id } of tickets)
+      histories.push(...(await read(HISTORY, [id])));
+    return new Map(histories);
   };
 
   /** Makes current the records that `idsOf(collection)` names, and all that belongs to the tickets among them. */
@@ -29,18 +47,25 @@ export const createArchive = context => {
       if (ids.size + ticketIds.size === 0) continue;
       const volumes = rowsOf(replica.tables(), pastTable(collection));
       for (const [volumeId, volume] of volumes) {
-        const records = volume.filter(
+        const wanted = volume.filter(
           ({ id, ticketId }) => ids.has(id) || ticketIds.has(ticketId),
         );
-        if (records.length === 0) continue;
+        if (wanted.length === 0) continue;
         const histories = await historiesOf(
-          collection === 'tickets' ? records : [],
+          collection === 'tickets' ? wanted : [],
         );
         await replica.commit(tables =>
-          takeOut(tables, { collection, volumeId, records, histories }),
+          takeOut(tables, { collection, volumeId, records: wanted, histories }),
         );
       }
     }
+  };
+
+  // A move that was cut short, or a volume given up, leaves histories with no ticket.
+  const dropStrayHistories = (storedIds = []) => {
+    const owned = new Set(records('tickets').map(({ id }) => id));
+    const stray = storedIds.filter(id => !owned.has(id));
+    return replica.commit(() => stray.map(id => drop(HISTORY, id)));
   };
 
   const load = async () => {
@@ -51,10 +76,10 @@ export const createArchive = context => {
     for (const collection of IN_VOLUMES) {
       const table = pastTable(collection);
       for (const ids of inGroups(stored.get(table) ?? [], VOLUMES_PER_READ)) {
-        for (const [volumeId, records] of await replica.read(table, ids)) {
-          changes.push(put(table, volumeId, records));
+        for (const [volumeId, volume] of await read(table, ids)) {
+          changes.push(put(table, volumeId, volume));
           doubled.push(
-            ...records.filter(({ id }) => replica.row(collection, id)),
+            ...volume.filter(({ id }) => replica.row(collection, id)),
           );
         }
       }
@@ -63,6 +88,7 @@ export const createArchive = context => {
     await bringBack(() => doubled.map(({ id }) => id)).finally(() =>
       report({ hasPast: true }),
     );
+    await dropStrayHistories(stored.get(HISTORY));
   };
 
   // Part of it may be on the disk, so the next `open` merges as after a kill.
@@ -83,7 +109,7 @@ export const createArchive = context => {
     commit,
 
     /** Every record in a collection's volumes. */
-    records: name => valuesOf(replica.tables(), pastTable(name)).flat(),
+    records,
 
     /** Resolves once the volumes are in memory. Nothing is moved before then. */
     open() {

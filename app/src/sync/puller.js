@@ -67,7 +67,7 @@ const notCurrentIn = (tables, page) => collection => {
 
 export const createPuller = context => {
   const { replica, archive, api, clock, onPulled } = context;
-  // After a restore: the position of the fresh pull, and the keys that it saw.
+  // After a restore or a loss: the position of the fresh pull, and the keys that it saw.
   let fresh = null;
 
   const unseenIn = (tables, page, collection) => {
@@ -99,13 +99,15 @@ export const createPuller = context => {
     return archive.filingOf(applyChanges(tables, rows), serverTime);
   };
 
+  // Gaps in the past are filled once the news is in, since a fresh pull is slow and silent.
   const endingOf = (tables, { epoch, serverTime, nextSince: since, more }) => {
+    const { hasGaps: stale } = cursorOf(tables);
     const syncedAt = new Date(clock.now()).toISOString();
     return more
       ? [putCursor({ ...cursorOf(tables), epoch, since })]
       : [
           ...settleWrites(tables),
-          putCursor({ epoch, since, serverTime, syncedAt }),
+          putCursor({ epoch, since, serverTime, syncedAt, stale }),
         ];
   };
 
@@ -138,11 +140,12 @@ export const createPuller = context => {
         ...endingOf(tables, page),
       ];
     });
-    if (cursor.stale) fresh.since = page.nextSince;
+    if (!page.more) fresh = null;
+    else if (cursor.stale) fresh.since = page.nextSince;
     onPulled({
       changes: described,
       first: !cursor.syncedAt || Boolean(cursor.stale),
     });
-    return Boolean(page.more);
+    return Boolean(page.more || cursorOf(replica.tables()).stale);
   };
 };

@@ -3,7 +3,7 @@ import { isPointsTable, openPoints } from './points';
 import { openShelf } from './shelf';
 import { applyChanges, put, rowsOf } from './tables';
 
-const READ_LATER = IN_VOLUMES.map(pastTable);
+const READ_LATER = [...IN_VOLUMES.map(pastTable), HISTORY];
 
 const keyOf = ({ table, id }) => `${table}/${id}`;
 
@@ -12,7 +12,7 @@ const idsByTable = shelf => {
   for (const key of shelf.keys()) {
     const slash = key.indexOf('/');
     const table = key.slice(0, slash);
-    if (isPointsTable(table) || table === HISTORY) continue;
+    if (isPointsTable(table)) continue;
     if (!ids.has(table)) ids.set(table, []);
     ids.get(table).push(key.slice(slash + 1));
   }

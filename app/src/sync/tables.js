@@ -31,6 +31,6 @@ export const applyChanges = (tables, changes) => {
   return { ...tables, ...copies };
 };
 
-/** `{since, epoch, serverTime, syncedAt, stale}`: how far the pull has got. */
+/** `{since, epoch, serverTime, syncedAt, stale, hasGaps}`: how far the pull has got. */
 export const cursorOf = tables => rowsOf(tables, 'meta').get('cursor') ?? {};
 export const putCursor = cursor => put('meta', 'cursor', cursor);

@@ -59,13 +59,16 @@ const config = {
 
 /**
  * A toast drops to just beneath the header, and taps pass through it. A sheet
- * covers the app's host, so it has its own, which hands a toast on as it closes.
+ * covers the app's host, so it has its own, which takes a toast over and hands it back.
  */
 export const ToastHost = () => {
   const { top } = useSafeAreaInsets();
   const { spacing, target } = useTheme();
 
-  useEffect(() => showLatest, []);
+  useEffect(() => {
+    showLatest();
+    return showLatest;
+  }, []);
 
   return (
     <ToastMessage

@@ -1,13 +1,11 @@
 import { bandOf, RISK_LEVELS } from '@fieldjob/domain/forms/risk';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { Box, Text, Touchable } from '../../controls';
+import { Box, Column, Row, Text, Touchable } from '../../controls';
 import { i18n } from '../../locales/i18n';
-import { makeStyles } from '../../theme';
+import { isTextLarge, makeStyles } from '../../theme';
 import { BAND_TONES } from './bands';
 
 const LIKELIEST_FIRST = [...RISK_LEVELS].reverse();
-// Five cells must still fit across a phone.
-const MAX_TEXT_SCALE = 1.2;
 
 const words = i18n.t('risk:matrix', { returnObjects: true });
 const bandWords = i18n.t('risk:band', { returnObjects: true });
@@ -21,15 +19,8 @@ const nameOf = weakMapMemoize((likelihood, severity, band) =>
   }),
 );
 
-const Small = ({ style, ...props }) => (
-  <Text
-    maxFontSizeMultiplier={MAX_TEXT_SCALE}
-    style={[useStyles().small, style]}
-    {...props}
-  />
-);
-
-const Cell = ({ score, band, checked, isFaded, ...touchable }) => {
+/** Given a `title`, a cell names its own column. */
+const Cell = ({ title, score, band, checked, isFaded, ...touchable }) => {
   const styles = useStyles();
   const shade = isFaded ? 'Faded' : '';
   const ink = styles[`${band}${shade}Ink`];
@@ -40,20 +31,78 @@ const Cell = ({ score, band, checked, isFaded, ...touchable }) => {
       aria-checked={checked}
       style={[
         styles.cell,
+        title ? styles.titled : styles.column,
         styles[`${band}${shade}`],
         checked && styles.checked,
       ]}
       {...touchable}
     >
-      <Small variant="title" style={[styles.score, ink]}>
-        {score}
-      </Small>
-      <Small numberOfLines={1} style={ink}>
-        {bandWords[band]}
-      </Small>
+      <Text variant="header" style={ink}>
+        {title ?? score}
+      </Text>
+      <Text variant="caption" numberOfLines={1} style={ink}>
+        {title ? `${score} ${bandWords[band]}` : bandWords[band]}
+      </Text>
     </Touchable>
   );
 };
+
+const Grid = ({ cellAt }) => {
+  const styles = useStyles();
+
+  return (
+    <Box style={styles.grid}>
+      <Text aria-hidden variant="badge" color="muted" style={styles.head}>
+        {words.likelihood}
+      </Text>
+      {LIKELIEST_FIRST.map(row => (
+        <Box key={row} style={styles.row}>
+          <Text aria-hidden variant="caption" style={styles.side}>
+            {words.likelihoods[row - 1]}
+          </Text>
+          {RISK_LEVELS.map(column => cellAt(row, column))}
+        </Box>
+      ))}
+      <Box aria-hidden style={styles.row}>
+        <Box style={styles.side} />
+        {words.severities.map(word => (
+          <Text
+            key={word}
+            variant="caption"
+            numberOfLines={1}
+            style={styles.foot}
+          >
+            {word}
+          </Text>
+        ))}
+      </Box>
+      <Box aria-hidden style={styles.row}>
+        <Box style={styles.side} />
+        <Text variant="badge" color="muted" style={styles.foot}>
+          {words.severity}
+        </Text>
+      </Box>
+    </Box>
+  );
+};
+
+/** Five cells of large text cannot fit across a phone, so each row wraps under its name. */
+const WrappedRows = ({ cellAt }) => (
+  <Column gap="lg">
+    {LIKELIEST_FIRST.map(row => (
+      <Column key={row} gap="xs">
+        <Text aria-hidden variant="label">
+          {words.likelihoods[row - 1]}
+        </Text>
+        <Row wrap gap="xs">
+          {RISK_LEVELS.map(column =>
+            cellAt(row, column, words.severities[column - 1]),
+          )}
+        </Row>
+      </Column>
+    ))}
+  </Column>
+);
 
 /** One tap gives `onChange(likelihood, severity)`. Scores above `maxScore` are off. */
 export const RiskMatrix = ({
@@ -64,9 +113,9 @@ export const RiskMatrix = ({
   maxScore,
   onChange,
 }) => {
-  const styles = useStyles();
+  const Cells = isTextLarge() ? WrappedRows : Grid;
 
-  const cellAt = (row, column) => {
+  const cellAt = (row, column, title) => {
     const score = row * column;
     const band = bandOf(score, template);
     const checked = row === likelihood && column === severity;
@@ -75,7 +124,7 @@ export const RiskMatrix = ({
       <Cell
         key={column}
         aria-label={nameOf(row, column, band)}
-        {...{ score, band, checked, disabled }}
+        {...{ title, score, band, checked, disabled }}
         isFaded={disabled || (Boolean(likelihood) && !checked)}
         onPress={() => onChange(row, column)}
       />
@@ -83,32 +132,8 @@ export const RiskMatrix = ({
   };
 
   return (
-    <Box role="radiogroup" aria-label={label} style={styles.matrix}>
-      <Small aria-hidden variant="badge" color="muted" style={styles.head}>
-        {words.likelihood}
-      </Small>
-      {LIKELIEST_FIRST.map(row => (
-        <Box key={row} style={styles.row}>
-          <Small aria-hidden style={styles.side}>
-            {words.likelihoods[row - 1]}
-          </Small>
-          {RISK_LEVELS.map(column => cellAt(row, column))}
-        </Box>
-      ))}
-      <Box aria-hidden style={styles.row}>
-        <Box style={styles.side} />
-        {words.severities.map(word => (
-          <Small key={word} numberOfLines={1} style={styles.foot}>
-            {word}
-          </Small>
-        ))}
-      </Box>
-      <Box aria-hidden style={styles.row}>
-        <Box style={styles.side} />
-        <Small variant="badge" color="muted" style={styles.foot}>
-          {words.severity}
-        </Small>
-      </Box>
+    <Box role="radiogroup" aria-label={label}>
+      <Cells cellAt={cellAt} />
     </Box>
   );
 };
@@ -121,23 +146,24 @@ const bandColours = tones =>
     [`${band}FadedInk`, { color: tones[tone].text }],
   ]);
 
-const useStyles = makeStyles(({ colors, tones, radius, spacing, target }) => ({
-  ...Object.fromEntries(bandColours(tones)),
-  matrix: { gap: 2, marginHorizontal: -spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  small: { fontSize: 12, lineHeight: 16 },
-  score: { fontSize: 17, lineHeight: 22 },
-  side: { width: '17%', paddingRight: 2, textAlign: 'right' },
-  head: { paddingLeft: spacing.sm },
-  foot: { flex: 1, textAlign: 'center' },
-  cell: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: target.min + spacing.xs,
-    borderRadius: radius.card - 2,
-  },
-  checked: {
-    boxShadow: `inset 0 0 0 3px ${colors.text}, inset 0 0 0 5px ${colors.card}`,
-  },
-}));
+const useStyles = makeStyles(
+  ({ colors, tones, radius, spacing, target, textRoom }) => ({
+    ...Object.fromEntries(bandColours(tones)),
+    grid: { gap: 2, marginHorizontal: -spacing.sm },
+    row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+    side: { width: '17%', paddingRight: 2, textAlign: 'right' },
+    head: { paddingLeft: spacing.sm },
+    foot: { flex: 1, textAlign: 'center' },
+    column: { flex: 1 },
+    titled: { flexGrow: 1, flexBasis: textRoom(68), padding: spacing.xs },
+    cell: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      minHeight: target.min + spacing.xs,
+      borderRadius: radius.card - 2,
+    },
+    checked: {
+      boxShadow: `inset 0 0 0 3px ${colors.text}, inset 0 0 0 5px ${colors.card}`,
+    },
+  }),
+);

@@ -19,6 +19,7 @@ export const windowWarning = (ticket, { now, etaAt, position }) => {
     return undefined;
   const closesAt = toMs(ticket.scheduledEnd);
   if (now > closesAt) return 'missed';
+  if (isNearSite(ticket, position)) return undefined;
   const arrivesAt =
     toMs(etaAt) > now
       ? toMs(etaAt)

@@ -62,6 +62,7 @@ export const notesOnOffer = (ticket, visitNotes) => {
   if (!isOpen(ticket) || ticket.removed) return ['note'];
   const hold = holdOf(ticket, visitNotes);
   const isWaiting = ticket.status === 'assigned';
+  const canDecline = isWaiting || ticket.status === 'travelling';
   const answer = visitNotes
     .filter(note => note.kind === 'accepted' || note.kind === 'declined')
     .pop();
@@ -71,6 +72,6 @@ export const notesOnOffer = (ticket, visitNotes) => {
     !isWaiting && !hold && 'paused',
     hold?.kind !== 'no_access' && 'no_access',
     hold?.kind !== 'parts_needed' && 'parts_needed',
-    isWaiting && hold?.kind !== 'declined' && 'declined',
+    canDecline && hold?.kind !== 'declined' && 'declined',
   );
 };

@@ -53,6 +53,14 @@ test('the window is at risk when the site is too far for the time left', () => {
   assert.equal(windowWarning(ticket, { now }), undefined);
 });
 
+test('an engineer at the site in time is not warned, whatever their ETA was', () => {
+  const way = { now: minutesLeft(3), etaAt: minutesLeft(-15) };
+  assert.equal(
+    windowWarning(ticket, { ...way, position: away(100) }),
+    undefined,
+  );
+});
+
 test("the engineer's ETA is trusted over the distance until it passes", () => {
   const way = { now: minutesLeft(20), position: away(30_000) };
   assert.equal(

@@ -75,6 +75,7 @@ test('the notes on offer follow the status and the hold', () => {
     offer('assigned', 'accepted', 'declined', 'resumed'),
     offer('assigned'),
   );
+  assert.equal(offer('travelling'), `note paused ${cannotFinish} declined`);
   assert.equal(offer('on_site'), `note paused ${cannotFinish}`);
   assert.equal(offer('on_site', 'no_access'), 'note parts_needed');
   assert.equal(offer('cancelled'), 'note');

@@ -1,4 +1,5 @@
 import { discardDraft, putDraft } from '../../src/store/drafts';
+import { startJourney } from '../../src/store/journeys/thunks';
 import {
   dismissTicketNotice,
   selectTicketNotices,
@@ -106,6 +107,7 @@ test('a reassigned ticket leaves with a notice, but is listed while it holds a d
     await receiveTicket(world),
   ];
   await phone.dispatch(putDraft('ticketNote', 'd', { ticketId: drafted.id }));
+  await phone.dispatch(startJourney({ type: 'work', ticketId: plain.id }));
   const { id: assignedEngineerId } = await server.addEngineer();
   await officeChanges(world, plain, { assignedEngineerId });
   await officeChanges(world, drafted, { assignedEngineerId });

@@ -5,6 +5,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { allDrafts } from '../../sync/tables';
 import { selectLocal } from '../drafts';
 import { selectStandingStops } from '../forms/selectors';
+import { selectJourneyDraft } from '../journeys/selectors';
 import { listOf, NONE, stable } from '../memo';
 import { selectTicketNotices } from '../notices';
 import { selectTicketSyncState } from '../outbox';
@@ -24,7 +25,12 @@ const selectRemoved = createSelector(
 const selectRemovedWithWork = state => {
   const removed = selectRemoved(state);
   if (removed.length === 0) return NONE;
-  const drafted = new Set(allDrafts(state.tables).map(draft => draft.ticketId));
+  // The drive there is saved as a draft, but is found under Mileage.
+  const drafted = new Set(
+    allDrafts(state.tables)
+      .filter(draft => !selectJourneyDraft(state, draft.id))
+      .map(draft => draft.ticketId),
+  );
   const hasWork = ({ id }) =>
     drafted.has(id) || selectTicketSyncState(state, id) !== 'synced';
   return stable('removedWithWork', removed.filter(hasWork));

@@ -119,7 +119,7 @@ test('a finger signs without scrolling the page, and Clear starts afresh', async
   });
   const pad = phone.role('img', 'Witness');
   const upwards = [0.9, 0.7, 0.5, 0.3, 0.1].map(down => [0.5, down]);
-  await pad.scrollIntoViewIfNeeded();
+  await pad.tap({ trial: true });
   const before = await pad.boundingBox();
 
   await dragOver(phone, pad, upwards);

@@ -65,6 +65,23 @@ test('acceptance check 4: Start work is blocked until the risk assessment is sub
   await phone.role('listitem', 'Work, to do').waitFor();
 });
 
+test('a double tap on a blocked step does not answer the form that it opens', async t => {
+  const { phone } = await onATicket(t, {
+    ticket: { requiredTemplateIds: ['risk-assessment'] },
+  });
+  const { clock } = phone.context;
+  const yes = phone.role('radio', 'Yes').first();
+  await phone.tap('Already here');
+  await phone.button('Start work').tap({ trial: true });
+  await clock.pauseAt(Date.now() + MINUTE_MS);
+  await phone.tap('Start work');
+  await yes.tap({ force: true });
+  await clock.resume();
+  await phone.role('radio', 'No').nth(1).tap();
+  await phone.page.getByRole('radio', { checked: true }).first().waitFor();
+  assert.equal(await yes.isChecked(), false);
+});
+
 test('a drive goes from Start travel, by an ETA and the arrival offer, to Arrive', async t => {
   const { phone, wait, officeSees } = await onATicket(t, {
     ticket: {

@@ -78,7 +78,7 @@ export async function submitSignOff(phone, customerName = 'Pat Lee') {
 export async function sign({ page, role }, label) {
   const pad = role('img', label);
   await pad.getByTestId('pen').waitFor();
-  await pad.scrollIntoViewIfNeeded();
+  await pad.tap({ trial: true });
   const { x, y, width, height } = await pad.boundingBox();
   const at = (across, down) => [x + width * across, y + height * down];
   await page.mouse.move(...at(0.15, 0.7));

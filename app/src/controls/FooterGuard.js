@@ -5,8 +5,9 @@ import { Box } from './primitives';
 import { DOUBLE_TAP_MS } from './useTapGuard';
 
 /**
- * Main actions share one place, so the second tap of a pair would land on the
- * next screen's. This takes no taps until its screen has been on top a moment.
+ * The second tap of a pair lands on the next screen, where it must not take a
+ * step or give an answer. This takes no taps until its screen has been on top
+ * a moment.
  */
 export const FooterGuard = ({ style, ...props }) => {
   const isFocused = useIsFocused();

@@ -14,6 +14,7 @@ export { ErrorBoundary } from './ErrorBoundary';
 export { Field, FieldError } from './Field';
 export { FilterChips } from './FilterChips';
 export { FullPage } from './FullPage';
+export { FooterGuard } from './FooterGuard';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconDisc } from './IconDisc';

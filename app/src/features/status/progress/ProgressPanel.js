@@ -1,7 +1,7 @@
 import { isOpen } from '@fieldjob/domain/ticketStatus';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { ButtonRow, Card } from '../../../controls';
+import { ButtonRow, Card, FooterGuard } from '../../../controls';
 import { useNow } from '../../../hooks/useNow';
 import { selectEta, selectHold } from '../../../store/ticketNotes/selectors';
 import { LocationNotice } from '../../location/LocationNotice';
@@ -40,15 +40,17 @@ export const ProgressPanel = ({ ticket }) => {
           </OnTheWay>
         )}
         {isWaiting && (
-          <ButtonRow>
-            <EtaButton ticket={ticket} />
-            <StepButton
-              variant="outlined"
-              ticket={ticket}
-              to="on_site"
-              title={t('alreadyHere')}
-            />
-          </ButtonRow>
+          <FooterGuard>
+            <ButtonRow>
+              <EtaButton ticket={ticket} />
+              <StepButton
+                variant="outlined"
+                ticket={ticket}
+                to="on_site"
+                title={t('alreadyHere')}
+              />
+            </ButtonRow>
+          </FooterGuard>
         )}
         {isDriving && <DriveSwitch ticket={ticket} />}
       </Card>

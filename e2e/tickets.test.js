@@ -34,7 +34,9 @@ test('a ticket shows its site and contact, and hands off to maps, the dialler an
   }
 
   await phone.tap('Copy address');
-  await phone.see('Address copied');
+  await phone.tap('Manage');
+  await phone.role('dialog').getByText('Address copied').waitFor();
+  await phone.tap('Close');
   assert.equal(
     await phone.page.evaluate(() => navigator.clipboard.readText()),
     ticket.siteAddress,

@@ -7,7 +7,14 @@ import { SheetFrame, SheetScrollView } from './SheetFrame';
 import { Text } from './Text';
 import { ToastHost } from './Toast';
 
-const OpenSheet = ({ title, onClose, keepOpen, footer, children }) => {
+const OpenSheet = ({
+  title,
+  onClose,
+  keepOpen,
+  footer,
+  scrollRef,
+  children,
+}) => {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -42,6 +49,7 @@ const OpenSheet = ({ title, onClose, keepOpen, footer, children }) => {
         />
       </Box>
       <SheetScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}
         contentContainerStyle={styles.content}

@@ -37,7 +37,7 @@ const useStyles = makeStyles(({ colors, radius, spacing, textRoom }) => ({
   cell: {
     flexGrow: 1,
     flexBasis: '33%',
-    minWidth: textRoom(80),
+    minWidth: textRoom(92),
     padding: spacing.xs,
   },
   tile: {

@@ -1,3 +1,4 @@
 export { darkTheme, ThemeProvider } from './ThemeProvider';
 export { makeStyles, prepareStyles, useTheme } from './makeStyles';
+export { textScale } from './textSize';
 export { isTextLarge } from './tokens';

@@ -1,6 +1,6 @@
 import { answerOf } from '@fieldjob/domain/forms/answers';
 import { checkHazard, initialScore } from '@fieldjob/domain/forms/risk';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Announcement,
@@ -34,17 +34,22 @@ export const HazardSheet = ({
   const { t } = useTranslation('risk');
   const [step, setStep] = useState('before');
   const [isChecked, setIsChecked] = useState(false);
+  const scroller = useRef(null);
   const [problem] = isChecked ? checkHazard(hazard, template) : [];
   const question = t(`hazard.ask.${step}`);
 
+  const goTo = to => {
+    setStep(to);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  };
   const finish = scored => {
     const [remaining] = checkHazard(scored, template);
     if (!remaining) return onClose();
     setIsChecked(true);
-    setStep(stepToMend(scored, remaining));
+    goTo(stepToMend(scored, remaining));
   };
   const next = () =>
-    step === 'after' ? finish(hazard) : setStep(STEPS[STEPS.indexOf(step) + 1]);
+    step === 'after' ? finish(hazard) : goTo(STEPS[STEPS.indexOf(step) + 1]);
   const scoreBefore = (likelihood, severity) => {
     onChange({ ...hazard, likelihood, severity });
     next();
@@ -58,6 +63,7 @@ export const HazardSheet = ({
   return (
     <Sheet
       title={hazard.name}
+      scrollRef={scroller}
       onClose={onClose}
       footer={
         <ButtonRow>
@@ -81,7 +87,7 @@ export const HazardSheet = ({
           label: t(`hazard.step.${value}`),
         }))}
         value={step}
-        onChange={setStep}
+        onChange={goTo}
       />
       <Text variant="strong">{question}</Text>
       <Announcement title={question} />

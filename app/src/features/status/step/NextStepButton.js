@@ -7,6 +7,7 @@ import { selectStoppedOn } from '../../../store/forms/selectors';
 import { selectUndoableStep } from '../../../store/status/selectors';
 import { selectHold } from '../../../store/ticketNotes/selectors';
 import { addTicketNote } from '../../../store/ticketNotes/thunks';
+import { isTextLarge } from '../../../theme';
 import { ReassessButton } from '../../risk/ReassessButton';
 import { ActionButton } from './ActionButton';
 import { ArrivalOffer } from './ArrivalOffer';
@@ -54,6 +55,8 @@ export const NextStepButton = ({ ticket, inCard }) => {
   const isHeld = useSelector(state => Boolean(selectHold(state, ticket)));
   const canUndo = useSelector(state => Boolean(selectUndoableStep(state)));
   const to = !ticket.removed && nextStatus(ticket);
+  // Three prompts in large text would fill a small phone.
+  const isCrowded = canUndo && isTextLarge();
 
   return (
     <Column style={inCard && styles.buttonFirst}>
@@ -61,7 +64,7 @@ export const NextStepButton = ({ ticket, inCard }) => {
         {to === 'on_site' && !isHeld && (
           <>
             <JourneyOffer ticket={ticket} />
-            <ArrivalOffer ticket={ticket} />
+            {!isCrowded && <ArrivalOffer ticket={ticket} />}
           </>
         )}
         <FarArrivalPrompt ticket={ticket} />

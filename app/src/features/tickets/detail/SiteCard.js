@@ -46,7 +46,7 @@ export const SiteCard = ({ ticket }) => {
 
   return (
     <Card title={t('site')}>
-      {hasMap && <PlaceMap site={site} position={here} height={180} />}
+      {hasMap && <PlaceMap site={site} position={here} height={200} />}
       <Rows>
         <Fact label={t('detail.address')} action={copy}>
           <Text selectable>{formatAddress(siteAddress)}</Text>

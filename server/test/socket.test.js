@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setCompanyStatus } from '../src/companies.js';
+import { write } from '../src/store/write.js';
 import { openSocket } from './support/clients.js';
 import { onEachServer } from './support/databases.js';
 import { setScene } from './support/scene.js';
@@ -37,6 +38,17 @@ onEachServer('push socket', server => {
       await change();
       await Promise.all([annSocket.next('changed'), bobSocket.next('changed')]);
     }
+  });
+
+  test('hears of a change to more engineers than a notice can name', async () => {
+    const { id, ann } = await setScene(server);
+    const socket = await ann.connect();
+    const viewers = Array.from({ length: 1000 }, (_, n) => `engineer-${n}`);
+    await write(server.store, id, changes => {
+      for (const viewer of [...viewers, 'ann'])
+        changes.show(viewer, 'vehicles', 'van');
+    });
+    await socket.next('changed');
   });
 
   test('a browser signs in with a hello; anything else closes the socket', async () => {

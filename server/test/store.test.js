@@ -2,10 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
-import { isSame } from '../src/store/records.js';
+import { sql } from 'kysely';
+import { addCompany } from '../src/companies.js';
+import { findRecord, isSame } from '../src/store/records.js';
 import { write } from '../src/store/write.js';
-import { onEachServer } from './support/databases.js';
+import { onEachServer, onPostgres } from './support/databases.js';
 import { idsOf, setScene } from './support/scene.js';
+import { startTestServer } from './support/server.js';
 
 onEachServer('a write that is under way', server => {
   test('holds up no read, and shows nothing until it is committed', async () => {
@@ -39,6 +42,23 @@ onEachServer('a write that is under way', server => {
       ['fulfilled', 'rejected', 'fulfilled'],
     );
     assert.deepEqual(idsOf(await office.list('articles')).sort(), ['a', 'c']);
+  });
+});
+
+onPostgres('a connection', database => {
+  test("keeps a common query's plan, and that uses an index however small the table", async t => {
+    const { store, close } = await startTestServer({ database });
+    t.after(close);
+    const { id } = await addCompany(store, 'Aire Services');
+    await sql`analyze`.execute(store.db);
+    const { rows } = await store.db.connection().execute(async db => {
+      await findRecord(db, id, 'templates', 'sign-off');
+      const kept = await sql`select name from pg_prepared_statements
+        where statement like 'select "body"%"id" in ($3)'`.execute(db);
+      const name = sql.id(kept.rows[0].name);
+      return sql`explain execute ${name}('a', 'b', 'c')`.execute(db);
+    });
+    assert.match(rows[0]['QUERY PLAN'], /^Index Scan using records_pkey/);
   });
 });
 

@@ -5,7 +5,7 @@ import { endSessions } from '../auth/sessions.js';
 import { sendJson } from '../http/replies.js';
 import { write } from '../store/write.js';
 import { pull } from '../sync/pull.js';
-import { push } from '../sync/push.js';
+import { acceptPushes } from '../sync/push.js';
 
 const KEPT_PUSH_TOKENS = 10;
 
@@ -32,6 +32,7 @@ const PUSH = {
 
 export async function engineerRoutes(app) {
   const { store } = app;
+  const push = acceptPushes(store);
 
   app.post(
     '/auth/logout',
@@ -58,7 +59,7 @@ export async function engineerRoutes(app) {
   );
 
   app.post('/sync/push', PUSH, async ({ session, body }, reply) => {
-    const answer = await push(store, session, body);
+    const answer = await push(session, body);
     const hasConflict = answer.results.some(
       ({ outcome }) => outcome === 'conflict',
     );

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { isSqlite, prepared, remembered } from './prepared.js';
 import { TABLE_KEYS } from './tables.js';
 
@@ -33,40 +34,47 @@ export function preparedForList(build) {
     });
 }
 
-function upsert(db, table, rows) {
+function upsert(db, table, columns, source) {
   const key = TABLE_KEYS[table];
-  const replace = Object.keys(rows[0])
+  const replace = columns
     .filter(column => !key.includes(column))
     .map(column => [column, eb => eb.ref(`excluded.${column}`)]);
   return db
     .insertInto(table)
-    .values(rows)
+    .columns(columns)
+    .expression(source)
     .onConflict(conflict =>
       conflict.columns(key).doUpdateSet(Object.fromEntries(replace)),
     );
 }
 
-const upsertOf = remembered((table, ...columns) =>
-  prepared((db, ...slots) =>
-    upsert(db, table, [
-      Object.fromEntries(
-        columns.map((column, index) => [column, slots[index]]),
-      ),
-    ]),
+const upsertOfValues = remembered((table, ...columns) =>
+  prepared((db, ...values) =>
+    upsert(db, table, columns, sql`values (${sql.join(values)})`),
   ),
+);
+
+const upsertOfJson = remembered((table, ...columns) =>
+  prepared((db, json) => {
+    const rows = sql`json_populate_recordset(null::${sql.table(table)}, ${json})`;
+    const source = db.selectFrom(rows.as('rows')).select(columns);
+    return upsert(db, table, columns, source);
+  }),
 );
 
 /** SQLite has no round trips to save, and is quickest with one statement used over. */
 async function upsertSingly(db, table, rows) {
   const columns = Object.keys(rows[0]);
-  const run = upsertOf(table, ...columns);
+  const run = upsertOfValues(table, ...columns);
   for (const row of rows) await run(db, ...columns.map(column => row[column]));
 }
+
+/** As one value, any number of rows share a statement and its plan. */
+const upsertTogether = (db, table, rows) =>
+  upsertOfJson(table, ...Object.keys(rows[0]))(db, JSON.stringify(rows));
 
 /** Inserts rows that have the same columns, replacing those with the same primary key. */
 export const upsertRows = (db, table, rows) =>
   inTurns(rows, batch =>
-    isSqlite(db)
-      ? upsertSingly(db, table, batch)
-      : upsert(db, table, batch).execute(),
+    (isSqlite(db) ? upsertSingly : upsertTogether)(db, table, batch),
   );

@@ -1,3 +1,4 @@
+import { toMs } from '#domain/dates';
 import { preparedForList, upsertRows } from './batches.js';
 import { columnsOf, keyOf, viewersOf } from './collections.js';
 import { toInstant } from './paging.js';
@@ -53,6 +54,12 @@ export class Changes {
     Object.assign(this, { db, companyId, clock, sequence });
     this.now = toInstant(Date.now());
     this.stamp = toInstant(clock);
+  }
+
+  /** What is saved from here on has a later stamp, as if it were committed next. */
+  tick() {
+    this.clock += 1;
+    this.stamp = toInstant(this.clock);
   }
 
   nextSequence() {
@@ -155,7 +162,12 @@ export class Changes {
       for (const { viewer } of views) this.affected.add(viewer);
     }
     await upsertRows(db, 'records', groupedBy('engineerId', rows));
-    await upsertRows(db, 'feed', groupedBy('viewer', this.#feed.values()));
+    const feed = groupedBy('viewer', this.#feed.values());
+    await upsertRows(
+      db,
+      'feed',
+      feed.map(view => ({ companyId, changedAt: clock, ...view })),
+    );
   }
 
   #replace(collection, id, record) {
@@ -165,10 +177,9 @@ export class Changes {
   }
 
   #setView(view) {
-    const { companyId, clock } = this;
-    const key = [view.viewer, view.collection, view.id].join('\n');
-    this.#feed.set(key, { companyId, changedAt: clock, ...view });
-    this.affected.add(view.viewer);
+    const { viewer, collection, id } = view;
+    this.#feed.set(`${viewer}\n${collection}\n${id}`, view);
+    this.affected.add(viewer);
   }
 
   #rowOf(collection, record, position) {
@@ -176,7 +187,7 @@ export class Changes {
       companyId: this.companyId,
       collection,
       id: keyOf(collection, record),
-      updatedAt: this.clock,
+      updatedAt: toMs(record.updatedAt),
       position,
       ...columnsOf(collection, record),
       body: JSON.stringify(record),

@@ -1,5 +1,5 @@
-import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { inGroups } from './inGroups.js';
 
 /** Gives `{value}`, or `{error}` with the work undone. Throws if all is undone, as on a full disk. */
 async function inSavepoint(transaction, work) {
@@ -18,33 +18,23 @@ async function inSavepoint(transaction, work) {
 }
 
 /**
- * Gives `transact(work)`. SQLite's flush to disk stops the whole process, so writes
- * that arrive together share one. Each stands or falls alone, and none is
- * answered, or seen, before that flush.
+ * Gives `transact(companyId, work)`. Writes that would wait for the same lock,
+ * `lockOf(companyId)`, share a connection and a flush to disk instead. Each stands
+ * or falls alone, and none is answered, or seen, before that flush.
  */
-export function groupCommits(db) {
-  let gathering;
-
-  async function commit(works) {
-    await setImmediate();
-    gathering = undefined;
-    return db.transaction().execute(async transaction => {
+export function groupCommits(db, lockOf) {
+  const commit = inGroups(works =>
+    db.transaction().execute(async transaction => {
       if (works.length === 1) return [{ value: await works[0](transaction) }];
       const outcomes = [];
       for (const work of works)
         outcomes.push(await inSavepoint(transaction, work));
       return outcomes;
-    });
-  }
+    }),
+  );
 
-  return async work => {
-    if (!gathering) {
-      const works = [];
-      gathering = { works, outcomes: commit(works) };
-    }
-    const { works, outcomes } = gathering;
-    const index = works.push(work) - 1;
-    const { value, error } = (await outcomes)[index];
+  return async (companyId, work) => {
+    const { value, error } = await commit(lockOf(companyId), work);
     if (error) throw error;
     return value;
   };

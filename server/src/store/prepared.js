@@ -12,6 +12,16 @@ export function remembered(make) {
   };
 }
 
+/** A name for the SQL of each prepared query, under which a connection can keep its plan. */
+export const statementNames = new Map();
+
+function compile(query) {
+  const compiled = query.compile();
+  if (!statementNames.has(compiled.sql))
+    statementNames.set(compiled.sql, `fieldjob_${statementNames.size}`);
+  return compiled;
+}
+
 class Slot {
   constructor(index) {
     this.index = index;
@@ -19,16 +29,15 @@ class Slot {
 }
 
 /**
- * For common queries, where writing the SQL costs more than running it. `build(db,
- * ...values)` is called once for each dialect, with stand-ins for the values.
+ * For common queries, where writing and planning the SQL cost more than running it.
+ * `build(db, ...values)` is called once for each dialect, with stand-ins for the values.
  */
 export function prepared(build) {
   const queries = {};
   return async (db, ...values) => {
-    const query = (queries[isSqlite(db) ? 'sqlite' : 'postgres'] ??= build(
-      db,
-      ...values.map((_, index) => new Slot(index)),
-    ).compile());
+    const query = (queries[isSqlite(db) ? 'sqlite' : 'postgres'] ??= compile(
+      build(db, ...values.map((_, index) => new Slot(index))),
+    ));
     const parameters = query.parameters.map(each =>
       each instanceof Slot ? values[each.index] : each,
     );

@@ -82,7 +82,7 @@ export async function openSqlite(file) {
   return {
     db,
     reader,
-    transact: groupCommits(db),
+    transact: groupCommits(db, () => file),
     listen,
     announce: async notice => notices.emit('notice', notice),
     async close() {

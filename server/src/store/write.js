@@ -3,9 +3,6 @@ import { Changes } from './changes.js';
 import { EVERYONE } from './collections.js';
 import { prepared } from './prepared.js';
 
-// Keeps a notice within the 8,000 bytes of a PostgreSQL NOTIFY.
-const MAX_NAMED_VIEWERS = 9;
-
 /**
  * Moving the clock comes first: it locks the company's row, so stamps rise in
  * commit order and no change can land behind a phone's cursor.
@@ -20,8 +17,11 @@ const moveClock = prepared((db, companyId, now) =>
     .returning(['clock', 'sequence']),
 );
 
-const saveSequence = prepared((db, companyId, sequence) =>
-  db.updateTable('companies').set({ sequence }).where('id', '=', companyId),
+const saveCounters = prepared((db, companyId, clock, sequence) =>
+  db
+    .updateTable('companies')
+    .set({ clock, sequence })
+    .where('id', '=', companyId),
 );
 
 async function beginChanges(db, companyId) {
@@ -32,20 +32,20 @@ async function beginChanges(db, companyId) {
 /** Runs `work(changes)` inside a transaction that is already open. */
 export async function applyChanges(db, companyId, work) {
   const changes = await beginChanges(db, companyId);
-  const { sequence } = changes;
+  const { clock, sequence } = changes;
   const result = await work(changes);
   await changes.flush();
-  if (changes.sequence !== sequence)
-    await saveSequence(db, companyId, changes.sequence);
+  if (changes.clock !== clock || changes.sequence !== sequence)
+    await saveCounters(db, companyId, changes.clock, changes.sequence);
   return { result, affected: changes.affected };
 }
 
 /** Commits `work(changes)`, then tells every server process whom it affected. */
 export async function write(store, companyId, work) {
-  const { result, affected } = await store.transact(db =>
+  const { result, affected } = await store.transact(companyId, db =>
     applyChanges(db, companyId, work),
   );
-  if (affected.has(EVERYONE) || affected.size > MAX_NAMED_VIEWERS) {
+  if (affected.has(EVERYONE)) {
     await store.announce({ companyId });
   } else if (affected.size) {
     await store.announce({ companyId, viewers: [...affected] });

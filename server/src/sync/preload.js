@@ -59,8 +59,20 @@ async function loadForms(changes, forms) {
   );
 }
 
-/** Loads, a set at a time, everything that the writes' rules will ask for. */
-export async function preload(changes, engineer, writes) {
+/** An engineer's earlier records that a new one must not clash with. */
+async function loadOwn(changes, { engineer, writes }) {
+  const sends = collection =>
+    writes.some(write => write.collection === collection);
+  if (sends('leave')) await changes.load('leave', 'engineerId', [engineer.id]);
+  for (const collection of ['timeEntries', 'journeys'].filter(sends))
+    await loadOpen(changes, collection, engineer.id);
+}
+
+/** Loads, a set at a time, everything that the rules will ask for to judge these pushes. */
+export async function preload(changes, pushes) {
+  const writes = pushes
+    .flatMap(push => push.writes)
+    .filter(write => write.record);
   const sent = collection =>
     writes
       .filter(write => write.collection === collection)
@@ -82,10 +94,5 @@ export async function preload(changes, engineer, writes) {
   await loadTickets(changes, records, sent('statusEvents'));
   await loadForms(changes, sent('submissions'));
   await changes.load('media', 'id', records.flatMap(mediaNamedBy));
-  if (sent('leave').length)
-    await changes.load('leave', 'engineerId', [engineer.id]);
-  for (const collection of ['timeEntries', 'journeys']) {
-    if (sent(collection).length)
-      await loadOpen(changes, collection, engineer.id);
-  }
+  for (const push of pushes) await loadOwn(changes, push);
 }

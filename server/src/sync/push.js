@@ -1,15 +1,17 @@
 import { toMs } from '#domain/dates';
 import { checkJourney } from '#domain/journeys';
+import { LIMITS } from '#domain/limits';
 import { id, oneOf, shape } from '#domain/schemas/parts';
 import { WRITE_SCHEMAS } from '#domain/schemas/writes';
 import { assertValid, attempt, reject } from '../errors.js';
-import { preparedForList, upsertRows } from '../store/batches.js';
 import { findInFeed } from '../store/feed.js';
+import { inGroups } from '../store/inGroups.js';
 import { toInstant } from '../store/paging.js';
 import { write } from '../store/write.js';
 import { refreshSiteHistory } from '../tickets/siteHistory.js';
 import { parse } from '../validation.js';
 import { preload } from './preload.js';
+import { loadReceipts } from './receipts.js';
 import { senderOf } from './sender.js';
 import * as threads from './writes/messages.js';
 import * as ownRecords from './writes/ownRecords.js';
@@ -71,68 +73,36 @@ function judge(sender, { collection, record, problems: malformed }) {
   return problems ? refusal(problems) : (value ?? { outcome: 'applied' });
 }
 
-const readReceipts = preparedForList((db, clientIds, companyId, engineerId) =>
-  db
-    .selectFrom('receipts')
-    .select(['clientId', 'result'])
-    .where('companyId', '=', companyId)
-    .where('engineerId', '=', engineerId)
-    .where('clientId', 'in', clientIds),
-);
-
-async function loadReceipts({ db, companyId }, engineerId, writes) {
-  const clientIds = writes.map(({ clientId }) => clientId);
-  const rows = await readReceipts(db, clientIds, companyId, engineerId);
-  return new Map(rows.map(row => [row.clientId, JSON.parse(row.result)]));
-}
-
-async function vehiclesEverHeldBy({ db, companyId }, engineerId, writes) {
-  const ids = writes.map(({ record }) => record.vehicleId).filter(Boolean);
-  const rows = await findInFeed(db, companyId, engineerId, 'vehicles', ids);
+async function vehiclesEverHeldBy({ db, companyId }, { engineer, writes }) {
+  const ids = writes.map(({ record }) => record?.vehicleId).filter(Boolean);
+  const rows = await findInFeed(db, companyId, engineer.id, 'vehicles', ids);
   return new Set(rows.map(row => row.id));
 }
 
-async function applyWrites(changes, engineer, clockSkewMs, writes) {
-  const { db, companyId } = changes;
-  const wellFormed = writes.filter(({ record }) => record);
-  const receipts = await loadReceipts(changes, engineer.id, writes);
-  const vehiclesEverHeld = await vehiclesEverHeldBy(
-    changes,
-    engineer.id,
-    wellFormed,
-  );
-  await preload(changes, engineer, wellFormed);
-
+/** The result of each write of one push. */
+async function judgePush(changes, receipts, push) {
+  const { engineer, writes } = push;
+  const vehiclesEverHeld = await vehiclesEverHeldBy(changes, push);
+  const from = { ...push, vehiclesEverHeld };
   const heldTickets = new Set();
-  const newReceipts = [];
-  const results = writes.map(each => {
+  return writes.map(each => {
     const { clientId, collection, ticketId } = each;
     const isStep = collection === 'statusEvents';
-    if (!receipts.has(clientId)) {
+    let result = receipts.find(engineer.id, clientId);
+    if (!result) {
       if (isStep && heldTickets.has(ticketId)) return DEFERRED;
-      const sender = senderOf(
-        changes,
-        { engineer, clockSkewMs, vehiclesEverHeld },
-        clientId,
-      );
-      receipts.set(clientId, judge(sender, each));
-      const result = JSON.stringify(receipts.get(clientId));
-      newReceipts.push({
-        companyId,
-        engineerId: engineer.id,
-        clientId,
-        result,
-      });
+      result = judge(senderOf(changes, from, clientId), each);
+      receipts.keep(engineer.id, clientId, result);
     }
-    const result = receipts.get(clientId);
     const holdsTicket = ticketId && (isStep || collection === 'submissions');
     if (holdsTicket && result.outcome === 'refused') heldTickets.add(ticketId);
     return result;
   });
-  await upsertRows(db, 'receipts', newReceipts);
-  await refreshSiteHistory(changes);
+}
 
-  return writes.map(({ clientId, ticketId }, index) => {
+/** A conflict comes with the ticket as it now stands, if it is still theirs. */
+const answer = (changes, { engineer, writes }, results) =>
+  writes.map(({ clientId, ticketId }, index) => {
     const ticket =
       results[index].outcome === 'conflict' && changes.get('tickets', ticketId);
     const isTheirs = ticket?.assignedEngineerId === engineer.id;
@@ -142,6 +112,18 @@ async function applyWrites(changes, engineer, clockSkewMs, writes) {
       ticket: isTheirs ? ticket : undefined,
     };
   });
+
+async function applyPushes(changes, pushes) {
+  const receipts = await loadReceipts(changes, pushes);
+  await preload(changes, pushes);
+  const results = [];
+  for (const push of pushes) {
+    if (results.length) changes.tick();
+    results.push(await judgePush(changes, receipts, push));
+  }
+  await receipts.save();
+  await refreshSiteHistory(changes);
+  return pushes.map((push, index) => answer(changes, push, results[index]));
 }
 
 /** Like every limit, this one turns the whole request away before any work. */
@@ -152,19 +134,37 @@ function assertJourneysFit(writes) {
   }
 }
 
-/** Applies a phone's writes in order, in one transaction, each on its own merits. */
-export async function push(store, session, body) {
-  const { company, engineer, epoch, askedAt } = session;
-  assertJourneysFit(body.writes);
-  // Timed from the headers: on a poor link, the body may take minutes more.
-  const clockSkewMs = body.sentAt ? toMs(body.sentAt) - askedAt : 0;
-  const serverTime = toInstant(Date.now());
-  // After a restore, the phone must first send again what the backup missed.
-  const writes = (body.epoch ?? epoch) === epoch ? body.writes.map(read) : [];
-  const results = writes.length
-    ? await write(store, company.id, changes =>
-        applyWrites(changes, engineer, clockSkewMs, writes),
-      )
-    : [];
-  return { results, epoch, serverTime, clockSkewMs };
+const fitOnePush = pushes =>
+  pushes.flatMap(({ writes }) => writes).length <= LIMITS.pushWrites;
+
+/**
+ * Gives `push(session, body)`, which applies a phone's writes in order, in one transaction,
+ * each on its own merits. A company's pushes that arrive together share their queries.
+ */
+export function acceptPushes(store) {
+  const commit = (pushes, companyId) =>
+    write(store, companyId, changes => applyPushes(changes, pushes));
+
+  // One push that the database cannot take must not fail the others.
+  const enqueue = inGroups(
+    (pushes, companyId) =>
+      commit(pushes, companyId).catch(error => {
+        if (pushes.length === 1) throw error;
+        return pushes.map(async push => (await commit([push], companyId))[0]);
+      }),
+    fitOnePush,
+  );
+
+  return async ({ company, engineer, epoch, askedAt }, body) => {
+    assertJourneysFit(body.writes);
+    // Timed from the headers: on a poor link, the body may take minutes more.
+    const clockSkewMs = body.sentAt ? toMs(body.sentAt) - askedAt : 0;
+    const serverTime = toInstant(Date.now());
+    // After a restore, the phone must first send again what the backup missed.
+    const writes = (body.epoch ?? epoch) === epoch ? body.writes.map(read) : [];
+    const results = writes.length
+      ? await enqueue(company.id, { engineer, clockSkewMs, writes })
+      : [];
+    return { results, epoch, serverTime, clockSkewMs };
+  };
 }

@@ -11,7 +11,7 @@ import { Provider, useDispatch, useSelector } from 'react-redux';
 import { ErrorBoundary, ToastHost } from './controls';
 import { BootScreen } from './features/boot/BootScreen';
 import { useSaveFailureToast } from './hooks/useSaveFailureToast';
-import { i18n } from './locales/i18n';
+import { screensI18n } from './locales/i18n';
 import { Navigator } from './navigation/Navigator';
 import { selectPreferences } from './store/preferences';
 import { selectSessionStatus } from './store/session/selectors';
@@ -49,7 +49,7 @@ export const App = ({ store }) => (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <KeyboardProvider>
         <Provider store={store}>
-          <I18nextProvider i18n={i18n}>
+          <I18nextProvider i18n={screensI18n}>
             <Root />
           </I18nextProvider>
         </Provider>

@@ -22,12 +22,14 @@ const startFromTop = { disabled: true };
 /**
  * Takes `data`, or `sections` of `{key?, title, detail?, data}`. Other props go
  * to FlashList. Rows are recycled, so a row must keep no state of its own.
+ * `keyedByPlace` rewords the rows in view, and does not replace them, as a search changes.
  */
 export const List = ({
   data,
   sections,
   renderItem,
   keyExtractor = idOf,
+  keyedByPlace,
   getItemType,
   header,
   empty,
@@ -41,17 +43,19 @@ export const List = ({
     [sections, data],
   );
 
-  const keyOf = useCallback(
-    row =>
-      row instanceof Heading
-        ? `heading:${row.section.key ?? row.section.title}`
-        : keyExtractor(row),
-    [keyExtractor],
-  );
   const typeOf = useCallback(
     row =>
       row instanceof Heading ? 'heading' : (getItemType?.(row) ?? 'item'),
     [getItemType],
+  );
+  const keyOf = useCallback(
+    (row, index) => {
+      if (keyedByPlace) return `${typeOf(row)}:${index}`;
+      return row instanceof Heading
+        ? `heading:${row.section.key ?? row.section.title}`
+        : keyExtractor(row);
+    },
+    [keyedByPlace, keyExtractor, typeOf],
   );
   const renderRow = useCallback(
     info => (

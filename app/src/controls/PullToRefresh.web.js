@@ -9,11 +9,26 @@ const PULL_TO_START = 96;
 
 const fingerY = event => event.nativeEvent.changedTouches[0].pageY;
 
-/** react-native-web's RefreshControl does nothing. `children` is the scroller. */
-export const PullToRefresh = ({ onRefresh, children }) => {
+const Spinner = ({ shown, refreshing }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+
+  return (
+    <Box style={[styles.spinner, { opacity: shown, top: shown * 48 - 32 }]}>
+      <ActivityIndicator
+        aria-label={t('refreshing')}
+        color={colors.accent}
+        animating={refreshing}
+        hidesWhenStopped={false}
+      />
+    </Box>
+  );
+};
+
+/** react-native-web's RefreshControl does nothing. `children` is the scroller. */
+export const PullToRefresh = ({ onRefresh, children }) => {
+  const styles = useStyles();
   const { refreshing, refresh } = useRefreshing(onRefresh);
   const [pulled, setPulled] = useState(0);
   const startY = useRef(null);
@@ -43,16 +58,7 @@ export const PullToRefresh = ({ onRefresh, children }) => {
       onTouchCancel={() => setPulled(0)}
     >
       {children}
-      {shown > 0 && (
-        <Box style={[styles.spinner, { opacity: shown, top: shown * 48 - 32 }]}>
-          <ActivityIndicator
-            aria-label={t('refreshing')}
-            color={colors.accent}
-            animating={refreshing}
-            hidesWhenStopped={false}
-          />
-        </Box>
-      )}
+      {shown > 0 && <Spinner shown={shown} refreshing={refreshing} />}
     </Box>
   );
 };

@@ -8,7 +8,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Keyboard } from 'react-native';
+import { Dimensions, Keyboard } from 'react-native';
 
 // Guesses for the first draw, which is corrected before it is painted.
 const ROW_HEIGHT = 120;
@@ -18,6 +18,8 @@ const ROWS_AHEAD = 4;
 
 // The header is row 0. It may hold a field or a sheet, so it is never let go.
 const withHeader = range => [...new Set([0, ...defaultRangeExtractor(range)])];
+
+const roomAbove = marginTop => (marginTop ? { marginTop } : undefined);
 
 const Item = memo(({ item, renderItem }) => renderItem({ item }));
 
@@ -42,9 +44,11 @@ export const VirtualList = ({
   const scroller = useRef(null);
   // Rows out of sight are drawn only for someone who is heading for them.
   const [isBrowsing, setBrowsing] = useState(false);
-  const height = window.innerHeight * SHARE_OF_WINDOW;
+  // Unlike innerHeight, this does not lay the page out.
+  const height = Dimensions.get('window').height * SHARE_OF_WINDOW;
   const getItemKey = useCallback(
-    index => (index === 0 ? 'header' : keyExtractor(data[index - 1])),
+    index =>
+      index === 0 ? 'header' : keyExtractor(data[index - 1], index - 1),
     [data, keyExtractor],
   );
   const virtualizer = useVirtualizer({
@@ -105,7 +109,7 @@ export const VirtualList = ({
           key={key}
           ref={virtualizer.measureElement}
           data-index={index}
-          style={{ marginTop: start - (rows[at - 1]?.end ?? 0) }}
+          style={roomAbove(start - (rows[at - 1]?.end ?? 0))}
         >
           {index === 0 ? (
             header

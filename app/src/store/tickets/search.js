@@ -21,7 +21,9 @@ const entryOf = ticket => {
   if (!indexed.has(ticket)) {
     const reference = squash(ticket.reference);
     const site = `${squash(ticket.customerName)}|${squash(ticket.siteAddress)}`;
-    indexed.set(ticket, { ticket, reference, site });
+    // Joined, it is one flat string, which is quicker to search.
+    const text = [site, reference].join('|');
+    indexed.set(ticket, { ticket, reference, site, text });
   }
   return indexed.get(ticket);
 };
@@ -33,18 +35,17 @@ const ticketsWhere = (tickets, matches) =>
     .filter(matches)
     .map(entry => entry.ticket);
 
-const has = (entry, term) =>
-  entry.site.includes(term) || entry.reference.includes(term);
-
 /** Tickets that have the query as typed, else each of its words, whatever the case or spacing. */
 export const findExact = (tickets, query) => {
   const phrase = squash(query);
   if (!phrase) return tickets;
   const words = query.split(/\s+/).map(squash).filter(Boolean);
-  const found = ticketsWhere(tickets, entry => has(entry, phrase));
+  const found = ticketsWhere(tickets, ({ text }) => text.includes(phrase));
   return found.length > 0 || words.length === 1
     ? found
-    : ticketsWhere(tickets, entry => words.every(word => has(entry, word)));
+    : ticketsWhere(tickets, ({ text }) =>
+        words.every(word => text.includes(word)),
+      );
 };
 
 // Lets taps through between slices, and ends early on `signal`.
@@ -57,13 +58,15 @@ const inSlices = async (items, size, signal, work) => {
 };
 
 /** Reads the tickets' text and days ahead of the first keystroke or filter. */
-export const prepareSearch = (tickets, signal) =>
-  inSlices(tickets, TICKETS_AT_A_TIME, signal, some =>
+export const prepareSearch = async (tickets, signal) => {
+  await inSlices(tickets, TICKETS_AT_A_TIME, signal, some =>
     some.forEach(ticket => {
       entryOf(ticket);
       dayOf(ticket);
     }),
   );
+  if (!signal.aborted) entriesOf(tickets);
+};
 
 /** The tickets nearest to a mistyped query. Fuse is slow, so it reads each distinct text once. */
 export const findNear = async (tickets, query, signal) => {

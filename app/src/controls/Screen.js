@@ -8,7 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../theme';
 import { BottomClearance } from './BottomClearance';
-import { FooterGuard } from './FooterGuard';
+import { SecondTapGuard } from './SecondTapGuard';
 import { Header } from './Header';
 import { Box } from './primitives';
 import { PullToRefresh } from './PullToRefresh';
@@ -40,11 +40,11 @@ export const Screen = ({
     setFooterHeight(event.nativeEvent.layout.height);
 
   const footerBar = footer && (
-    <FooterGuard
+    <SecondTapGuard
       style={[styles.footer, { paddingBottom: bottom + spacing.md }]}
     >
       {footer}
-    </FooterGuard>
+    </SecondTapGuard>
   );
 
   return (

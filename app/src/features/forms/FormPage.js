@@ -1,7 +1,7 @@
 import { memo, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Dimensions, Platform, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { FooterGuard, List, Screen, useLater } from '../../controls';
+import { SecondTapGuard, List, Screen, useLater } from '../../controls';
 import { KeyboardAwareScrollView } from '../../controls/keyboard';
 import { selectRecord } from '../../store/records';
 import { makeStyles } from '../../theme';
@@ -105,14 +105,14 @@ export const FormPage = ({
           renderScrollComponent={KeyboardScroller}
         />
       ) : (
-        <FooterGuard>
+        <SecondTapGuard>
           <View ref={content} collapsable={false} style={styles.rows}>
             {children}
             {(target ? rows : rows.slice(0, drawn)).map(item => (
               <PageRow key={item.id} {...{ item, renderItem, views }} />
             ))}
           </View>
-        </FooterGuard>
+        </SecondTapGuard>
       )}
     </Screen>
   );

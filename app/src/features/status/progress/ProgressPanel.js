@@ -1,7 +1,7 @@
 import { isOpen } from '@fieldjob/domain/ticketStatus';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { ButtonRow, Card, FooterGuard } from '../../../controls';
+import { ButtonRow, Card, SecondTapGuard } from '../../../controls';
 import { useNow } from '../../../hooks/useNow';
 import { selectEta, selectHold } from '../../../store/ticketNotes/selectors';
 import { LocationNotice } from '../../location/LocationNotice';
@@ -40,7 +40,7 @@ export const ProgressPanel = ({ ticket }) => {
           </OnTheWay>
         )}
         {isWaiting && (
-          <FooterGuard>
+          <SecondTapGuard>
             <ButtonRow>
               <EtaButton ticket={ticket} />
               <StepButton
@@ -50,7 +50,7 @@ export const ProgressPanel = ({ ticket }) => {
                 title={t('alreadyHere')}
               />
             </ButtonRow>
-          </FooterGuard>
+          </SecondTapGuard>
         )}
         {isDriving && <DriveSwitch ticket={ticket} />}
       </Card>

@@ -9,7 +9,7 @@ import { DOUBLE_TAP_MS } from './useTapGuard';
  * step or give an answer. This takes no taps until its screen has been on top
  * a moment.
  */
-export const FooterGuard = ({ style, ...props }) => {
+export const SecondTapGuard = ({ style, ...props }) => {
   const isFocused = useIsFocused();
   const [isReady, setReady] = useState(false);
 

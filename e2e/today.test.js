@@ -161,6 +161,30 @@ test('a long list reaches its end, and going back keeps the filter and the place
     await phone.role('tab', 'Completed 100').getAttribute('aria-selected'),
     'true',
   );
+
+  await phone.role('tab', 'Assigned 0').tap();
+  await listIs(phone);
+  await phone.role('tab', 'Completed 100').tap();
+  assert.deepEqual(await last.boundingBox(), place);
+});
+
+test('a filter shows what changed, and what was typed, while another was chosen', async t => {
+  const { office, addTicket, openPhone } = await setUp(t);
+  const first = await addTicket(slot(13));
+  const second = await addTicket(slot(14));
+  const phone = await openPhone(UTC);
+  await phone.tap('Tickets');
+  await listIs(phone, first, second);
+
+  await phone.role('tab', 'All 2').tap();
+  await office.patch('tickets', first.id, slot(15));
+  await listIs(phone, second, first);
+  await phone.role('tab', 'Assigned 2').tap();
+  await listIs(phone, second, first);
+
+  await phone.role('searchbox', 'Search tickets').fill(first.reference);
+  await phone.role('tab', 'All 1').tap();
+  await listIs(phone, first);
 });
 
 test('pulling the list down fetches tickets when push cannot be reached', async t => {

@@ -40,15 +40,16 @@ body {
   height: 100%;
 }
 
-/* Each page is laid out and painted apart from the others. */
-.page {
+/* Each pane is laid out and painted apart from the others. */
+.pane {
   position: absolute;
   inset: 0;
   contain: strict;
 }
-/* Unlike display or visibility, this keeps the page's layout for the way back. */
-.page[aria-hidden='true'] {
+/* Unlike display or visibility, this keeps its layout for the way back. */
+.pane[aria-hidden='true'] {
   content-visibility: hidden;
+  z-index: -1;
 }
 
 .list {

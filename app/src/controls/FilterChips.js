@@ -6,7 +6,7 @@ import { Scroller } from './Scroller';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const Chip = memo(({ value, label, count, selected, onChange }) => {
+const Chip = memo(({ value, label, count, selected, onChange, onPressIn }) => {
   const styles = useStyles();
 
   return (
@@ -14,6 +14,7 @@ const Chip = memo(({ value, label, count, selected, onChange }) => {
       role="tab"
       aria-selected={selected}
       style={[styles.chip, selected && styles.selected]}
+      onPressIn={() => onPressIn?.(value)}
       onPress={() => onChange(value)}
     >
       <Text variant="label" color={selected ? 'onPrimary' : 'text'}>
@@ -31,7 +32,7 @@ const Chip = memo(({ value, label, count, selected, onChange }) => {
 });
 
 /** `options` are `{value, label, count?}`. The strip scrolls, unless it is to `wrap`. */
-export const FilterChips = ({ label, options, value, wrap, onChange }) => {
+export const FilterChips = ({ label, options, value, wrap, ...handlers }) => {
   const styles = useStyles();
 
   return (
@@ -52,7 +53,7 @@ export const FilterChips = ({ label, options, value, wrap, onChange }) => {
           label={option.label}
           count={option.count}
           selected={option.value === value}
-          onChange={onChange}
+          {...handlers}
         />
       ))}
     </Scroller>

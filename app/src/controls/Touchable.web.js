@@ -33,7 +33,13 @@ const clickOnKey = event => {
 };
 
 /** Unlike Pressable, it never redraws for a press, hover or focus: page.css dims it. */
-export const Touchable = ({ role = 'button', disabled, onPress, ...props }) => {
+export const Touchable = ({
+  role = 'button',
+  disabled,
+  onPress,
+  onPressIn,
+  ...props
+}) => {
   const isButton = role === 'button';
   const Element = isButton ? 'button' : 'div';
 
@@ -57,6 +63,7 @@ export const Touchable = ({ role = 'button', disabled, onPress, ...props }) => {
       role={role}
       aria-disabled={disabled || undefined}
       tabIndex={disabled ? -1 : 0}
+      onPointerDown={disabled ? undefined : onPressIn}
       onTouchStart={noteLanding}
       onPointerCancel={forgetLanding}
       onTouchEnd={lift}

@@ -25,6 +25,7 @@ export { Loading } from './Loading';
 export { MenuSheet } from './MenuSheet';
 export { Modal } from './Modal';
 export { Box } from './primitives';
+export { Pane } from './Pane';
 export { ProgressBar } from './ProgressBar';
 export { Rows } from './Rows';
 export { Screen } from './Screen';

@@ -3,20 +3,23 @@ import {
   createNavigatorFactory,
   useNavigationBuilder,
 } from '@react-navigation/native';
+import { Pane } from '../controls';
 
 /** The stack's own router, without the cards, gestures and transitions that a browser never shows. */
 const Pages = options => {
-  const { state, descriptors, NavigationContent } = useNavigationBuilder(
-    StackRouter,
-    options,
-  );
+  const { state, descriptors, describe, NavigationContent } =
+    useNavigationBuilder(StackRouter, options);
 
   return (
     <NavigationContent>
-      {state.routes.map(({ key }, index) => (
-        <div key={key} className="box page" aria-hidden={index !== state.index}>
-          {descriptors[key].render()}
-        </div>
+      {[...state.routes, ...state.preloadedRoutes].map((route, index) => (
+        <Pane
+          key={route.key}
+          hidden={index !== state.index}
+          isNext={index > state.index}
+        >
+          {(descriptors[route.key] ?? describe(route, true)).render()}
+        </Pane>
       ))}
     </NavigationContent>
   );

@@ -1,10 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
   Announcement,
   FilterChips,
-  Loading,
   Screen,
   SearchBar,
   Text,
@@ -13,9 +12,8 @@ import { selectTicketNotices } from '../../store/notices';
 import { byFilter } from '../../store/tickets/listing';
 import { selectListedTickets } from '../../store/tickets/selectors';
 import { LocationNotice } from '../location/LocationNotice';
-import { NoTickets } from './list/NoTickets';
+import { FilterPanes } from './list/FilterPanes';
 import { SortSheet } from './list/SortSheet';
-import { TicketList } from './list/TicketList';
 import { useSteadyPosition } from './useSteadyPosition';
 import { useTicketSearch } from './list/useTicketSearch';
 import { TicketNotices } from './TicketNotices';
@@ -24,6 +22,7 @@ export const TicketsScreen = () => {
   const { t } = useTranslation('tickets');
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState('assigned');
+  const [pressed, setPressed] = useState(null);
   const [sort, setSort] = useState('time');
   const [isChoosingSort, setIsChoosingSort] = useState(false);
   const tickets = useSelector(selectListedTickets);
@@ -48,6 +47,11 @@ export const TicketsScreen = () => {
     [t],
   );
 
+  const choose = useCallback(name => {
+    setFilter(name);
+    setPressed(null);
+  }, []);
+
   const toolbar = (
     <>
       <SearchBar
@@ -60,7 +64,8 @@ export const TicketsScreen = () => {
         label={t('filters')}
         options={filters}
         value={filter}
-        onChange={setFilter}
+        onPressIn={setPressed}
+        onChange={choose}
       />
     </>
   );
@@ -76,16 +81,6 @@ export const TicketsScreen = () => {
       )}
     </>
   );
-  const empty = isLooking ? (
-    <Loading />
-  ) : (
-    <NoTickets
-      filter={filter}
-      isSearch={found !== tickets}
-      elsewhere={found.length}
-      onShowAll={() => setFilter('all')}
-    />
-  );
 
   return (
     <Screen
@@ -95,14 +90,17 @@ export const TicketsScreen = () => {
       toolbar={toolbar}
       scroll={false}
     >
-      <TicketList
+      <FilterPanes
         tickets={found}
         query={query}
         filter={filter}
+        pressed={pressed}
         sort={sort}
         here={here}
         header={header}
-        empty={empty}
+        isSearch={found !== tickets}
+        isLooking={isLooking}
+        onChoose={choose}
       />
       {isChoosingSort && (
         <SortSheet

@@ -1,30 +1,42 @@
 import { localDate } from '@fieldjob/domain/dates';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { List } from '../../../controls';
+import { List, Loading } from '../../../controls';
 import { useNow } from '../../../hooks/useNow';
 import { useRefresh } from '../../../hooks/useRefresh';
 import { formatRelativeDay } from '../../../locales/format';
 import { i18n } from '../../../locales/i18n';
-import { listDays } from '../../../store/tickets/listing';
+import { byFilter, listDays } from '../../../store/tickets/listing';
 import { TicketCard } from '../TicketCard';
+import { NoTickets } from './NoTickets';
 
 const FIRST_ROWS = 40;
 // Each row drawn out of sight is redrawn on every keystroke.
 const DRAW_AHEAD = 120;
 
-// A keystroke lists dozens of days, and a plural is slow to look up.
+// A keystroke lists dozens of days, so each heading is worded once.
+const dayText = weakMapMemoize(formatRelativeDay);
 const countText = weakMapMemoize(count => i18n.t('tickets:count', { count }));
 
 /**
  * Tickets under their days. The list is given more rows as its end nears, so a
  * keystroke costs the same with 20,000 tickets as with 40.
  */
-export const TicketList = ({ tickets, query, filter, sort, here, ...list }) => {
+export const TicketList = ({
+  tickets,
+  query,
+  filter,
+  sort,
+  here,
+  header,
+  isSearch,
+  isLooking,
+  onChoose,
+}) => {
   const now = useNow();
   const refresh = useRefresh();
   const listRef = useRef(null);
-  const view = `${filter}/${sort}/${query}`;
+  const view = `${sort}/${query}`;
   const [reach, setReach] = useState({ view, limit: FIRST_ROWS });
   const limit = reach.view === view ? reach.limit : FIRST_ROWS;
   const today = localDate(now);
@@ -33,8 +45,7 @@ export const TicketList = ({ tickets, query, filter, sort, here, ...list }) => {
     () =>
       listDays(tickets, { filter, sort, here, today, limit }).map(
         ({ day, total, data }) => ({
-          key: day,
-          title: formatRelativeDay(day, today),
+          title: dayText(day, today),
           detail: countText(total),
           data,
         }),
@@ -43,7 +54,8 @@ export const TicketList = ({ tickets, query, filter, sort, here, ...list }) => {
   );
 
   const reachFurther = () => {
-    if (limit < tickets.length) setReach({ view, limit: limit * 2 });
+    if (limit < byFilter(tickets)[filter].length)
+      setReach({ view, limit: limit * 2 });
   };
   const renderItem = useCallback(
     ({ item }) => <TicketCard ticket={item} now={now} here={here} />,
@@ -54,9 +66,21 @@ export const TicketList = ({ tickets, query, filter, sort, here, ...list }) => {
     listRef.current.scrollToTop();
   }, [view]);
 
+  const empty = isLooking ? (
+    <Loading />
+  ) : (
+    <NoTickets
+      filter={filter}
+      isSearch={isSearch}
+      elsewhere={tickets.length}
+      onShowAll={() => onChoose('all')}
+    />
+  );
+
   return (
     <List
       ref={listRef}
+      keyedByPlace
       sections={sections}
       renderItem={renderItem}
       drawDistance={DRAW_AHEAD}
@@ -64,7 +88,8 @@ export const TicketList = ({ tickets, query, filter, sort, here, ...list }) => {
       onEndReachedThreshold={3}
       onEndReached={reachFurther}
       onRefresh={refresh}
-      {...list}
+      header={header}
+      empty={empty}
     />
   );
 };

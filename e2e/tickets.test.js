@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setUp } from './support/index.js';
 import { layoutFaults } from './support/audit/index.js';
-import { takePhoto } from './support/media.js';
+import { dragOver, takePhoto } from './support/media.js';
 import { tapNotification } from './support/notifications.js';
 import { cardOf, manage, openTicket } from './support/tickets.js';
 
@@ -181,6 +181,37 @@ test('what the office does is pushed, notified and shown old beside new', async 
   assert.equal(await phone.button('Add a form').count(), 0);
   await phone.tap('Dismiss');
   await phone.seeNo('Ticket changed by office');
+});
+
+test('a card that is touched but not opened leaves its ticket unseen and its changes unread', async t => {
+  const { office, addTicket, officeSees, openPhone } = await setUp(t);
+  const [changed, fresh, other] = [
+    await addTicket(),
+    await addTicket(),
+    await addTicket(),
+  ];
+  const phone = await openPhone();
+  const isSeen = ticket => note => note.ticketId === ticket.id;
+  await phone.tap('Tickets');
+  await cardOf(phone, changed).tap();
+  await officeSees('ticketNotes', isSeen(changed));
+  await phone.tap('Back');
+  await office.patch('tickets', changed.id, { accessNotes: 'Side door' });
+  await cardOf(phone, changed).getByText('Changed').waitFor();
+
+  for (const ticket of [changed, fresh]) {
+    await dragOver(phone, cardOf(phone, ticket), [
+      [0.2, 0.5],
+      [0.6, 0.5],
+    ]);
+  }
+  await cardOf(phone, other).tap();
+  await phone.role('heading', other.reference).waitFor();
+  await officeSees('ticketNotes', isSeen(other));
+  await phone.tap('Back');
+
+  assert.match(await cardOf(phone, changed).innerText(), /Changed/);
+  assert.match(await cardOf(phone, fresh).innerText(), /New/);
 });
 
 test('long text, emoji and no phone number fit a 320-wide screen at 200%', async t => {

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Provider, useStore } from 'react-redux';
 import { Box, ErrorBoundary, useBrowserBack } from '../controls';
 import { AfterPast } from '../features/shared/FromStorage';
+import { QuietStore } from '../features/shared/QuietStore';
+import { useIsPreloaded } from '../hooks/useIsPreloaded';
 import { navigationRef } from './navigationRef';
 
 // Any other screen that shows finished work is reached through one of these.
@@ -18,44 +18,20 @@ const SHOWS_THE_PAST = [
   'Vehicles',
 ];
 
-/** A view of the store whose subscribers hear nothing while it is paused. */
-const pausable = store => {
-  const listeners = new Set();
-  let paused = false;
-
-  return {
-    ...store,
-    subscribe(listener) {
-      listeners.add(listener);
-      const unsubscribe = store.subscribe(() => paused || listener());
-      return () => {
-        listeners.delete(listener);
-        unsubscribe();
-      };
-    },
-    setPaused(value) {
-      paused = value;
-      if (!paused) listeners.forEach(listener => listener());
-    },
-  };
-};
+const always = () => true;
+const never = () => false;
 
 /** A covered screen runs no selector, and catches up before it is painted again. */
 export const ScreenFrame = ({ navigation, route, children }) => {
-  const store = useStore();
   const focused = useIsFocused();
-  const screenStore = useMemo(() => pausable(store), [store]);
+  const isPreloaded = useIsPreloaded();
   const isFirst = route.key === navigation.getState().routes[0].key;
-  const goBack = isFirst ? undefined : navigationRef.goBack;
+  const goBack = isFirst || isPreloaded ? undefined : navigationRef.goBack;
 
   useBrowserBack(goBack, { isScreen: true });
-  useLayoutEffect(
-    () => screenStore.setPaused(!focused),
-    [screenStore, focused],
-  );
 
   return (
-    <Provider store={screenStore}>
+    <QuietStore when={focused ? never : always}>
       <Box testID={`screen-${route.name}`} style={styles.frame}>
         <ErrorBoundary onBack={goBack}>
           {SHOWS_THE_PAST.includes(route.name) ? (
@@ -65,7 +41,7 @@ export const ScreenFrame = ({ navigation, route, children }) => {
           )}
         </ErrorBoundary>
       </Box>
-    </Provider>
+    </QuietStore>
   );
 };
 

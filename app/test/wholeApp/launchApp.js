@@ -78,6 +78,7 @@ export const launchApp = async server => {
     view,
     perform,
     press,
+    pressIn: element => perform(() => ui.fireEvent(element, 'pressIn')),
     within: ui.within,
     close: ui.cleanup,
     /** As when Android ends the activity and leaves the process running. */

@@ -90,6 +90,28 @@ test.each(VISITS)('%s opens', async (name, params, words) => {
   app.see(words);
 });
 
+test('a filter and a ticket are drawn under the finger, and show once it lifts', async () => {
+  const hiddenCount = words =>
+    app.view.queryAllByText(words, { includeHiddenElements: true }).length -
+    app.view.queryAllByText(words).length;
+  await app.open('Tickets');
+
+  const tab = app.view.getByRole('tab', { name: /^Completed/ });
+  const hiddenBefore = hiddenCount('Completed');
+  await app.pressIn(tab);
+  expect(hiddenCount('Completed')).toBeGreaterThan(hiddenBefore);
+  await app.press(tab);
+  expect(hiddenCount('Completed')).toBe(hiddenBefore);
+
+  const [card] = app.view.getAllByRole('button', { name: /Completed/ });
+  await app.pressIn(card);
+  expect(hiddenCount('Manage')).toBe(1);
+  await app.press(card);
+  app.see('Timeline');
+  await app.tap('Back');
+  expect(app.route()).toBe('Tickets');
+});
+
 test('a whole job reaches the office, with a position on every step', async () => {
   const { id: ticketId } = await app.openNewTicket({
     assignedEngineerId: SAM.id,

@@ -23,13 +23,14 @@ export const TicketCard = memo(
       ? formatWindow(ticket, now)
       : formatTimeRange(ticket.scheduledStart, ticket.scheduledEnd, now);
 
-    const open = () => navigation.navigate('Ticket', { ticketId: ticket.id });
+    const destination = ['Ticket', { ticketId: ticket.id }];
 
     return (
       <Card
         tone={isOpen(ticket) && PRIORITY_LOOKS[ticket.priority].edge}
         footer={footer}
-        onPress={open}
+        onPressIn={() => navigation.preload(...destination)}
+        onPress={() => navigation.navigate(...destination)}
       >
         <Row wrap spread gap="xs">
           <Text variant="label" color={isOpen(ticket) ? 'accent' : 'muted'}>

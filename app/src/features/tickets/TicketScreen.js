@@ -1,10 +1,12 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { EmptyState, Later, Screen } from '../../controls';
+import { EmptyState, Screen } from '../../controls';
+import { useIsPreloaded } from '../../hooks/useIsPreloaded';
 import { selectAlertCount, selectTicket } from '../../store/tickets/selectors';
 import { StopBanner } from '../risk/StopBanner';
 import { AfterHistory } from '../shared/FromStorage';
+import { AfterStatus } from '../status/AfterStatus';
 import { NextStepButton } from '../status/step/NextStepButton';
 import { useHasNextStep } from '../status/step/useHasNextStep';
 import { HoldBanner } from './detail/HoldBanner';
@@ -14,6 +16,7 @@ import { TicketSections } from './detail/TicketSections';
 import { TicketNotices } from './TicketNotices';
 
 const TicketPage = ({ ticket }) => {
+  const isPreloaded = useIsPreloaded();
   const hasNextStep = useHasNextStep(ticket);
   const alerts = useSelector(state => selectAlertCount(state, ticket));
   const alertsBefore = useRef(alerts);
@@ -31,7 +34,8 @@ const TicketPage = ({ ticket }) => {
       scrollRef={scroller}
       footer={hasNextStep && <NextStepButton ticket={ticket} />}
     >
-      {alerts > 0 && (
+      {/* These are announced, or count as read, once drawn. */}
+      {alerts > 0 && !isPreloaded && (
         <>
           <TicketNotices ticketId={ticket.id} />
           <StopBanner ticket={ticket} />
@@ -41,9 +45,9 @@ const TicketPage = ({ ticket }) => {
       )}
       <Summary ticket={ticket} />
       <AfterHistory ticketId={ticket.id}>
-        <Later>
+        <AfterStatus ticket={ticket}>
           <TicketSections ticket={ticket} />
-        </Later>
+        </AfterStatus>
       </AfterHistory>
     </Screen>
   );

@@ -2,7 +2,7 @@ import { localDate } from '@fieldjob/domain/dates';
 import { STEPS } from '@fieldjob/domain/ticketStatus';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
-import { Box, IconDisc, Later, Row, Text } from '../../../controls';
+import { Box, IconDisc, Row, Text } from '../../../controls';
 import { formatDay, formatTime } from '../../../locales/format';
 import { selectVisitEvents } from '../../../store/status/selectors';
 import { makeStyles } from '../../../theme';
@@ -15,9 +15,13 @@ const selectStepTimes = (state, ticket) =>
     selectVisitEvents(state, ticket).map(({ to, at }) => [to, at]),
   );
 
-const Steps = ({ ticket, times }) => {
+export const StepTrack = ({ ticket }) => {
   const { t } = useTranslation('status');
   const styles = useStyles();
+  const times = useSelector(
+    state => selectStepTimes(state, ticket),
+    shallowEqual,
+  );
   const spansDays =
     new Set(Object.values(times).map(at => localDate(at))).size > 1;
   const timeText = at =>
@@ -70,19 +74,6 @@ const Steps = ({ ticket, times }) => {
         );
       })}
     </Box>
-  );
-};
-
-export const StepTrack = ({ ticket }) => {
-  const times = useSelector(
-    state => selectStepTimes(state, ticket),
-    shallowEqual,
-  );
-
-  return (
-    <Later>
-      <Steps ticket={ticket} times={times} />
-    </Later>
   );
 };
 

@@ -2,13 +2,14 @@ import { isUnderWay, nextStatus } from '@fieldjob/domain/ticketStatus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { announce, Column, Later } from '../../../controls';
+import { announce, Column } from '../../../controls';
 import { selectStoppedOn } from '../../../store/forms/selectors';
 import { selectUndoableStep } from '../../../store/status/selectors';
 import { selectHold } from '../../../store/ticketNotes/selectors';
 import { addTicketNote } from '../../../store/ticketNotes/thunks';
 import { isTextLarge } from '../../../theme';
 import { ReassessButton } from '../../risk/ReassessButton';
+import { AfterStatus } from '../AfterStatus';
 import { ActionButton } from './ActionButton';
 import { ArrivalOffer } from './ArrivalOffer';
 import { FarArrivalPrompt } from './FarArrivalPrompt';
@@ -60,7 +61,7 @@ export const NextStepButton = ({ ticket, inCard }) => {
 
   return (
     <Column style={inCard && styles.buttonFirst}>
-      <Later>
+      <AfterStatus ticket={ticket}>
         {to === 'on_site' && !isHeld && (
           <>
             <JourneyOffer ticket={ticket} />
@@ -69,7 +70,7 @@ export const NextStepButton = ({ ticket, inCard }) => {
         )}
         <FarArrivalPrompt ticket={ticket} />
         {canUndo && <UndoBar ticket={ticket} />}
-      </Later>
+      </AfterStatus>
       {to && <MainAction ticket={ticket} to={to} isHeld={isHeld} />}
       <FirstLocationAsk />
     </Column>

@@ -55,7 +55,7 @@ export const Timeline = ({ ticket }) => {
     shallowEqual,
   );
 
-  // A step's new row must not hold up the button that was tapped.
+  // A note's new row must not hold up the button that was tapped.
   return (
     <Later>
       <Card title={t('timeline.title')}>

@@ -1,0 +1,22 @@
+import { useCallback } from 'react';
+import { Later } from '../../controls';
+import { useIsPreloaded } from '../../hooks/useIsPreloaded';
+import { selectTicket } from '../../store/tickets/selectors';
+import { QuietStore } from '../shared/QuietStore';
+
+const UntilRedrawn = ({ ticket: { id, status }, children }) => {
+  const isBehind = useCallback(
+    state => selectTicket(state, id)?.status !== status,
+    [id, status],
+  );
+
+  return <QuietStore when={isBehind}>{children}</QuietStore>;
+};
+
+/** All of a ticket but its status and next step. It is drawn, and redrawn in one pass, once they are painted. */
+export const AfterStatus = props =>
+  !useIsPreloaded() && (
+    <Later>
+      <UntilRedrawn {...props} />
+    </Later>
+  );

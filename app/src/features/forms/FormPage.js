@@ -1,7 +1,7 @@
 import { memo, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Dimensions, Platform, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { SecondTapGuard, List, Screen, useLater } from '../../controls';
+import { List, Screen, SecondTapGuard, useLater } from '../../controls';
 import { KeyboardAwareScrollView } from '../../controls/keyboard';
 import { selectRecord } from '../../store/records';
 import { makeStyles } from '../../theme';
@@ -94,31 +94,32 @@ export const FormPage = ({
       scrollRef={scroller}
       {...screen}
     >
-      {isLong ? (
-        <List
-          ref={scroller}
-          data={rows}
-          header={children}
-          renderItem={renderItem}
-          getItemType={typeOf}
-          maintainVisibleContentPosition={HOLD_POSITION}
-          renderScrollComponent={KeyboardScroller}
-        />
-      ) : (
-        <SecondTapGuard>
+      <SecondTapGuard style={isLong && styles.fill}>
+        {isLong ? (
+          <List
+            ref={scroller}
+            data={rows}
+            header={children}
+            renderItem={renderItem}
+            getItemType={typeOf}
+            maintainVisibleContentPosition={HOLD_POSITION}
+            renderScrollComponent={KeyboardScroller}
+          />
+        ) : (
           <View ref={content} collapsable={false} style={styles.rows}>
             {children}
             {(target ? rows : rows.slice(0, drawn)).map(item => (
               <PageRow key={item.id} {...{ item, renderItem, views }} />
             ))}
           </View>
-        </SecondTapGuard>
-      )}
+        )}
+      </SecondTapGuard>
     </Screen>
   );
 };
 
 const useStyles = makeStyles(({ spacing }) => ({
+  fill: { flex: 1 },
   rows: { gap: spacing.sm },
   // A browser can then move a row without painting it again. The margin is for its shadow.
   row: {

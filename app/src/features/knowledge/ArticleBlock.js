@@ -1,10 +1,15 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { memo } from 'react';
-import { Text, View } from 'react-native';
-import Markdown from 'react-native-markdown-display';
+import { StyleSheet, Text, View } from 'react-native';
+import {
+  AstRenderer,
+  removeTextStyleProps,
+  renderRules,
+  styles as libraryStyles,
+} from 'react-native-markdown-display';
 import { Scroller } from '../../controls';
 import { openLink } from '../../device/links';
 import { ArticleImage } from './ArticleImage';
-import { markdown } from './parseArticle';
 import { useArticleStyles } from './useArticleStyles';
 
 const isWebLink = url => /^https?:\/\//i.test(url);
@@ -73,13 +78,20 @@ const RULES = {
   ),
 };
 
-export const ArticleBlock = memo(({ block }) => (
-  <Markdown
-    markdownit={markdown}
-    rules={RULES}
-    style={useArticleStyles()}
-    mergeStyle={false}
-  >
-    {[block]}
-  </Markdown>
-));
+// The library's own component would build this, and its sheet, for every block.
+const rendererOf = weakMapMemoize(ownStyles => {
+  const styles = Object.entries({ ...libraryStyles, ...ownStyles }).flatMap(
+    ([name, style]) => [
+      [name, style],
+      [`_VIEW_SAFE_${name}`, removeTextStyleProps(style)],
+    ],
+  );
+  return new AstRenderer(
+    { ...renderRules, ...RULES },
+    StyleSheet.create(Object.fromEntries(styles)),
+  );
+});
+
+export const ArticleBlock = memo(({ block }) =>
+  rendererOf(useArticleStyles()).render([block]),
+);

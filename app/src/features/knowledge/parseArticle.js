@@ -3,7 +3,7 @@ import { MarkdownIt, parser } from 'react-native-markdown-display';
 import { htmlInMarkdown } from './htmlInMarkdown';
 
 // The library's own parser would turn "(c)" into a copyright sign.
-export const markdown = MarkdownIt({ html: true, linkify: true }).use(
+const markdown = MarkdownIt({ html: true, linkify: true }).use(
   htmlInMarkdown,
   MarkdownIt(),
 );

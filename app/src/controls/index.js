@@ -26,6 +26,7 @@ export { MenuSheet } from './MenuSheet';
 export { Modal } from './Modal';
 export { Box } from './primitives';
 export { Pane } from './Pane';
+export { Preloaded, useIsPreloaded } from './Preloaded';
 export { ProgressBar } from './ProgressBar';
 export { Rows } from './Rows';
 export { Screen } from './Screen';

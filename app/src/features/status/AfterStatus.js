@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
-import { Later } from '../../controls';
-import { useIsPreloaded } from '../../hooks/useIsPreloaded';
+import { Later, useIsPreloaded } from '../../controls';
 import { selectTicket } from '../../store/tickets/selectors';
 import { QuietStore } from '../shared/QuietStore';
 

@@ -1,8 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { EmptyState, Screen } from '../../controls';
-import { useIsPreloaded } from '../../hooks/useIsPreloaded';
+import { EmptyState, Screen, useIsPreloaded } from '../../controls';
 import { selectAlertCount, selectTicket } from '../../store/tickets/selectors';
 import { StopBanner } from '../risk/StopBanner';
 import { AfterHistory } from '../shared/FromStorage';
@@ -34,13 +33,13 @@ const TicketPage = ({ ticket }) => {
       scrollRef={scroller}
       footer={hasNextStep && <NextStepButton ticket={ticket} />}
     >
-      {/* These are announced, or count as read, once drawn. */}
-      {alerts > 0 && !isPreloaded && (
+      {alerts > 0 && (
         <>
           <TicketNotices ticketId={ticket.id} />
           <StopBanner ticket={ticket} />
           <HoldBanner ticket={ticket} />
-          <OfficeChanges ticket={ticket} />
+          {/* Once drawn, these count as read. */}
+          {!isPreloaded && <OfficeChanges ticket={ticket} />}
         </>
       )}
       <Summary ticket={ticket} />

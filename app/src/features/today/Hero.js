@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
@@ -9,6 +8,7 @@ import {
   ScreenTitle,
   Text,
 } from '../../controls';
+import { useLinks } from '../../hooks/useLinks';
 import { formatLongDay } from '../../locales/format';
 import { selectUnreadCount } from '../../store/messages/selectors';
 import { selectEngineer } from '../../store/session/selectors';
@@ -28,7 +28,7 @@ const partOfDay = now => {
 export const Hero = ({ now }) => {
   const { t } = useTranslation('today');
   const styles = useStyles();
-  const navigation = useNavigation();
+  const linkTo = useLinks();
   const name = useSelector(state => selectEngineer(state)?.displayName ?? '');
   const unread = useSelector(selectUnreadCount);
 
@@ -42,20 +42,20 @@ export const Hero = ({ now }) => {
           icon="magnify"
           label={t('find')}
           color="onPrimary"
-          onPress={() => navigation.navigate('Tickets')}
+          {...linkTo('Tickets')}
         />
         <IconButton
           icon="bell-outline"
           label={t('inbox')}
           count={unread}
           color="onPrimary"
-          onPress={() => navigation.navigate('Messages')}
+          {...linkTo('Messages')}
         />
         <IconButton
           icon="cog-outline"
           label={t('settings')}
           color="onPrimary"
-          onPress={() => navigation.navigate('Settings')}
+          {...linkTo('Settings')}
         />
       </Row>
       <Row wrap>

@@ -55,6 +55,19 @@ onEachServer('pushes that arrive together', server => {
     );
   });
 
+  test('each get their own first answer when they are repeated', async () => {
+    const { ann, bob, ticketId } = await setScene(server);
+    const writes = stepsTo(ticketId, 'travelling');
+    const first = [await ann.push(writes), await bob.push(writes)];
+    const emptied = [{ ...writes[0], record: {} }];
+    const ends = await pushTogether([ann, emptied], [bob, emptied]);
+    assert.deepEqual(
+      ends.map(({ value }) => value.results[0].code),
+      first.map(([{ code }]) => code),
+    );
+    assert.deepEqual(first.flatMap(outcomesOf), ['applied', 'refused']);
+  });
+
   test('are stored, though one of them makes their transaction fail', async () => {
     const { office, ann, bob } = await setScene(server);
     const expenseOf = id => aWrite('expenses', anExpense({ id }));

@@ -16,10 +16,13 @@ export async function inTurns(items, work) {
   return results.flat();
 }
 
-/**
- * As `prepared`, for `build(db, list, ...values)` with an `in` list of any length.
- * Repeats pad each batch to a power of two, so that a few statements serve for all.
- */
+/** Repeats pad an `in` list to a power of two, so that a few statements serve for all. */
+export function padded(items) {
+  const length = 2 ** Math.ceil(Math.log2(items.length));
+  return [...items, ...Array(length - items.length).fill(items[0])];
+}
+
+/** As `prepared`, for `build(db, list, ...values)` with an `in` list of any length. */
 export function preparedForList(build) {
   const queryFor = remembered(length =>
     prepared((db, ...slots) =>
@@ -28,9 +31,8 @@ export function preparedForList(build) {
   );
   return (db, items, ...values) =>
     inTurns(items, batch => {
-      const length = 2 ** Math.ceil(Math.log2(batch.length));
-      const padding = Array(length - batch.length).fill(batch[0]);
-      return queryFor(length)(db, ...batch, ...padding, ...values);
+      const list = padded(batch);
+      return queryFor(list.length, values.length)(db, ...list, ...values);
     });
 }
 

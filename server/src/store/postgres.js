@@ -8,6 +8,8 @@ const CHANNEL = 'fieldjob';
 const NOTICE_BYTES = 8000;
 const RECONNECT_MS = 500;
 const CONNECT_TIMEOUT_MS = 10_000;
+// A connection's plans go with it, so it is kept from one burst to the next.
+const IDLE_MS = 60_000;
 
 // A lost connection also fails the query that was using it, which reports it.
 const ignore = () => {};
@@ -76,7 +78,11 @@ export async function openPostgres(connectionString) {
     keepAlive: true,
     types,
   };
-  const pool = new pg.Pool({ ...config, Client: PlanKeepingClient })
+  const pool = new pg.Pool({
+    ...config,
+    Client: PlanKeepingClient,
+    idleTimeoutMillis: IDLE_MS,
+  })
     .on('error', ignore)
     .on('connect', client => client.on('error', ignore));
   const db = new Kysely({

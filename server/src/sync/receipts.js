@@ -1,26 +1,32 @@
-import { preparedForList, upsertRows } from '../store/batches.js';
+import { padded, preparedForList, upsertRows } from '../store/batches.js';
 
-const readReceipts = preparedForList((db, clientIds, companyId, engineerId) =>
-  db
-    .selectFrom('receipts')
-    .select(['clientId', 'result'])
-    .where('companyId', '=', companyId)
-    .where('engineerId', '=', engineerId)
-    .where('clientId', 'in', clientIds),
+const readReceipts = preparedForList(
+  (db, clientIds, companyId, ...engineerIds) =>
+    db
+      .selectFrom('receipts')
+      .select(['engineerId', 'clientId', 'result'])
+      .where('companyId', '=', companyId)
+      .where('engineerId', 'in', engineerIds)
+      .where('clientId', 'in', clientIds),
 );
 
 const keyOf = (engineerId, clientId) => `${engineerId}\n${clientId}`;
 
 /** The first outcome of each write of these pushes, as `{find, keep, save}`. */
 export async function loadReceipts({ db, companyId }, pushes) {
-  const results = new Map();
+  const rows = await readReceipts(
+    db,
+    pushes.flatMap(({ writes }) => writes.map(({ clientId }) => clientId)),
+    companyId,
+    ...padded(pushes.map(({ engineer }) => engineer.id)),
+  );
+  const results = new Map(
+    rows.map(row => [
+      keyOf(row.engineerId, row.clientId),
+      JSON.parse(row.result),
+    ]),
+  );
   const newRows = [];
-  for (const { engineer, writes } of pushes) {
-    const clientIds = writes.map(({ clientId }) => clientId);
-    const rows = await readReceipts(db, clientIds, companyId, engineer.id);
-    for (const { clientId, result } of rows)
-      results.set(keyOf(engineer.id, clientId), JSON.parse(result));
-  }
   return {
     find: (engineerId, clientId) => results.get(keyOf(engineerId, clientId)),
     keep(engineerId, clientId, result) {

@@ -3,7 +3,8 @@ import { Later, useIsPreloaded } from '../../controls';
 import { selectTicket } from '../../store/tickets/selectors';
 import { QuietStore } from '../shared/QuietStore';
 
-const UntilRedrawn = ({ ticket: { id, status }, children }) => {
+/** Keeps the store from children that were drawn for an older status, as they are about to be redrawn. */
+export const UntilRedrawn = ({ ticket: { id, status }, children }) => {
   const isBehind = useCallback(
     state => selectTicket(state, id)?.status !== status,
     [id, status],

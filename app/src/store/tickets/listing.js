@@ -19,7 +19,7 @@ export const byFilter = weakMapMemoize(tickets =>
   ),
 );
 
-const byDay = weakMapMemoize(tickets => groupBy(tickets, dayOf));
+export const byDay = weakMapMemoize(tickets => groupBy(tickets, dayOf));
 
 /** The first `limit` tickets of a list as `{day, total, data}`. Only those days are sorted. */
 export const listDays = (tickets, { filter, sort, here, today, limit }) => {

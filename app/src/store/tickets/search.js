@@ -1,7 +1,7 @@
 import { squash } from '@fieldjob/domain/text';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import Fuse from 'fuse.js';
-import { dayOf } from './listing';
+import { byDay, byFilter, dayOf } from './listing';
 
 const SHORTEST_TYPO = 4;
 const LONGEST_TYPO = 32;
@@ -64,6 +64,9 @@ export const prepareSearch = async (tickets, signal) => {
       entryOf(ticket);
       dayOf(ticket);
     }),
+  );
+  await inSlices(Object.values(byFilter(tickets)), 1, signal, ([list]) =>
+    byDay(list),
   );
   if (!signal.aborted) entriesOf(tickets);
 };

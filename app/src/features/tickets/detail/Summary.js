@@ -1,18 +1,34 @@
 import { visitOf } from '@fieldjob/domain/ticketStatus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Row, Text, useLater } from '../../../controls';
 import { useNow } from '../../../hooks/useNow';
 import { formatAddress, formatWindow } from '../../../locales/format';
+import { UntilRedrawn } from '../../status/AfterStatus';
 import { StatusBadge, TicketMarks } from '../TicketBadges';
 import { QuickActions } from './QuickActions';
 
+const Extras = memo(({ ticket, now }) => {
+  const { t } = useTranslation('tickets');
+  const visit = visitOf(ticket);
+
+  return (
+    <UntilRedrawn ticket={ticket}>
+      <TicketMarks
+        ticket={ticket}
+        now={now}
+        caption={visit > 1 && t('visit', { visit })}
+      />
+      <QuickActions ticket={ticket} />
+    </UntilRedrawn>
+  );
+});
+
 /** Who, where and when, with the things that an engineer does most. */
 export const Summary = ({ ticket }) => {
-  const { t } = useTranslation('tickets');
   const now = useNow();
-  // The actions look the same after a step, so they need not hold up its paint.
-  const ticketOfActions = useLater(ticket, ticket);
-  const visit = visitOf(ticket);
+  // Nothing but the status holds up a step's paint.
+  const laterTicket = useLater(ticket, ticket);
 
   return (
     <Card>
@@ -28,12 +44,7 @@ export const Summary = ({ ticket }) => {
         </Text>
         <Text numberOfLines={3}>{formatAddress(ticket.siteAddress)}</Text>
       </Column>
-      <TicketMarks
-        ticket={ticket}
-        now={now}
-        caption={visit > 1 && t('visit', { visit })}
-      />
-      <QuickActions ticket={ticketOfActions} />
+      <Extras ticket={laterTicket} now={now} />
     </Card>
   );
 };

@@ -16,6 +16,15 @@ const rowsOf = sections =>
   sections.flatMap(section => [new Heading(section), ...section.data]);
 const idOf = item => item.id;
 
+/** Names each row by its place among those of its type. */
+const placesOf = (rows, typeOf) => {
+  const counts = {};
+  return rows.map(typeOf).map(type => {
+    counts[type] = (counts[type] ?? 0) + 1;
+    return `${type}:${counts[type]}`;
+  });
+};
+
 // Left on, a list that is filtered or sorted would chase its old first row.
 const startFromTop = { disabled: true };
 
@@ -48,14 +57,18 @@ export const List = ({
       row instanceof Heading ? 'heading' : (getItemType?.(row) ?? 'item'),
     [getItemType],
   );
+  const places = useMemo(
+    () => keyedByPlace && placesOf(rows, typeOf),
+    [keyedByPlace, rows, typeOf],
+  );
   const keyOf = useCallback(
     (row, index) => {
-      if (keyedByPlace) return `${typeOf(row)}:${index}`;
+      if (places) return places[index];
       return row instanceof Heading
         ? `heading:${row.section.key ?? row.section.title}`
         : keyExtractor(row);
     },
-    [keyedByPlace, keyExtractor, typeOf],
+    [places, keyExtractor],
   );
   const renderRow = useCallback(
     info => (

@@ -1,18 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import {
-  Announcement,
-  FilterChips,
-  Screen,
-  SearchBar,
-  Text,
-} from '../../controls';
+import { Announcement, Screen, SearchBar, Text } from '../../controls';
 import { selectTicketNotices } from '../../store/notices';
-import { byFilter } from '../../store/tickets/listing';
 import { selectListedTickets } from '../../store/tickets/selectors';
 import { LocationNotice } from '../location/LocationNotice';
 import { FilterPanes } from './list/FilterPanes';
+import { Filters } from './list/Filters';
 import { SortSheet } from './list/SortSheet';
 import { useSteadyPosition } from './useSteadyPosition';
 import { useTicketSearch } from './list/useTicketSearch';
@@ -31,11 +25,6 @@ export const TicketsScreen = () => {
   const here = useSteadyPosition(sort === 'distance');
 
   const isLocating = sort === 'distance' && !here;
-  const filters = Object.entries(byFilter(found)).map(([value, list]) => ({
-    value,
-    label: t(`filter.${value}`),
-    count: list.length,
-  }));
   const actions = useMemo(
     () => [
       {
@@ -60,9 +49,8 @@ export const TicketsScreen = () => {
         value={query}
         onChangeText={setQuery}
       />
-      <FilterChips
-        label={t('filters')}
-        options={filters}
+      <Filters
+        tickets={found}
         value={filter}
         onPressIn={setPressed}
         onChange={choose}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import {
@@ -8,7 +9,6 @@ import {
   ScreenTitle,
   Text,
 } from '../../controls';
-import { useLinks } from '../../hooks/useLinks';
 import { formatLongDay } from '../../locales/format';
 import { selectUnreadCount } from '../../store/messages/selectors';
 import { selectEngineer } from '../../store/session/selectors';
@@ -28,7 +28,7 @@ const partOfDay = now => {
 export const Hero = ({ now }) => {
   const { t } = useTranslation('today');
   const styles = useStyles();
-  const linkTo = useLinks();
+  const navigation = useNavigation();
   const name = useSelector(state => selectEngineer(state)?.displayName ?? '');
   const unread = useSelector(selectUnreadCount);
 
@@ -42,20 +42,20 @@ export const Hero = ({ now }) => {
           icon="magnify"
           label={t('find')}
           color="onPrimary"
-          {...linkTo('Tickets')}
+          onPress={() => navigation.navigate('Tickets')}
         />
         <IconButton
           icon="bell-outline"
           label={t('inbox')}
           count={unread}
           color="onPrimary"
-          {...linkTo('Messages')}
+          onPress={() => navigation.navigate('Messages')}
         />
         <IconButton
           icon="cog-outline"
           label={t('settings')}
           color="onPrimary"
-          {...linkTo('Settings')}
+          onPress={() => navigation.navigate('Settings')}
         />
       </Row>
       <Row wrap>

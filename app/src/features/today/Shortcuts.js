@@ -1,8 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button, SectionHeading, Sheet, Tile, TileGrid } from '../../controls';
-import { useLinks } from '../../hooks/useLinks';
 import { selectUnreadCount } from '../../store/messages/selectors';
 
 const ICONS_BY_ROUTE = {
@@ -19,12 +19,12 @@ const ICONS_BY_ROUTE = {
 
 const Tiles = ({ onLeave }) => {
   const { t } = useTranslation('today');
-  const linkTo = useLinks();
+  const navigation = useNavigation();
   const unread = useSelector(selectUnreadCount);
 
   const open = route => {
     onLeave?.();
-    linkTo(route).onPress();
+    navigation.navigate(route);
   };
 
   return (
@@ -35,7 +35,6 @@ const Tiles = ({ onLeave }) => {
           icon={icon}
           count={route === 'Messages' ? unread : 0}
           label={t(`tile.${route}`)}
-          onPressIn={linkTo(route).onPressIn}
           onPress={() => open(route)}
         />
       ))}

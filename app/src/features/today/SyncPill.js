@@ -1,7 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Box, Icon, Text, Touchable } from '../../controls';
-import { useLinks } from '../../hooks/useLinks';
 import { selectPendingCounts } from '../../store/outbox';
 import { selectIsOnline, selectSyncError } from '../../store/syncStatus';
 import { makeStyles, useTheme } from '../../theme';
@@ -25,7 +25,7 @@ export const SyncPill = () => {
   const { t } = useTranslation('today', { keyPrefix: 'sync' });
   const styles = useStyles();
   const { colors, tones } = useTheme();
-  const linkTo = useLinks();
+  const navigation = useNavigation();
   const counts = useSelector(selectPendingCounts);
   const condition = useSelector(selectCondition);
 
@@ -39,7 +39,11 @@ export const SyncPill = () => {
   });
 
   return (
-    <Touchable aria-label={label} style={styles.target} {...linkTo('Settings')}>
+    <Touchable
+      aria-label={label}
+      style={styles.target}
+      onPress={() => navigation.navigate('Settings')}
+    >
       <Box style={[styles.pill, { backgroundColor: fill }]}>
         <Icon name={isWaiting ? busyIcon : icon} size={18} color={onFill} />
         <Text variant="secondary" style={[styles.label, { color: onFill }]}>

@@ -1,8 +1,8 @@
 import { metersFromSite } from '@fieldjob/domain/geo';
 import { isOpen } from '@fieldjob/domain/ticketStatus';
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Card, Row, Text } from '../../controls';
-import { useLinks } from '../../hooks/useLinks';
 import {
   formatAddress,
   formatTimeRange,
@@ -17,17 +17,20 @@ import { StatusBadge, TicketMarks } from './TicketBadges';
 export const TicketCard = memo(
   ({ ticket, now, withDay, here, large, footer }) => {
     const styles = useStyles();
-    const linkTo = useLinks();
+    const navigation = useNavigation();
     const meters = metersFromSite(ticket, here);
     const when = withDay
       ? formatWindow(ticket, now)
       : formatTimeRange(ticket.scheduledStart, ticket.scheduledEnd, now);
 
+    const destination = ['Ticket', { ticketId: ticket.id }];
+
     return (
       <Card
         tone={isOpen(ticket) && PRIORITY_LOOKS[ticket.priority].edge}
         footer={footer}
-        {...linkTo('Ticket', { ticketId: ticket.id })}
+        onPressIn={() => navigation.preload(...destination)}
+        onPress={() => navigation.navigate(...destination)}
       >
         <Row wrap spread gap="xs">
           <Text variant="label" color={isOpen(ticket) ? 'accent' : 'muted'}>

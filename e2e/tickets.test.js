@@ -248,3 +248,21 @@ test('long text, emoji and no phone number fit a 320-wide screen at 200%', async
   await phone.see('Add a work note');
   await fits('Manage');
 });
+
+test('the search hint gives way to a shorter one where it would be cut off', async t => {
+  const { openPhone } = await setUp(t);
+  const hints = [];
+  for (const textScale of [1, 1.125]) {
+    const phone = await openPhone({
+      viewport: { width: 320, height: 568 },
+      textScale,
+    });
+    await phone.tap('Tickets');
+    const box = phone.role('searchbox', 'Search tickets');
+    hints.push(await box.getAttribute('placeholder'));
+  }
+  assert.deepEqual(hints, [
+    'Reference, customer or postcode',
+    'Search tickets',
+  ]);
+});

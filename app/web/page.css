@@ -47,7 +47,7 @@ body {
   contain: strict;
 }
 /* Unlike display or visibility, this keeps its layout for the way back. */
-.pane[aria-hidden='true'] {
+.pane[aria-hidden='true']:not(.measuring) {
   content-visibility: hidden;
   z-index: -1;
 }

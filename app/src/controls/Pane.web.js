@@ -4,12 +4,20 @@ import { useLayoutEffect, useRef } from 'react';
 export const Pane = ({ hidden, isNext, children }) => {
   const pane = useRef(null);
 
+  // Each size read from hidden content lays it out afresh, so it is hidden
+  // only once its children have measured themselves, before any paint.
   useLayoutEffect(() => {
-    if (isNext) pane.current.firstElementChild.getBoundingClientRect();
-  });
+    if (!isNext) return;
+    pane.current.firstElementChild.getBoundingClientRect();
+    pane.current.classList.remove('measuring');
+  }, [isNext]);
 
   return (
-    <div ref={pane} className="box pane" aria-hidden={hidden}>
+    <div
+      ref={pane}
+      className={isNext ? 'box pane measuring' : 'box pane'}
+      aria-hidden={hidden}
+    >
       {children}
     </div>
   );

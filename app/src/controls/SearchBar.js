@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isTextLarge, makeStyles } from '../theme';
+import { isLineShort, makeStyles } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
@@ -14,7 +14,7 @@ export const SearchBar = memo(
       <InputBox
         role="searchbox"
         aria-label={label}
-        placeholder={isTextLarge() ? label : placeholder}
+        placeholder={isLineShort() ? label : placeholder}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

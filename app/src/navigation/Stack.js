@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { SLIDE_MS } from '../theme';
 
-const brief = { animation: 'timing', config: { duration: 160 } };
+const brief = { animation: 'timing', config: { duration: SLIDE_MS } };
 
 export const Stack = createStackNavigator();
 

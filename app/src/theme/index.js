@@ -1,4 +1,3 @@
 export { darkTheme, ThemeProvider } from './ThemeProvider';
 export { makeStyles, prepareStyles, useTheme } from './makeStyles';
-export { textScale } from './textSize';
-export { isTextLarge } from './tokens';
+export { isLineShort, isTextLarge, SLIDE_MS } from './tokens';

@@ -90,18 +90,22 @@ test.each(VISITS)('%s opens', async (name, params, words) => {
   app.see(words);
 });
 
-test('a filter and a ticket are drawn under the finger, and show once it lifts', async () => {
+test('filters are drawn ahead, and catch up under the finger, where a ticket is drawn too', async () => {
   const hiddenCount = words =>
     app.view.queryAllByText(words, { includeHiddenElements: true }).length -
     app.view.queryAllByText(words).length;
   await app.open('Tickets');
 
+  await app.perform();
+  expect(hiddenCount('Completed')).toBeGreaterThan(0);
+
   const tab = app.view.getByRole('tab', { name: /^Completed/ });
-  const hiddenBefore = hiddenCount('Completed');
+  await app.type('Search tickets', 'qqq');
+  expect(hiddenCount(/^No tickets match/)).toBe(0);
   await app.pressIn(tab);
-  expect(hiddenCount('Completed')).toBeGreaterThan(hiddenBefore);
+  expect(hiddenCount(/^No tickets match/)).toBe(1);
   await app.press(tab);
-  expect(hiddenCount('Completed')).toBe(hiddenBefore);
+  await app.type('Search tickets', '');
 
   const [card] = app.view.getAllByRole('button', { name: /Completed/ });
   await app.pressIn(card);

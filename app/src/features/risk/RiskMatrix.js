@@ -1,16 +1,11 @@
 import { bandOf, RISK_LEVELS } from '@fieldjob/domain/forms/risk';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { Dimensions } from 'react-native';
 import { Box, Column, Row, Text, Touchable } from '../../controls';
 import { i18n } from '../../locales/i18n';
-import { isTextLarge, makeStyles, textScale } from '../../theme';
+import { isLineShort, makeStyles } from '../../theme';
 import { BAND_TONES } from './bands';
 
 const LIKELIEST_FIRST = [...RISK_LEVELS].reverse();
-const GRID_WIDTH = 320;
-
-const fitsGrid = () =>
-  !isTextLarge() && Dimensions.get('window').width >= GRID_WIDTH * textScale();
 
 const words = i18n.t('risk:matrix', { returnObjects: true });
 const bandWords = i18n.t('risk:band', { returnObjects: true });
@@ -118,7 +113,7 @@ export const RiskMatrix = ({
   maxScore,
   onChange,
 }) => {
-  const Cells = fitsGrid() ? Grid : WrappedRows;
+  const Cells = isLineShort() ? WrappedRows : Grid;
 
   const cellAt = (row, column, title) => {
     const score = row * column;

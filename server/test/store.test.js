@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { sql } from 'kysely';
+import pg from 'pg';
 import { addCompany } from '../src/companies.js';
 import { findRecord, isSame } from '../src/store/records.js';
 import { write } from '../src/store/write.js';
@@ -59,6 +60,19 @@ onPostgres('a connection', database => {
       return sql`explain execute ${name}('a', 'b', 'c')`.execute(db);
     });
     assert.match(rows[0]['QUERY PLAN'], /^Index Scan using records_pkey/);
+  });
+
+  test('that fails as it opens, as behind a pooler with no database, frees its place', async t => {
+    const { store, close } = await startTestServer({ database });
+    t.after(close);
+    const ask = () => sql`select 1 as one`.execute(store.db);
+    const failing = t.mock.method(pg.Client.prototype, 'query', () =>
+      Promise.reject(new Error('No database')),
+    );
+    await Promise.allSettled(Array.from({ length: 10 }, ask));
+    failing.mock.restore();
+    const { rows } = await store.db.connection().execute(ask);
+    assert.deepEqual(rows, [{ one: 1 }]);
   });
 });
 

@@ -37,6 +37,11 @@ async function restoreBackup(file, options) {
     restore(store, file, options),
   );
   console.log(options.json ? JSON.stringify(result) : describeRestore(result));
+  if (options.keepAccess && options.replace) {
+    console.warn(
+      "Despite --keep-access, a company that was already here keeps this store's office key, sessions and passwords. For a move, restore into an empty store.",
+    );
+  }
 }
 
 export function addBackupCommands(program) {

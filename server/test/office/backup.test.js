@@ -168,6 +168,9 @@ onEachDatabase('backup and restore', database => {
     await engineerClient(copy.url, ann.token).pull();
     assert.equal(await photoOn(copy, officeKey), 'the boiler');
 
+    const again = await restoreWith('--replace', '--keep-access');
+    assert.match(again.stderr, /already here keeps this store's/);
+
     const { stdout } = await restoreWith('--replace', '--revoke-access');
     await assertAccessRenewed(copy, stdout, { ann, officeKey });
   });

@@ -1,9 +1,12 @@
 import { squash } from '#domain/text';
 import { PRIORITIES, TICKET_STATUSES } from '#domain/ticketStatus';
 import {
+  readCode,
   readDegrees,
   readList,
   readOneOf,
+  readPhone,
+  readRegistration,
   readText,
   readWholeNumber,
   readYesOrNo,
@@ -16,8 +19,8 @@ import { readInstant } from './readDates.js';
 export const CSV_LAYOUTS = {
   tickets: {
     readers: {
-      id: readText,
-      reference: readText,
+      id: readCode,
+      reference: readCode,
       status: readOneOf(TICKET_STATUSES),
       priority: readOneOf(PRIORITIES),
       customerName: readText,
@@ -25,7 +28,7 @@ export const CSV_LAYOUTS = {
       siteLat: readDegrees,
       siteLng: readDegrees,
       contactName: readText,
-      contactPhone: readText,
+      contactPhone: readPhone,
       accessNotes: readText,
       description: readText,
       scheduledStart: readInstant,
@@ -50,7 +53,7 @@ export const CSV_LAYOUTS = {
   },
   engineers: {
     readers: {
-      id: readText,
+      id: readCode,
       displayName: readText,
       email: readText,
       password: String,
@@ -61,8 +64,8 @@ export const CSV_LAYOUTS = {
   },
   vehicles: {
     readers: {
-      id: readText,
-      registration: readText,
+      id: readCode,
+      registration: readRegistration,
       make: readText,
       model: readText,
       lastOdometer: readWholeNumber,

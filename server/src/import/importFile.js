@@ -46,10 +46,12 @@ async function withProgress(rows, passes, work) {
 }
 
 function badFile(collection, problems, titles) {
+  const standIns = {
+    id: naturalField(collection),
+    assignedEngineerId: 'engineerEmail',
+  };
   const columnOf = field =>
-    titles.get(field) ??
-    (field === 'id' ? titles.get(naturalField(collection)) : undefined) ??
-    field;
+    titles.get(field) ?? titles.get(standIns[field]) ?? field;
   const kind = titles.size > 0 ? 'column' : 'field';
   const lines = problems.map(({ entry, field, message }) =>
     oneLine(

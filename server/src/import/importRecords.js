@@ -33,14 +33,14 @@ async function putPart(office, collection, part, dryRun) {
     };
   } catch (error) {
     if (!error.fields?.every(({ index }) => part[index])) throw error;
-    // A missing id only echoes the missing reference, e-mail or registration that would have given one.
+    // A missing id only echoes the bad reference, e-mail or registration that would have given one.
+    const nameless = new Set(
+      error.fields
+        .filter(({ field }) => field === naturalField(collection))
+        .map(({ index }) => index),
+    );
     const problems = error.fields
-      .filter(
-        ({ index, field }) =>
-          field !== 'id' ||
-          part[index].record.id !== undefined ||
-          !naturalField(collection),
-      )
+      .filter(({ index, field }) => field !== 'id' || !nameless.has(index))
       .map(({ index, field, message }) => ({
         entry: part[index],
         field,

@@ -13,6 +13,27 @@ export const readText = text =>
     .replaceAll('\u00a0', ' ')
     .normalize();
 
+/** A reference or a phone number, which a spreadsheet may have taken for an amount. */
+export function readCode(text) {
+  if (/^\d([.,]\d+)?E\+\d+$/.test(text)) {
+    throw new Error(
+      'has lost digits. Format the column as text, and retype it.',
+    );
+  }
+  return readText(text);
+}
+
+/** Puts back the 0 or the + that a spreadsheet drops from a UK number. */
+export const readPhone = text =>
+  readCode(text)
+    .replace(/^[1-378]\d{9}$/, '0$&')
+    .replace(/^44\d{10}$/, '+$&');
+
+export function readRegistration(text) {
+  if (!squash(text)) throw new Error('is not a registration.');
+  return readText(text);
+}
+
 export const readList = text =>
   readText(text)
     .split(/[;,|\n]/)
@@ -36,7 +57,7 @@ export function readYesOrNo(text) {
 
 /** No coordinate reaches a thousand, so a comma can only be the decimal mark. */
 export function readDegrees(text) {
-  const plain = readText(text).replace(',', '.').replace('−', '-');
+  const plain = readText(text).replace(',', '.').replace(/[−–]/, '-');
   if (!/^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(plain)) {
     throw new Error('is not in decimal degrees, as in 53.7997 or -1.5492.');
   }

@@ -6,6 +6,7 @@ import { readTable } from './readTable.js';
 
 const MAX_QUOTED_CHARACTERS = 60;
 const TOTAL = /^(sub|grand )?totals?:?$/i;
+const FAILED_FORMULA = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL)!)$/;
 
 /** The field that each column gives. A field's own name wins over another name for it. */
 function fieldsOf({ cells }, fieldOf) {
@@ -43,16 +44,19 @@ function assertColumns(collection, { line }, fields) {
   }
 }
 
-function faultInRow(cells, columnCount) {
+function faultInRow(cells, columnCount, fieldOf) {
   if (cells.slice(columnCount).some(Boolean)) {
     return `it has ${cells.length} cells, and the header has ${columnCount}. Put quotes round a cell that holds the separator.`;
+  }
+  if (cells.slice(0, 2).every(fieldOf)) {
+    return 'it is another header. Import each table as a file of its own.';
   }
   return TOTAL.test(cells[0]) && 'it is a row of totals. Remove it.';
 }
 
-function readRow({ line, cells }, fields, readers) {
+function readRow({ line, cells }, fields, readers, fieldOf) {
   const entry = { place: `line ${line}`, order: line, record: {} };
-  const rowFault = faultInRow(cells, fields.length);
+  const rowFault = faultInRow(cells, fields.length, fieldOf);
   if (rowFault) return { entry, problems: [{ entry, message: rowFault }] };
 
   const problems = [];
@@ -60,6 +64,8 @@ function readRow({ line, cells }, fields, readers) {
     const field = fields[index];
     if (!field || !text) return;
     try {
+      if (FAILED_FORMULA.test(text))
+        throw new Error('is a formula that failed.');
       entry.record[field] = readers[field](text);
     } catch (error) {
       const quoted = JSON.stringify(text.slice(0, MAX_QUOTED_CHARACTERS));
@@ -67,6 +73,16 @@ function readRow({ line, cells }, fields, readers) {
     }
   });
   return { entry, problems };
+}
+
+function ignoredColumns(collection, { header, rows }, fields) {
+  return header.cells.flatMap((title, index) => {
+    if (fields[index] || Object.hasOwn(EXPORTS[collection].columns, title))
+      return [];
+    if (title) return title;
+    const used = rows.find(({ cells }) => cells[index]);
+    return used ? `one with no title, used on line ${used.line}` : [];
+  });
 }
 
 /** Gives `{entries, problems, titles, ignoredColumns}`, where an entry is a record and its place in the file. */
@@ -81,14 +97,13 @@ export function readCsv(collection, text) {
   }
   const fields = fieldsOf(table.header, fieldOf);
   assertColumns(collection, table.header, fields);
-  const rows = table.rows.map(row => readRow(row, fields, layout.readers));
-  const isExported = title => Object.hasOwn(EXPORTS[collection].columns, title);
+  const rows = table.rows.map(row =>
+    readRow(row, fields, layout.readers, fieldOf),
+  );
   return {
     titles: titlesByField(table.header, fields),
     entries: rows.map(row => row.entry),
     problems: rows.flatMap(row => row.problems),
-    ignoredColumns: table.header.cells.filter(
-      (title, index) => title && !fields[index] && !isExported(title),
-    ),
+    ignoredColumns: ignoredColumns(collection, table, fields),
   };
 }

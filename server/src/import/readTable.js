@@ -10,23 +10,26 @@ const OPTIONS = {
 
 const isBlank = cells => cells.every(cell => cell === '');
 
-/** The header is the early row, under whichever delimiter, that names the most known columns. */
+/**
+ * The header is the early row, under whichever delimiter, that names the most known
+ * columns; or an earlier one that names over half as many, whose rows must not be lost.
+ */
 function findHeader(text, isKnownColumn) {
   const start = text.split('\n', HEADER_SEARCH_ROWS).join('\n');
-  let best = { score: 0 };
-  for (const delimiter of DELIMITERS) {
-    const rows = parse(start, {
+  const candidates = DELIMITERS.flatMap(delimiter =>
+    parse(start, {
       ...OPTIONS,
       delimiter,
       relax_quotes: true,
       skip_records_with_error: true,
-    });
-    rows.forEach((cells, index) => {
-      const score = cells.filter(isKnownColumn).length;
-      if (score > best.score) best = { score, delimiter, index };
-    });
-  }
-  return best.score > 0 ? best : null;
+    }).map((cells, index) => ({
+      score: cells.filter(isKnownColumn).length,
+      delimiter,
+      index,
+    })),
+  );
+  const best = Math.max(...candidates.map(({ score }) => score));
+  return candidates.find(({ score }) => score > best / 2);
 }
 
 const countLineBreaks = cells =>

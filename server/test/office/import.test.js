@@ -85,6 +85,7 @@ onEachServer('import', server => {
       row('W-3', 'nobody@example.com'),
       row('W-1', ann.email),
       row('', ann.email),
+      row('W-4', ''),
     );
     const { code, stderr } = await fieldjob(
       'import',
@@ -93,13 +94,26 @@ onEachServer('import', server => {
     );
     assert.equal(code, 1);
     assert.deepEqual(stderr.trim().split('\n'), [
-      'fieldjob: Nothing was imported. Mend 4 records and try again:',
+      'fieldjob: Nothing was imported. Mend 5 records and try again:',
       'line 5, column "Start": "31/02/2027 09:00" is not a date and time. Write the day first, as in 06/01/2027 09:00.',
       'line 6, column "Engineer": no engineer has the e-mail "nobody@example.com"',
       'line 7, column "Ref": "W-1" is also on line 4.',
       'line 8, column "Ref": reference is required',
+      'line 9, column "Engineer": assignedEngineerId or engineerEmail is required',
     ]);
     assert.equal((await office.list('tickets')).length, 1);
+  });
+
+  test('a registration that is only a dash is a bad row, not an empty import', async t => {
+    const { importFile } = await setDesk(t, server);
+    await assert.rejects(
+      importFile('vehicles', 'reg,make\nA1,Ford\n-,Fiat'),
+      /line 3, column "reg": "-" is not a registration.$/,
+    );
+    await assert.rejects(
+      importFile('vehicles', '{"registration": "-"}', { name: 'a.json' }),
+      /record 1, field "id": id is required/,
+    );
   });
 
   test('a file longer than one PUT is still all or nothing', async t => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
+import { readPhone } from '../../src/import/readCells.js';
 import { readCsv } from '../../src/import/readCsv.js';
 import { readInstant } from '../../src/import/readDates.js';
 import { ukClock } from '../../src/ukTime.js';
@@ -62,9 +63,31 @@ describe('a sheet as offices save it', () => {
   });
 
   test('lists the columns that it ignores', () =>
-    assert.deepEqual(readCsv('vehicles', 'reg,Colour\nA1,red').ignoredColumns, [
-      'Colour',
+    assert.deepEqual(
+      readCsv('vehicles', 'reg,Colour,,\nA1,red,,sold').ignoredColumns,
+      ['Colour', 'one with no title, used on line 2'],
+    ));
+
+  test('refuses a second table, whichever has more columns', () => {
+    for (const header of ['make,reg', 'reg,make,model']) {
+      assert.match(
+        problemsIn(`reg,make,\nA1,Ford\n\n${header}\nA2,Fiat`)[0],
+        /^line 4: it is another header/,
+      );
+    }
+  });
+
+  test('refuses what a spreadsheet has spoilt', () =>
+    assert.deepEqual(problemsIn('id,reg\n1.23457E+11,#N/A'), [
+      'line 2: "1.23457E+11" has lost digits. Format the column as text, and retype it.',
+      'line 2: "#N/A" is a formula that failed.',
     ]));
+
+  test('mends a phone number that a spreadsheet took for an amount', () =>
+    assert.deepEqual(
+      ['7700900123', '447700900123', '0113 496 0000', '4417'].map(readPhone),
+      ['07700900123', '+447700900123', '0113 496 0000', '4417'],
+    ));
 });
 
 describe('times', () => {

@@ -11,6 +11,8 @@ const DEFAULT_GROUP = 'General';
 const OPENING_HEADING = /^\s*# +(.+)\s*/;
 
 export async function importArticle(office, file, options) {
+  if (lookup(file) === 'text/csv')
+    throw new Error('Give articles as a .json file, or one as Markdown.');
   const markdown = (await readTextFile(file, options.encoding)).replace(
     /\r\n?/g,
     '\n',

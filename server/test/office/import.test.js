@@ -224,6 +224,10 @@ onEachServer('import', server => {
       name: 'bleed.md',
       category: 'Heating',
     });
+    await assert.rejects(
+      importFile('articles', 'id,title'),
+      /or one as Markdown/,
+    );
     const policy = { name: 'Gas safety.pdf' };
     assert.match(
       await importFile('documents', 'first', { ...policy, folder: 'Policies' }),

@@ -12,7 +12,7 @@ import { idsOf, setScene } from './support/scene.js';
 import { startTestServer } from './support/server.js';
 
 onEachServer('a write that is under way', server => {
-  test('holds up no read, and shows nothing until it is committed', async () => {
+  test('holds up no read or dry run, and shows nothing until it is committed', async () => {
     const { id, office, ann, ticket } = await setScene(server);
     const descriptions = async () => [
       (await ann.pull()).tickets[0].description,
@@ -23,6 +23,12 @@ onEachServer('a write that is under way', server => {
       const stored = changes.get('tickets', ticket.id);
       changes.save('tickets', { ...stored, description: 'New' });
       await changes.flush();
+      const { body } = await office.request(
+        'PUT',
+        '/office/tickets?dryRun=true',
+        [ticket],
+      );
+      assert.equal(body.unchanged, 1);
       return descriptions();
     });
     assert.deepEqual(during, [ticket.description, ticket.description]);

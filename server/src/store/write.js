@@ -24,15 +24,10 @@ const saveCounters = prepared((db, companyId, clock, sequence) =>
     .where('id', '=', companyId),
 );
 
-async function beginChanges(db, companyId) {
-  const [company] = await moveClock(db, companyId, Date.now());
-  return new Changes(db, companyId, company);
-}
-
 /** Runs `work(changes)` inside a transaction that is already open. */
 export async function applyChanges(db, companyId, work) {
-  const changes = await beginChanges(db, companyId);
-  const { clock, sequence } = changes;
+  const [{ clock, sequence }] = await moveClock(db, companyId, Date.now());
+  const changes = new Changes(db, companyId, { clock, sequence });
   const result = await work(changes);
   await changes.flush();
   if (changes.clock !== clock || changes.sequence !== sequence)
@@ -53,12 +48,6 @@ export async function write(store, companyId, work) {
   return result;
 }
 
-/** Gives what `work(changes)` would, and keeps none of it. */
-export async function rehearse(store, companyId, work) {
-  const db = await store.db.startTransaction().execute();
-  try {
-    return await work(await beginChanges(db, companyId));
-  } finally {
-    await db.rollback().execute();
-  }
-}
+/** Gives what `work(changes)` would, if it only reads and saves in memory. It takes no lock. */
+export const rehearse = (store, companyId, work) =>
+  work(new Changes(store.reader, companyId, { clock: 0, sequence: 0 }));

@@ -23,6 +23,13 @@ export const tooLarge = (what, limitBytes) =>
 export const unauthorised = message =>
   new ApiError(401, 'unauthorized', message);
 
+export const justRestored = () =>
+  new ApiError(
+    503,
+    'unavailable',
+    'A backup has just been restored. Try again.',
+  );
+
 /** A problem in the shape that the domain's checks use. */
 export const fault = (field, message, code = 'invalid') => ({
   code,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { findSession } from '../src/auth/sessions.js';
+import { renewEpoch } from '../src/store/tables.js';
 import { acceptPushes } from '../src/sync/push.js';
 import { aWrite } from './support/clients.js';
 import { onEachServer } from './support/databases.js';
@@ -66,6 +67,18 @@ onEachServer('pushes that arrive together', server => {
       first.map(([{ code }]) => code),
     );
     assert.deepEqual(first.flatMap(outcomesOf), ['applied', 'refused']);
+  });
+
+  test('are not judged if a restore came while they waited', async () => {
+    const { office, ann, ticketId } = await setScene(server);
+    const [, arrive] = stepsTo(ticketId, 'on_site');
+    const session = await findSession(server.store.db, ann.token);
+    await renewEpoch(server.store.db);
+    await assert.rejects(
+      acceptPushes(server.store)(session, { writes: [arrive] }),
+      { statusCode: 503 },
+    );
+    assert.deepEqual(await office.list('statusEvents'), []);
   });
 
   test('are stored, though one of them makes their transaction fail', async () => {

@@ -50,8 +50,8 @@ export class Changes {
   /** Engineers whose sockets should be looked at once this is committed. */
   affected = new Set();
 
-  constructor(db, companyId, { clock, sequence }) {
-    Object.assign(this, { db, companyId, clock, sequence });
+  constructor(db, companyId, { clock, sequence, epoch }) {
+    Object.assign(this, { db, companyId, clock, sequence, epoch });
     this.now = toInstant(Date.now());
     this.stamp = toInstant(clock);
   }

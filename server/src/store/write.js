@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { justRestored } from '../errors.js';
 import { Changes } from './changes.js';
 import { EVERYONE } from './collections.js';
 import { prepared } from './prepared.js';
@@ -14,7 +15,11 @@ const moveClock = prepared((db, companyId, now) =>
       clock: sql`case when clock < ${now} then ${now} else clock + 1 end`,
     })
     .where('id', '=', companyId)
-    .returning(['clock', 'sequence']),
+    .returning([
+      'clock',
+      'sequence',
+      eb => eb.selectFrom('server').select('epoch').as('epoch'),
+    ]),
 );
 
 const saveCounters = prepared((db, companyId, clock, sequence) =>
@@ -26,8 +31,10 @@ const saveCounters = prepared((db, companyId, clock, sequence) =>
 
 /** Runs `work(changes)` inside a transaction that is already open. */
 export async function applyChanges(db, companyId, work) {
-  const [{ clock, sequence }] = await moveClock(db, companyId, Date.now());
-  const changes = new Changes(db, companyId, { clock, sequence });
+  const [company] = await moveClock(db, companyId, Date.now());
+  if (!company) throw justRestored();
+  const changes = new Changes(db, companyId, company);
+  const { clock, sequence } = changes;
   const result = await work(changes);
   await changes.flush();
   if (changes.clock !== clock || changes.sequence !== sequence)

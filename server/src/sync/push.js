@@ -3,7 +3,7 @@ import { checkJourney } from '#domain/journeys';
 import { LIMITS } from '#domain/limits';
 import { id, oneOf, shape } from '#domain/schemas/parts';
 import { WRITE_SCHEMAS } from '#domain/schemas/writes';
-import { assertValid, attempt, reject } from '../errors.js';
+import { assertValid, attempt, justRestored, reject } from '../errors.js';
 import { findInFeed } from '../store/feed.js';
 import { inGroups } from '../store/inGroups.js';
 import { toInstant } from '../store/paging.js';
@@ -114,6 +114,8 @@ const answer = (changes, { engineer, writes }, results) =>
   });
 
 async function applyPushes(changes, pushes) {
+  // A restore may have held the lock, and dropped the writes that these follow.
+  if (pushes.some(({ epoch }) => epoch !== changes.epoch)) throw justRestored();
   const receipts = await loadReceipts(changes, pushes);
   await preload(changes, pushes);
   const results = [];
@@ -163,7 +165,7 @@ export function acceptPushes(store) {
     // After a restore, the phone must first send again what the backup missed.
     const writes = (body.epoch ?? epoch) === epoch ? body.writes.map(read) : [];
     const results = writes.length
-      ? await enqueue(company.id, { engineer, clockSkewMs, writes })
+      ? await enqueue(company.id, { engineer, epoch, clockSkewMs, writes })
       : [];
     return { results, epoch, serverTime, clockSkewMs };
   };

@@ -99,7 +99,7 @@ export const createPuller = context => {
     return archive.filingOf(applyChanges(tables, rows), serverTime);
   };
 
-  // Gaps in the past are filled once the news is in, since a fresh pull is slow and silent.
+  // Gaps in the past are filled once the news is in, since a fresh pull is slow.
   const endingOf = (tables, { epoch, serverTime, nextSince: since, more }) => {
     const { hasGaps: stale } = cursorOf(tables);
     const syncedAt = new Date(clock.now()).toISOString();
@@ -142,10 +142,7 @@ export const createPuller = context => {
     });
     if (!page.more) fresh = null;
     else if (cursor.stale) fresh.since = page.nextSince;
-    onPulled({
-      changes: described,
-      first: !cursor.syncedAt || Boolean(cursor.stale),
-    });
+    onPulled({ changes: described, first: !cursor.syncedAt });
     return Boolean(page.more || cursorOf(replica.tables()).stale);
   };
 };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setUp } from './support/index.js';
+import { eventually, setUp } from './support/index.js';
 import { layoutFaults } from './support/audit/index.js';
 import { dragOver, takePhoto } from './support/media.js';
 import { tapNotification } from './support/notifications.js';
@@ -247,6 +247,14 @@ test('long text, emoji and no phone number fit a 320-wide screen at 200%', async
   await phone.tap('Manage');
   await phone.see('Add a work note');
   await fits('Manage');
+
+  await phone.text("Can't finish: no access").tap();
+  await phone.tap('Put on hold');
+  await eventually(async () => {
+    const error = await phone.text('Give a reason').boundingBox();
+    const footer = await phone.button('Cancel').boundingBox();
+    assert.ok(error.y < footer.y, 'The error is out of sight');
+  });
 });
 
 test('the search hint gives way to a shorter one where it would be cut off', async t => {

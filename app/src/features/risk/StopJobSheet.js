@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { ChoiceGroup, ConfirmSheet, TextField } from '../../controls';
+import { useFocusOnError } from '../../hooks/useFocusOnError';
 import { problemsByField } from '../../locales/problemText';
 import { stopJob } from '../../store/forms/thunks';
 
@@ -12,6 +13,7 @@ export const StopJobSheet = ({ form, onStopped, onClose }) => {
   const [chosen, setChosen] = useState();
   const [typed, setTyped] = useState('');
   const [error, setError] = useState();
+  const field = useFocusOnError(error);
   const reason = [chosen, typed.trim()].filter(Boolean).join(': ');
   const usualReasons = t('stop.reasons', { returnObjects: true });
 
@@ -43,6 +45,7 @@ export const StopJobSheet = ({ form, onStopped, onClose }) => {
         onChange={next => setChosen(next === chosen ? undefined : next)}
       />
       <TextField
+        ref={field}
         label={t(chosen ? 'stop.details' : 'stop.reason')}
         value={typed}
         maxLength={2000}

@@ -7,6 +7,7 @@ import {
   showToast,
   TextField,
 } from '../../../controls';
+import { useFocusOnError } from '../../../hooks/useFocusOnError';
 import { MediaPicker } from '../../media/MediaPicker';
 import { useNoteDraft } from './useNoteDraft';
 
@@ -14,6 +15,7 @@ import { useNoteDraft } from './useNoteDraft';
 export const NoteSheet = ({ ticket, kind, onClose }) => {
   const { t } = useTranslation('tickets', { keyPrefix: 'manage' });
   const { note, errors, change, send } = useNoteDraft(ticket, kind);
+  const field = useFocusOnError(errors.body);
   const isCannotFinish = kind === 'no_access' || kind === 'parts_needed';
   const reasons = t(`${kind}.reasons`, {
     returnObjects: true,
@@ -47,6 +49,7 @@ export const NoteSheet = ({ ticket, kind, onClose }) => {
         />
       )}
       <TextField
+        ref={field}
         multiline
         label={t(`${kind}.label`)}
         value={note.body}

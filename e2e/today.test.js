@@ -131,6 +131,10 @@ test('Tickets filters, searches and sorts', async t => {
   await search('caldre');
   await phone.see('No exact match');
   await listIs(phone, done);
+  await phone.role('tab', 'Assigned 0').tap();
+  await phone.see('No matches under Assigned');
+  const shown = await phone.page.locator('body').ariaSnapshot();
+  assert.doesNotMatch(shown, /These are the closest/);
   await search('xylophone');
   await phone.see('No tickets match');
 });

@@ -14,6 +14,8 @@ const VISITS = [
   ['Today', undefined, /Good \w+, Sam/],
   ['Tickets', undefined, /NF-10/],
   ['Ticket', { ticketId: 'NF-1005' }, /Timeline/],
+  ['Ticket', { ticketId: 'NF-1007' }, 'Aireside Plumbing Supplies'],
+  ['Ticket', { ticketId: 'NF-1007' }, /^Depot to/],
   ['Vehicles', undefined, VAN.registration],
   ['Form', { templateId: 'vehicle-check', vehicleId: VAN.id }, /Last reading/],
   ['Form', { templateId: 'vehicle-check', vehicleId: NEW_VAN.id }, /Odometer/],
@@ -114,6 +116,29 @@ test('filters are drawn ahead, and catch up under the finger, where a ticket is 
   app.see('Timeline');
   await app.tap('Back');
   expect(app.route()).toBe('Tickets');
+});
+
+test("a search puts the list at its top without a slide, so a filter's old place never shows", async () => {
+  const { scrollTo } = require('react-native').ScrollView.prototype;
+  await app.open('Tickets');
+  await app.type('Search tickets', 'NF');
+  expect(scrollTo).toHaveBeenLastCalledWith({ x: 0, y: 0, animated: false });
+});
+
+test('a change that came in the pocket stays unread when a notification opens another ticket', async () => {
+  const { id } = await app.openNewTicket({ assignedEngineerId: SAM.id });
+  await app.moveTo('background');
+  await app.server.office.patch('tickets', id, { accessNotes: 'Side door' });
+  await app.server.addTicket({ assignedEngineerId: SAM.id });
+  await app.hearOfChanges();
+  await app.tapNotification([...app.tray.shown.values()].at(-1));
+  expect(app.hasButton('Got it')).toBe(false);
+
+  await app.open('Ticket', { ticketId: id });
+  expect(app.hasButton('Got it')).toBe(true);
+  await app.tap('Back');
+  await app.open('Ticket', { ticketId: id });
+  expect(app.hasButton('Got it')).toBe(false);
 });
 
 test('a whole job reaches the office, with a position on every step', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Announcement, Screen, SearchBar, Text } from '../../controls';
 import { selectTicketNotices } from '../../store/notices';
+import { byFilter } from '../../store/tickets/listing';
 import { selectListedTickets } from '../../store/tickets/selectors';
 import { LocationNotice } from '../location/LocationNotice';
 import { FilterPanes } from './list/FilterPanes';
@@ -21,9 +22,10 @@ export const TicketsScreen = () => {
   const [isChoosingSort, setIsChoosingSort] = useState(false);
   const tickets = useSelector(selectListedTickets);
   const hasNotices = useSelector(selectTicketNotices).length > 0;
-  const { found, isNear, isLooking } = useTicketSearch(tickets, query);
+  const { found, isMiss, isLooking } = useTicketSearch(tickets, query);
   const here = useSteadyPosition(sort === 'distance');
 
+  const isNear = isMiss && byFilter(found)[filter].length > 0;
   const isLocating = sort === 'distance' && !here;
   const actions = useMemo(
     () => [

@@ -1,4 +1,5 @@
 import { changedDetails } from '@fieldjob/domain/ticketChanges';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -40,10 +41,12 @@ const Change = ({ name, former, ticket }) => {
 const Changes = ({ former, ticket }) => {
   const { t } = useTranslation('tickets', { keyPrefix: 'changes' });
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const names = changedDetails(former, ticket);
 
   const markRead = () => dispatch(markChangesRead(ticket));
-  const onLeave = useEffectEvent(markRead);
+  // Still in focus, the screen was turned to another ticket by a notification, perhaps unseen.
+  const onLeave = useEffectEvent(() => navigation.isFocused() || markRead());
 
   useEffect(() => () => onLeave(), []);
 

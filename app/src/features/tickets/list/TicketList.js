@@ -63,7 +63,7 @@ export const TicketList = ({
   );
 
   useLayoutEffect(() => {
-    listRef.current.scrollToTop();
+    listRef.current.scrollToTop({ animated: false });
   }, [view]);
 
   const empty = isLooking ? (

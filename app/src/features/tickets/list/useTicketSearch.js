@@ -34,7 +34,7 @@ export const useTicketSearch = (tickets, query) => {
   // The last near matches stay while the next are sought, so the list does not blink.
   return {
     found: near?.found ?? NONE,
-    isNear: near?.found.length > 0,
+    isMiss,
     isLooking: near?.query !== query,
   };
 };

@@ -1,6 +1,7 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { Argument } from 'commander';
+import { isWorkbook } from '../import/readFile.js';
 import { lookUp } from '../officeClient/lookUp.js';
 import { EXPORTABLE } from './collections.js';
 import { asOfficeCommand } from './officeCommand.js';
@@ -40,6 +41,10 @@ async function readRange(options) {
 }
 
 async function exportCollection(office, collection, options) {
+  if (isWorkbook(options.output))
+    throw new Error(
+      'An export is no workbook. End its name in .csv, which Excel opens.',
+    );
   const { exportRecords } = await import('../export/exportRecords.js');
   const format =
     options.format ?? (/\.json$/i.test(options.output) ? 'json' : 'csv');

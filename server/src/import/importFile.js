@@ -8,20 +8,18 @@ import { giveIds, linkVehicles, naturalField } from './identity.js';
 import { importArticle, importDocument } from './importContent.js';
 import { importRecords } from './importRecords.js';
 import { readCsv } from './readCsv.js';
-import { readTextFile } from './readFile.js';
+import { isWorkbook, readTextFile } from './readFile.js';
 import { readJson } from './readJson.js';
 
 const CONTENT_IMPORTS = { articles: importArticle, documents: importDocument };
 const NAMED_RECORDS = 5;
-const WORKBOOKS = ['.xlsx', '.xlsm', '.xls', '.ods', '.numbers'];
 
 async function readRecords(collection, file, encoding) {
-  const extension = extname(file).toLowerCase();
-  if (extension === '.json')
+  if (extname(file).toLowerCase() === '.json')
     return readJson(await readTextFile(file, encoding));
   if (!CSV_LAYOUTS[collection])
     throw new Error(`Give ${collection} as a .json file.`);
-  if (WORKBOOKS.includes(extension))
+  if (isWorkbook(file))
     throw new Error(`${file} is a workbook. Save the sheet as "CSV UTF-8".`);
   return readCsv(collection, await readTextFile(file, encoding));
 }

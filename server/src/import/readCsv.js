@@ -44,6 +44,10 @@ function assertColumns(collection, { line }, fields) {
   }
 }
 
+// The UK lies from 49° to 61° north, and from 9° west to 2° east.
+const hasSwappedDegrees = ({ siteLat, siteLng }) =>
+  siteLng > 49 && siteLng < 61 && siteLat > -9 && siteLat < 2;
+
 function faultInRow(cells, columnCount, fieldOf) {
   if (cells.slice(columnCount).some(Boolean)) {
     return `it has ${cells.length} cells, and the header has ${columnCount}. Put quotes round a cell that holds the separator.`;
@@ -72,6 +76,10 @@ function readRow({ line, cells }, fields, readers, fieldOf) {
       problems.push({ entry, field, message: `${quoted} ${error.message}` });
     }
   });
+  if (hasSwappedDegrees(entry.record)) {
+    const message = 'its latitude and longitude are the wrong way round.';
+    problems.push({ entry, message });
+  }
   return { entry, problems };
 }
 

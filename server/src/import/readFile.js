@@ -6,6 +6,8 @@ const FILE_FAILURES = {
   EACCES: 'permission is denied',
 };
 
+export const isWorkbook = file => /\.(xls[xm]?|ods|numbers)$/i.test(file);
+
 export async function readBytes(file) {
   try {
     return await readFile(file);

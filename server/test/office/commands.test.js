@@ -159,6 +159,7 @@ describe("the office's commands", { concurrency: 2 }, () => {
         fieldjob('import', 'tickets', `${folder}/none.csv`),
         /there is no such file/,
       ],
+      [fieldjob('export', 'leave', '-o', 'leave.XLSX'), /End its name in .csv/],
       [
         fieldjob('export', 'leave', '--from', '13/13/2027'),
         /--from "13\/13\/2027" is not a date/,

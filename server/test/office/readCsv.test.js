@@ -77,6 +77,21 @@ describe('a sheet as offices save it', () => {
     }
   });
 
+  test('refuses a site whose latitude and longitude are swapped', () => {
+    const row = degrees => `A,B,C,${degrees},6.1.27 09:00,6.1.27 10:00`;
+    const { problems } = readCsv(
+      'tickets',
+      [
+        'Ref,Customer,Address,Latitude,Longitude,Start,End',
+        ...['53.8,-1.5', '-1.5,53.8', '25.2,55.3'].map(row),
+      ].join('\n'),
+    );
+    assert.deepEqual(
+      problems.map(({ entry, message }) => `${entry.place}: ${message}`),
+      ['line 3: its latitude and longitude are the wrong way round.'],
+    );
+  });
+
   test('refuses what a spreadsheet has spoilt', () =>
     assert.deepEqual(problemsIn('id,reg\n1.23457E+11,#N/A'), [
       'line 2: "1.23457E+11" has lost digits. Format the column as text, and retype it.',

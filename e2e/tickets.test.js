@@ -238,6 +238,12 @@ test('long text, emoji and no phone number fit a 320-wide screen at 200%', async
   await phone.tap('Tickets');
   await phone.see('1 ticket');
   await fits('Tickets');
+  await phone.role('tab', 'In progress 0').tap();
+  await phone.tap('Show all (1)');
+  await eventually(async () => {
+    const { x, width } = await phone.role('tab', 'All 1').boundingBox();
+    assert.ok(x + width <= 320, 'The chosen filter is out of sight');
+  });
   await openTicket(phone, ticket);
   await phone.see('No phone number');
   assert.equal(await phone.button('Call').count(), 0);

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { formatNumber } from '../locales/format';
 import { makeStyles } from '../theme';
 import { Box } from './primitives';
@@ -34,9 +34,17 @@ const Chip = memo(({ value, label, count, selected, onChange, onPressIn }) => {
 /** `options` are `{value, label, count?}`. The strip scrolls, unless it is to `wrap`. */
 export const FilterChips = ({ label, options, value, wrap, ...handlers }) => {
   const styles = useStyles();
+  const strip = useRef(null);
+  const isLast = value === options.at(-1).value;
+
+  // "Show all" chooses the last chip, which a narrow strip cuts off.
+  useEffect(() => {
+    if (isLast) strip.current.scrollToEnd();
+  }, [isLast]);
 
   return (
     <Scroller
+      ref={strip}
       horizontal
       tabIndex={-1}
       role="tablist"

@@ -1,6 +1,9 @@
 import { cloneElement, useImperativeHandle, useRef } from 'react';
 import { Box, domProps } from './primitives';
 
+// Past any end, so that no size has to be read.
+const FAR = 1e6;
+
 /** As much of ScrollView as the app uses. A keyboard can scroll it, even when nothing in it takes the focus. */
 export const Scroller = ({
   ref,
@@ -22,6 +25,8 @@ export const Scroller = ({
         top: y,
         behavior: animated ? 'smooth' : 'instant',
       }),
+    scrollToEnd: () =>
+      element.current.scrollTo({ [horizontal ? 'left' : 'top']: FAR }),
   }));
 
   const scroller = (

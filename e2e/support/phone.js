@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { SITE } from '../../server/test/support/records.js';
+import { noteNotifications } from './notifications.js';
 
 const PATIENCE_MS = 20_000;
 const SCREENSHOTS =
@@ -70,6 +71,7 @@ export async function newPhone(
   });
   context.setDefaultTimeout(PATIENCE_MS);
   await context.addInitScript(dateFixesLikeGps);
+  await context.addInitScript(noteNotifications);
   const faults = watchForFaults(context, serverUrl);
   const page = await context.newPage();
   if (textScale) await scaleText(page, textScale);
